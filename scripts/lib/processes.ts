@@ -1,0 +1,47 @@
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from './paths';
+import { ScriptError } from './ScriptError';
+
+const STOP_TIMEOUT_MS = 5_000;
+
+const runningProcesses = new Set<ChildProcess>();
+
+/** Starts a child that shares the terminal. `options.env` extends the current environment. */
+export function startProcess(
+  command: string,
+  args: string[],
+  options: SpawnOptions = {},
+): ChildProcess {
+  const child = spawn(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    ...options,
+    env: { ...process.env, ...options.env },
+  });
+  child.on('spawn', () => runningProcesses.add(child));
+  child.on('exit', () => runningProcesses.delete(child));
+  return child;
+}
+
+/** Resolves when `child` exits with code 0, and rejects on any other exit. */
+export async function waitForSuccess(child: ChildProcess): Promise<void> {
+  const [exitCode, signal] = await once(child, 'exit');
+  if (exitCode !== 0) {
+    const commandLine = [path.basename(child.spawnfile), ...child.spawnargs.slice(1)].join(' ');
+    throw new ScriptError(`"${commandLine}" exited with ${signal ?? `code ${exitCode}`}.`);
+  }
+}
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
+  child.kill('SIGTERM');
+  await once(child, 'exit');
+  clearTimeout(killTimer);
+}
+
+export async function stopAllProcesses(): Promise<void> {
+  await Promise.all([...runningProcesses].map(stopProcess));
+}
