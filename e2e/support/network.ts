@@ -1,0 +1,17 @@
+import type { Page } from 'playwright-core';
+
+import { getServerUrl } from './environment';
+
+/** Returns the JSON body of a public GET request to the server. */
+export async function fetchJson<Body>(route: string): Promise<Body> {
+  const response = await fetch(getServerUrl(route));
+  if (!response.ok) throw new Error(`GET ${route} answered ${response.status}.`);
+  return response.json();
+}
+
+/** From the next page load on, the device is offline. Only the bundler stays reachable. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(getServerUrl('/**'), (route) => route.abort('internetdisconnected'));
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
+}
