@@ -1,0 +1,25 @@
+"""Calendar days in Berlin time."""
+
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+BERLIN = ZoneInfo("Europe/Berlin")
+
+
+def get_berlin_date(instant: datetime) -> date:
+    return instant.astimezone(BERLIN).date()
+
+
+def get_berlin_today() -> date:
+    return get_berlin_date(timezone.now())
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, tzinfo=BERLIN)
+
+
+def get_day_end(day: date) -> datetime:
+    """Return the exclusive end of `day`, which is 23, 24 or 25 hours after its start."""
+    return get_day_start(day + timedelta(days=1))

@@ -1,0 +1,47 @@
+from rest_framework import serializers
+
+from ringsum.core.serializers import ApiSerializer, BoundedDateField, MoneyField, OptionalTextField
+from ringsum.events.models import PUBLIC_EVENT_STATUSES, EventCategory
+from ringsum.media.serializers import IllustratedSerializer
+
+CURRENCY = "EUR"
+
+
+class EventSummarySerializer(IllustratedSerializer):
+    # `ringsum.events.day_list` builds the same representation without this class.
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    category = serializers.ChoiceField(EventCategory.choices)
+    status = serializers.ChoiceField(PUBLIC_EVENT_STATUSES)
+    city_id = serializers.CharField()
+    starts_at = serializers.DateTimeField()
+    ends_at = serializers.DateTimeField(allow_null=True, help_text="Exclusive.")
+    is_all_day = serializers.BooleanField()
+    is_long_running = serializers.BooleanField()
+    series_id = serializers.UUIDField(allow_null=True)
+    venue_name = serializers.CharField(source="venue.name")
+    address = serializers.CharField(source="venue.address")
+    lat = serializers.FloatField(source="venue.lat")
+    lon = serializers.FloatField(source="venue.lon")
+    price_min = MoneyField(allow_null=True)
+    is_free = serializers.BooleanField()
+    currency = serializers.SerializerMethodField()
+    is_highlight = serializers.BooleanField()
+    updated_at = serializers.DateTimeField()
+
+    def get_currency(self, event: object) -> str:
+        return CURRENCY
+
+
+class EventDetailSerializer(EventSummarySerializer):
+    description = OptionalTextField()
+    organiser_url = OptionalTextField()
+    ticket_url = OptionalTextField()
+
+
+class EventListSerializer(ApiSerializer):
+    results = EventSummarySerializer(many=True)
+
+
+class DayQuerySerializer(ApiSerializer):
+    date = BoundedDateField(help_text="A calendar day in Berlin time.")

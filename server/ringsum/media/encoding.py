@@ -1,0 +1,88 @@
+"""Validation and re-encoding of untrusted image bytes."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
+from PIL import Image, ImageCms, ImageOps
+
+MAX_FILE_MEGABYTES = 10
+MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
+MAX_MEGAPIXELS = 50
+FULL_SIZE = (2048, 2048)
+THUMBNAIL_SIZE = (640, 640)
+JPEG_QUALITY = 82
+
+PHOTO_FORMATS = ("JPEG", "PNG")
+EDITORIAL_FORMATS = (*PHOTO_FORMATS, "WEBP", "GIF")
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    full_jpeg: bytes
+    thumbnail_jpeg: bytes
+    width: int
+    height: int
+
+
+def encode_image(source: IO[bytes], *, formats: Sequence[str] = PHOTO_FORMATS) -> EncodedImage:
+    """Return `source` as upright sRGB JPEGs without metadata.
+
+    Raises ValidationError with the code file_too_large, too_many_pixels or invalid_image.
+    """
+    content = source.read(MAX_FILE_BYTES + 1)
+    if len(content) > MAX_FILE_BYTES:
+        raise ValidationError(
+            _("The image is larger than %(limit)d MB.") % {"limit": MAX_FILE_MEGABYTES},
+            code="file_too_large",
+        )
+    try:
+        full = _decode_image(content, formats)
+    except Image.DecompressionBombError:
+        raise ValidationError(
+            _("The image has more than %(limit)d megapixels.") % {"limit": MAX_MEGAPIXELS},
+            code="too_many_pixels",
+        ) from None
+    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError):
+        raise ValidationError(
+            _("The file is not a readable image (%(formats)s).") % {"formats": ", ".join(formats)},
+            code="invalid_image",
+        ) from None
+    thumbnail = full.copy()
+    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    return EncodedImage(_encode_jpeg(full), _encode_jpeg(thumbnail), full.width, full.height)
+
+
+def _decode_image(content: bytes, formats: Sequence[str]) -> Image.Image:
+    with Image.open(BytesIO(content), formats=list(formats)) as original:
+        if original.width * original.height > MAX_MEGAPIXELS * 1_000_000:
+            raise Image.DecompressionBombError(f"size {original.size} exceeds MAX_MEGAPIXELS")
+        # Lets the JPEG decoder downscale, which bounds memory for large photos.
+        original.draft(None, FULL_SIZE)
+        ImageOps.exif_transpose(original, in_place=True)
+        picture = _convert_to_rgba(original)
+    picture.thumbnail(FULL_SIZE)
+    # A new canvas has no metadata, and turns transparent pixels white.
+    canvas = Image.new("RGB", picture.size, "white")
+    canvas.paste(picture, mask=picture)
+    return canvas
+
+
+def _convert_to_rgba(picture: Image.Image) -> Image.Image:
+    if picture.mode == "I;16":
+        # Pillow clips 16-bit values in a conversion instead of scaling them.
+        picture = picture.point(lambda value: value / 256)
+    elif (profile := picture.info.get("icc_profile")) and picture.mode in {"RGB", "RGBA"}:
+        ImageCms.profileToProfile(
+            picture, BytesIO(profile), ImageCms.createProfile("sRGB"), inPlace=True
+        )
+    return picture.convert("RGBA")
+
+
+def _encode_jpeg(picture: Image.Image) -> bytes:
+    output = BytesIO()
+    picture.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True, progressive=True)
+    return output.getvalue()

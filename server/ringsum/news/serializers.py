@@ -1,0 +1,20 @@
+from rest_framework import serializers
+
+from ringsum.core.serializers import ApiSerializer
+from ringsum.media.serializers import IllustratedSerializer
+from ringsum.news.models import PUBLIC_ARTICLE_STATUSES
+
+
+class NewsArticleSerializer(IllustratedSerializer):
+    id = serializers.UUIDField()
+    status = serializers.ChoiceField(PUBLIC_ARTICLE_STATUSES)
+    title = serializers.CharField()
+    teaser = serializers.CharField()
+    source_name = serializers.CharField()
+    source_url = serializers.CharField()
+    city_id = serializers.CharField(allow_null=True, help_text="Null for state-wide articles.")
+    published_at = serializers.DateTimeField()
+
+
+class NewsQuerySerializer(ApiSerializer):
+    city_id = serializers.SlugField(required=False, max_length=50)
