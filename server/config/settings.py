@@ -252,6 +252,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "LegalSlug": "ringsum.core.models.LegalSlug",
+        "Language": LANGUAGES,
+        "ItemType": "ringsum.changes.models.ItemType",
+        "ContentStatus": "ringsum.changes.serializers.CONTENT_STATUSES",
         "EventCategory": "ringsum.events.models.EventCategory",
         "EventStatus": "ringsum.events.models.PUBLIC_EVENT_STATUSES",
         "ArticleStatus": "ringsum.news.models.PUBLIC_ARTICLE_STATUSES",

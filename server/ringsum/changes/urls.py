@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.changes import views
+
+urlpatterns = [path("content-changes", views.ContentChangeListView.as_view())]

@@ -32,7 +32,7 @@ def render_cached_json(request: HttpRequest, build_payload: Callable[[], object]
     """
     # Read before the payload, so that a concurrent write can only make the entry look outdated.
     version = get_content_version()
-    json = orjson.dumps(build_payload(), option=orjson.OPT_OMIT_MICROSECONDS | orjson.OPT_UTC_Z)
+    json = orjson.dumps(build_payload())
     body = CachedBody(
         version=version,
         etag=f'W/"{hashlib.sha256(json).hexdigest()[:32]}"',

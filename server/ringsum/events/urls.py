@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.events import views
+
+urlpatterns = [
+    path("events", views.EventListView.as_view()),
+    path("events/<uuid:pk>", views.EventDetailView.as_view()),
+]

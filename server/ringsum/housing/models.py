@@ -187,6 +187,10 @@ class HousingListing(ContentEntry, EnergyCertificate):
         return f"{self.get_type_display()}, {self.district}"
 
     @property
+    def images(self) -> list[Image]:
+        return [photo.image for photo in self.photos.all()]
+
+    @property
     def current_status(self) -> str:
         """The status, which reads as expired even before the expiry job has stored that."""
         is_overdue = self.expires_at is not None and self.expires_at <= timezone.now()

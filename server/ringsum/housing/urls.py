@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.housing import views
+
+urlpatterns = [
+    path("housing", views.ListingListView.as_view()),
+    path("housing/<uuid:pk>", views.ListingDetailView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.news import views
+
+urlpatterns = [
+    path("news", views.ArticleListView.as_view()),
+    path("news/<uuid:pk>", views.ArticleDetailView.as_view()),
+]
