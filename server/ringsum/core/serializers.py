@@ -18,9 +18,9 @@ def to_camel_case(name: str) -> str:
     return re.sub(r"_([a-z])", lambda match: match[1].upper(), name)
 
 
+# Uses camelCase in JSON, and snake_case in declarations, hooks and `validated_data`.
+# A docstring here would become the OpenAPI description of every subclass.
 class ApiSerializer(serializers.Serializer[Any]):
-    """Uses camelCase in JSON, and snake_case in declarations, hooks and `validated_data`."""
-
     def get_fields(self) -> dict[str, AnyField]:
         fields = {}
         for name, field in super().get_fields().items():

@@ -9,8 +9,8 @@ from django.db.models import FloatField, TextField
 from django.db.models.functions import Cast
 
 from ringsum.core.days import BERLIN
+from ringsum.events.models import Event
 from ringsum.events.selectors import select_day_events
-from ringsum.events.serializers import CURRENCY
 
 
 def build_day_list(day: date) -> dict[str, Any]:
@@ -46,7 +46,7 @@ def build_day_list(day: date) -> dict[str, Any]:
                 "title": row["title"],
                 "category": row["category"],
                 "status": row["status"],
-                "currency": CURRENCY,
+                "currency": Event.currency,
                 "isAllDay": row["is_all_day"],
                 "isLongRunning": row["is_long_running"],
                 "isHighlight": row["is_highlight"],

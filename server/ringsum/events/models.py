@@ -65,6 +65,7 @@ class Event(ContentEntry):
     """One occurrence. The occurrences of a series share `series_id`."""
 
     schedule_fields = ("starts_at", "ends_at", "is_all_day", "venue_id")
+    currency = "EUR"
 
     status = models.CharField(
         _("status"), max_length=10, choices=EventStatus, default=EventStatus.PUBLISHED

@@ -4,8 +4,6 @@ from ringsum.core.serializers import ApiSerializer, BoundedDateField, MoneyField
 from ringsum.events.models import PUBLIC_EVENT_STATUSES, EventCategory
 from ringsum.media.serializers import IllustratedSerializer
 
-CURRENCY = "EUR"
-
 
 class EventSummarySerializer(IllustratedSerializer):
     # `ringsum.events.day_list` builds the same representation without this class.
@@ -25,12 +23,9 @@ class EventSummarySerializer(IllustratedSerializer):
     lon = serializers.FloatField(source="venue.lon")
     price_min = MoneyField(allow_null=True)
     is_free = serializers.BooleanField()
-    currency = serializers.SerializerMethodField()
+    currency = serializers.CharField()
     is_highlight = serializers.BooleanField()
     updated_at = serializers.DateTimeField()
-
-    def get_currency(self, event: object) -> str:
-        return CURRENCY
 
 
 class EventDetailSerializer(EventSummarySerializer):

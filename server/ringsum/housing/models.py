@@ -80,6 +80,10 @@ class EnergyCertificate(models.Model):
     class Meta:
         abstract = True
 
+    @property
+    def energy_certificate(self) -> Self | None:
+        return self if self.energy_certificate_type else None
+
 
 class HousingListing(ContentEntry, EnergyCertificate):
     status = models.CharField(

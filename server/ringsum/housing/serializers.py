@@ -1,13 +1,9 @@
-from typing import Any
-
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from ringsum.core.serializers import ApiSerializer, BoundedDateField, MoneyField, OptionalTextField
 from ringsum.housing.models import (
     PUBLIC_LISTING_STATUSES,
     EnergyCertificateType,
-    HousingListing,
     HousingType,
 )
 from ringsum.housing.selectors import ORDERINGS
@@ -42,14 +38,8 @@ class HousingListingSerializer(ApiSerializer):
     max_months = serializers.IntegerField(allow_null=True)
     provider_url = serializers.CharField()
     photos = PhotoSerializer(source="images", many=True)
-    energy_certificate = serializers.SerializerMethodField()
+    energy_certificate = EnergyCertificateSerializer(allow_null=True)
     published_at = serializers.DateTimeField()
-
-    @extend_schema_field(EnergyCertificateSerializer(allow_null=True))
-    def get_energy_certificate(self, listing: HousingListing) -> dict[str, Any] | None:
-        if not listing.energy_certificate_type:
-            return None
-        return EnergyCertificateSerializer(listing).data
 
 
 class HousingQuerySerializer(ApiSerializer):
