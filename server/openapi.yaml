@@ -1,0 +1,965 @@
+openapi: 3.0.3
+info:
+  title: Ringsum API
+  version: 1.0.0
+  description: Events, news, housing and the members' feed for Bavaria.
+paths:
+  /cities:
+    get:
+      operationId: listCities
+      description: All cities in display order.
+      tags:
+      - cities
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CityList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /content-changes:
+    get:
+      operationId: listContentChanges
+      description: The current state of entries whose status, time or venue changed,
+        oldest change first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        description: The value from the previous page's `nextPageUrl`.
+        schema:
+          type: string
+      - in: query
+        name: sinceDate
+        schema:
+          type: string
+          format: date
+        description: A calendar day in Berlin time, inclusive.
+        required: true
+      tags:
+      - content-changes
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContentChangeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /events:
+    get:
+      operationId: listEvents
+      description: The published events of all cities that overlap one Berlin day,
+        by start time.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: A calendar day in Berlin time.
+        required: true
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /events/{id}:
+    get:
+      operationId: getEvent
+      description: One event, also if it is cancelled or archived.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health:
+    get:
+      operationId: getHealth
+      description: 200 if the database answers, otherwise 503.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /housing:
+    get:
+      operationId: listHousing
+      description: Active listings that match all given filters.
+      parameters:
+      - in: query
+        name: availableBy
+        schema:
+          type: string
+          format: date
+        description: The latest move-in date.
+      - in: query
+        name: cityId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+      - name: cursor
+        in: query
+        required: false
+        description: The value from the previous page's `nextPageUrl`.
+        schema:
+          type: string
+      - in: query
+        name: maxRentTotal
+        schema:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: 0
+          exclusiveMaximum: true
+      - in: query
+        name: minSizeSqm
+        schema:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+          exclusiveMaximum: true
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - rent
+          - pricePerSqm
+          type: string
+          default: newest
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          enum:
+          - flat
+          - shared_room
+          - temporary
+          type: string
+          minLength: 1
+      tags:
+      - housing
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHousingListingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /housing/{id}:
+    get:
+      operationId: getListing
+      description: One listing, also if it is let or expired.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - housing
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HousingListing'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /legal/{slug}:
+    get:
+      operationId: getLegalPage
+      description: A legal page in the given language, or in the other one if it has
+        no translation.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - de
+          - en
+          type: string
+          default: de
+          minLength: 1
+      - in: path
+        name: slug
+        schema:
+          type: string
+          enum:
+          - imprint
+          - privacy
+          - terms
+        required: true
+      tags:
+      - legal
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LegalPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /news:
+    get:
+      operationId: listNews
+      description: Published articles, newest first. A city's list includes state-wide
+        articles.
+      parameters:
+      - in: query
+        name: cityId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+      - name: cursor
+        in: query
+        required: false
+        description: The value from the previous page's `nextPageUrl`.
+        schema:
+          type: string
+      tags:
+      - news
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNewsArticleList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /news/{id}:
+    get:
+      operationId: getArticle
+      description: One article, also if it is archived.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - news
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsArticle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+components:
+  schemas:
+    ApiError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldError'
+        retryAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - code
+      - fields
+      - message
+      - retryAt
+    ArticleStatus:
+      enum:
+      - published
+      - archived
+      type: string
+    City:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        defaultZoom:
+          type: number
+          format: double
+      required:
+      - defaultZoom
+      - id
+      - lat
+      - lon
+      - name
+    CityList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/City'
+      required:
+      - results
+    ContentChange:
+      type: object
+      properties:
+        itemType:
+          $ref: '#/components/schemas/ItemType'
+        itemId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ContentStatus'
+        event:
+          allOf:
+          - $ref: '#/components/schemas/EventSummary'
+          nullable: true
+          description: Null for articles and listings.
+        changedAt:
+          type: string
+          format: date-time
+      required:
+      - changedAt
+      - event
+      - itemId
+      - itemType
+      - status
+    ContentStatus:
+      enum:
+      - active
+      - archived
+      - cancelled
+      - expired
+      - let
+      - published
+      type: string
+    EnergyCertificate:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/EnergyCertificateType'
+        issuedOn:
+          type: string
+          format: date
+          nullable: true
+        finalEnergy:
+          type: number
+          format: double
+          nullable: true
+          description: In kWh/(m²·a).
+        primaryEnergy:
+          type: number
+          format: double
+          nullable: true
+          description: In kWh/(m²·a).
+        heatingSource:
+          type: string
+          nullable: true
+        constructionYear:
+          type: integer
+          nullable: true
+        energyClass:
+          type: string
+          nullable: true
+          description: From A+ to H.
+      required:
+      - constructionYear
+      - energyClass
+      - finalEnergy
+      - heatingSource
+      - issuedOn
+      - primaryEnergy
+      - type
+    EnergyCertificateType:
+      enum:
+      - demand
+      - consumption
+      - none
+      - exempt
+      type: string
+    EventCategory:
+      enum:
+      - concert
+      - cinema
+      - exhibition
+      - fleamarket
+      - family
+      - nightlife
+      - other
+      type: string
+    EventDetail:
+      type: object
+      properties:
+        imageUrl:
+          type: string
+          nullable: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        category:
+          $ref: '#/components/schemas/EventCategory'
+        status:
+          $ref: '#/components/schemas/EventStatus'
+        cityId:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Exclusive.
+        isAllDay:
+          type: boolean
+        isLongRunning:
+          type: boolean
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        venueName:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        priceMin:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        isFree:
+          type: boolean
+        currency:
+          type: string
+        isHighlight:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+          nullable: true
+        organiserUrl:
+          type: string
+          nullable: true
+        ticketUrl:
+          type: string
+          nullable: true
+      required:
+      - address
+      - category
+      - cityId
+      - currency
+      - description
+      - endsAt
+      - id
+      - imageUrl
+      - isAllDay
+      - isFree
+      - isHighlight
+      - isLongRunning
+      - lat
+      - lon
+      - organiserUrl
+      - priceMin
+      - seriesId
+      - startsAt
+      - status
+      - thumbnailUrl
+      - ticketUrl
+      - title
+      - updatedAt
+      - venueName
+    EventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+      required:
+      - results
+    EventStatus:
+      enum:
+      - published
+      - cancelled
+      - archived
+      type: string
+    EventSummary:
+      type: object
+      properties:
+        imageUrl:
+          type: string
+          nullable: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        category:
+          $ref: '#/components/schemas/EventCategory'
+        status:
+          $ref: '#/components/schemas/EventStatus'
+        cityId:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Exclusive.
+        isAllDay:
+          type: boolean
+        isLongRunning:
+          type: boolean
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        venueName:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        priceMin:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        isFree:
+          type: boolean
+        currency:
+          type: string
+        isHighlight:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - category
+      - cityId
+      - currency
+      - endsAt
+      - id
+      - imageUrl
+      - isAllDay
+      - isFree
+      - isHighlight
+      - isLongRunning
+      - lat
+      - lon
+      - priceMin
+      - seriesId
+      - startsAt
+      - status
+      - thumbnailUrl
+      - title
+      - updatedAt
+      - venueName
+    FieldError:
+      type: object
+      properties:
+        name:
+          type: string
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+      - name
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    HousingListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ListingStatus'
+        type:
+          $ref: '#/components/schemas/HousingType'
+        cityId:
+          type: string
+        district:
+          type: string
+        rentBase:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rentExtras:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rentTotal:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        pricePerSqm:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          description: '`rentTotal` divided by `sizeSqm`.'
+        deposit:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        sizeSqm:
+          type: number
+          format: double
+        rooms:
+          type: number
+          format: double
+        availableFrom:
+          type: string
+          format: date
+        minMonths:
+          type: integer
+          nullable: true
+        maxMonths:
+          type: integer
+          nullable: true
+        providerUrl:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        energyCertificate:
+          allOf:
+          - $ref: '#/components/schemas/EnergyCertificate'
+          nullable: true
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - availableFrom
+      - cityId
+      - deposit
+      - district
+      - energyCertificate
+      - id
+      - maxMonths
+      - minMonths
+      - photos
+      - pricePerSqm
+      - providerUrl
+      - publishedAt
+      - rentBase
+      - rentExtras
+      - rentTotal
+      - rooms
+      - sizeSqm
+      - status
+      - type
+    HousingType:
+      enum:
+      - flat
+      - shared_room
+      - temporary
+      type: string
+    ItemType:
+      enum:
+      - event
+      - news
+      - housing
+      type: string
+    Language:
+      enum:
+      - de
+      - en
+      type: string
+    LegalPage:
+      type: object
+      properties:
+        slug:
+          $ref: '#/components/schemas/LegalSlug'
+        language:
+          $ref: '#/components/schemas/Language'
+        title:
+          type: string
+        body:
+          type: string
+          description: Plain text. Empty lines separate paragraphs, and `## ` starts
+            a heading.
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - language
+      - slug
+      - title
+      - updatedAt
+    LegalSlug:
+      enum:
+      - imprint
+      - privacy
+      - terms
+      type: string
+    ListingStatus:
+      enum:
+      - active
+      - let
+      - expired
+      type: string
+    NewsArticle:
+      type: object
+      properties:
+        imageUrl:
+          type: string
+          nullable: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ArticleStatus'
+        title:
+          type: string
+        teaser:
+          type: string
+        sourceName:
+          type: string
+        sourceUrl:
+          type: string
+        cityId:
+          type: string
+          nullable: true
+          description: Null for state-wide articles.
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - cityId
+      - id
+      - imageUrl
+      - publishedAt
+      - sourceName
+      - sourceUrl
+      - status
+      - teaser
+      - thumbnailUrl
+      - title
+    PaginatedContentChangeList:
+      type: object
+      required:
+      - results
+      - nextPageUrl
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentChange'
+        nextPageUrl:
+          type: string
+          nullable: true
+    PaginatedHousingListingList:
+      type: object
+      required:
+      - results
+      - nextPageUrl
+      - totalCount
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HousingListing'
+        nextPageUrl:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+    PaginatedNewsArticleList:
+      type: object
+      required:
+      - results
+      - nextPageUrl
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsArticle'
+        nextPageUrl:
+          type: string
+          nullable: true
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        thumbnailUrl:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - id
+      - thumbnailUrl
+      - url
+      - width
