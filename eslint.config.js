@@ -81,6 +81,11 @@ module.exports = defineConfig([
       'max-lines': ['error', 400],
     },
   },
+  {
+    // These run in Node, where the bundler does not inline environment variables.
+    files: ['e2e/**', 'scripts/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: ['constants/locales/**'], rules: { 'max-lines': 'off' } },
   {
     files: PRODUCTION_FILES,
