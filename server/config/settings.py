@@ -208,6 +208,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
+    "refresh-search-index": {
+        "task": "ringsum.search.tasks.refresh_index",
+        "schedule": crontab(minute="20"),
+    },
     "expire-listings": {
         "task": "ringsum.housing.tasks.expire_listings",
         "schedule": crontab(minute="5"),

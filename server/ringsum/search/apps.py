@@ -1,7 +1,8 @@
 from django.apps import AppConfig
-from django.utils.translation import gettext_lazy as _
 
 
 class SearchConfig(AppConfig):
     name = "ringsum.search"
-    verbose_name = _("Search")
+
+    def ready(self) -> None:
+        from ringsum.search import receivers  # noqa: F401

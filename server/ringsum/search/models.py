@@ -1,0 +1,98 @@
+"""The search index. `ringsum.search.indexing` derives every row from published content."""
+
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+from django.db.models import Q
+
+from ringsum.events.models import Event
+from ringsum.news.models import NewsArticle
+
+MAX_WORD_LENGTH = 40
+# Every search reads a GIN index's whole pending list, whose default limit is 4,096 kB.
+PENDING_LIST_LIMIT_KB = 256
+NOT_ENDED = Q(has_ended=False)
+
+
+def build_trigram_index(name: str, field_name: str, condition: Q | None = None) -> GinIndex:
+    return GinIndex(
+        name=name,
+        fields=[field_name],
+        opclasses=["gin_trgm_ops"],
+        condition=condition,
+        gin_pending_list_limit=PENDING_LIST_LIMIT_KB,
+    )
+
+
+class Document(models.Model):
+    """Normalized text in three fields, each of which includes the one before."""
+
+    title = models.TextField()
+    heading = models.TextField(help_text="Adds the city, and an event's venue and category.")
+    text = models.TextField()
+    city_id = models.CharField(max_length=50, blank=True)
+    city_name = models.CharField(max_length=80, blank=True, help_text="The name when indexed.")
+
+    class Meta:
+        abstract = True
+
+
+class EventDocument(Document):
+    event = models.OneToOneField(Event, models.CASCADE, primary_key=True, related_name="+")
+    category = models.CharField(max_length=12)
+    series_id = models.UUIDField(null=True)
+    starts_at = models.DateTimeField()
+    listed_until = models.DateTimeField()
+    previous_listed_until = models.DateTimeField(
+        null=True, help_text="The end of the series' previous occurrence with the same text."
+    )
+    has_ended = models.BooleanField(
+        help_text="Keeps history out of the partial indexes. May be false for an ended event."
+    )
+
+    class Meta:
+        indexes = [
+            build_trigram_index("event_document_heading", "heading", NOT_ENDED),
+            build_trigram_index("event_document_text", "text", NOT_ENDED),
+            models.Index(
+                name="event_document_start", fields=["starts_at", "event"], condition=NOT_ENDED
+            ),
+            models.Index(name="event_document_end", fields=["listed_until"]),
+        ]
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class ArticleDocument(Document):
+    article = models.OneToOneField(NewsArticle, models.CASCADE, primary_key=True, related_name="+")
+    published_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [
+            build_trigram_index("article_document_heading", "heading"),
+            build_trigram_index("article_document_text", "text"),
+            models.Index(name="article_document_date", fields=["published_at", "article"]),
+        ]
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class VocabularyWord(models.Model):
+    """A lowercase word that occurs or once occurred in a document."""
+
+    word = models.CharField(primary_key=True, max_length=MAX_WORD_LENGTH)
+    deletion_keys = ArrayField(models.TextField())
+
+    class Meta:
+        indexes = [
+            GinIndex(
+                name="vocabulary_deletion_keys",
+                fields=["deletion_keys"],
+                gin_pending_list_limit=PENDING_LIST_LIMIT_KB,
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.word

@@ -1,0 +1,84 @@
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from ringsum.core.days import get_berlin_today, get_day_end, get_day_start
+from ringsum.search.models import NOT_ENDED, ArticleDocument, EventDocument
+from ringsum.search.ranking import find_best_ids
+from ringsum.search.spelling import suggest_queries
+from ringsum.search.terms import parse_terms
+
+MAX_EVENT_COUNT = 50
+MAX_TOPIC_COUNT = 20
+
+
+@dataclass(frozen=True)
+class SearchFilters:
+    city_id: str | None = None
+    date_from: date | None = None
+    date_to: date | None = None
+    category: str | None = None
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    event_ids: list[UUID]
+    article_ids: list[UUID]
+    corrected_query: str | None = None
+
+
+def search_content(query: str, filters: SearchFilters) -> SearchResult:
+    """Search for `query` or, if nothing matches it, for its first correction with a match."""
+    event_ids, article_ids = _find_ids(query, filters)
+    if event_ids or article_ids:
+        return SearchResult(event_ids, article_ids)
+    for corrected_query in suggest_queries(query):
+        event_ids, article_ids = _find_ids(corrected_query, filters)
+        if event_ids or article_ids:
+            return SearchResult(event_ids, article_ids, corrected_query)
+    return SearchResult([], [])
+
+
+def _find_ids(query: str, filters: SearchFilters) -> tuple[list[UUID], list[UUID]]:
+    terms = parse_terms(query)
+    if not terms:
+        return [], []
+    events = _select_event_documents(filters)
+    articles = _select_article_documents(filters)
+    return (
+        find_best_ids(events, terms, limit=MAX_EVENT_COUNT, group_field="series_id"),
+        find_best_ids(articles, terms, limit=MAX_TOPIC_COUNT),
+    )
+
+
+def _select_event_documents(filters: SearchFilters) -> QuerySet[EventDocument]:
+    documents = EventDocument.objects.order_by("starts_at", "pk")
+    if filters.date_from is None or filters.date_from >= get_berlin_today():
+        documents = documents.filter(NOT_ENDED)
+    start = timezone.now()
+    if filters.date_from and filters.date_from != get_berlin_today():
+        start = get_day_start(filters.date_from)
+    is_first_of_series = Q(previous_listed_until=None) | Q(previous_listed_until__lte=start)
+    documents = documents.filter(is_first_of_series, listed_until__gt=start)
+    if filters.date_to:
+        documents = documents.filter(starts_at__lt=get_day_end(filters.date_to))
+    if filters.city_id:
+        documents = documents.filter(city_id=filters.city_id)
+    if filters.category:
+        documents = documents.filter(category=filters.category)
+    return documents
+
+
+def _select_article_documents(filters: SearchFilters) -> QuerySet[ArticleDocument]:
+    documents = ArticleDocument.objects.order_by("-published_at", "-pk")
+    if filters.date_from:
+        documents = documents.filter(published_at__gte=get_day_start(filters.date_from))
+    if filters.date_to:
+        documents = documents.filter(published_at__lt=get_day_end(filters.date_to))
+    if filters.city_id:
+        # State-wide articles have no city.
+        documents = documents.filter(city_id__in=[filters.city_id, ""])
+    return documents

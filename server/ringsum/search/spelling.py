@@ -1,0 +1,84 @@
+"""Spelling correction against the words of indexed content, by symmetric deletion.
+
+Two words that differ by one inserted, dropped, replaced or swapped letter become equal when at
+most one letter is deleted from each, so one index lookup finds every candidate.
+"""
+
+from collections.abc import Iterable
+from itertools import product
+
+from rapidfuzz.distance import OSA
+
+from ringsum.search.models import MAX_WORD_LENGTH, VocabularyWord
+from ringsum.search.normalization import normalize_word, split_words
+from ringsum.search.terms import MAX_TERM_COUNT
+
+MIN_WORD_LENGTH = 4
+MIN_LENGTH_FOR_TWO_EDITS = 8
+MAX_CANDIDATES_PER_WORD = 2
+MAX_SUGGESTION_COUNT = 4
+
+
+def is_correctable(word: str) -> bool:
+    return word.isalpha() and MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH
+
+
+def build_deletion_keys(word: str) -> list[str]:
+    variants = [word, *(word[:index] + word[index + 1 :] for index in range(len(word)))]
+    return sorted({normalize_word(variant) for variant in variants})
+
+
+def add_vocabulary_words(words: Iterable[str]) -> None:
+    correctable_words = set(filter(is_correctable, words))
+    known_words = VocabularyWord.objects.filter(word__in=correctable_words)
+    # Sorted inserts keep concurrent writers from deadlocking on the primary key.
+    new_words = sorted(correctable_words.difference(known_words.values_list("word", flat=True)))
+    VocabularyWord.objects.bulk_create(
+        [VocabularyWord(word=word, deletion_keys=build_deletion_keys(word)) for word in new_words],
+        ignore_conflicts=True,
+        batch_size=2_000,
+    )
+
+
+def count_edits(word: str, candidate: str) -> int:
+    normalized_distance = OSA.distance(normalize_word(word), normalize_word(candidate))
+    return min(OSA.distance(word, candidate), normalized_distance)
+
+
+def select_candidates(word: str, vocabulary: list[str]) -> list[str]:
+    """Return the closest replacements for `word`, or none if it is spelled correctly."""
+    if not is_correctable(word):
+        return []
+    edit_counts = {candidate: count_edits(word, candidate) for candidate in vocabulary}
+    if 0 in edit_counts.values():
+        return []
+    max_edit_count = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    candidates = [candidate for candidate in vocabulary if edit_counts[candidate] <= max_edit_count]
+    # Swapped letters are the likeliest cause, and the first letter is rarely wrong.
+    candidates.sort(
+        key=lambda candidate: (
+            edit_counts[candidate],
+            sorted(candidate) != sorted(word),
+            candidate[0] != word[0],
+            -len(candidate),
+            candidate,
+        )
+    )
+    return candidates[:MAX_CANDIDATES_PER_WORD]
+
+
+def suggest_queries(query: str) -> list[str]:
+    """Return corrected versions of `query`, those with the fewest replaced words first."""
+    words = split_words(query)
+    deletion_keys = [
+        key for word in words if is_correctable(word) for key in build_deletion_keys(word)
+    ]
+    if not deletion_keys or len(words) > MAX_TERM_COUNT:
+        return []
+    matches = VocabularyWord.objects.filter(deletion_keys__overlap=deletion_keys)
+    vocabulary = list(matches.values_list("word", flat=True))
+    alternatives = [[word, *select_candidates(word, vocabulary)] for word in words]
+    _, *suggestions = sorted(
+        product(*alternatives), key=lambda suggestion: len(set(suggestion) - set(words))
+    )
+    return [" ".join(suggestion) for suggestion in suggestions[:MAX_SUGGESTION_COUNT]]
