@@ -349,6 +349,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /search:
+    get:
+      operationId: searchContent
+      description: The best 50 events and 20 articles that contain every word. A series
+        appears once.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - concert
+          - cinema
+          - exhibition
+          - fleamarket
+          - family
+          - nightlife
+          - other
+          type: string
+          minLength: 1
+        description: Does not affect topics.
+      - in: query
+        name: cityId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        description: A Berlin day. Ended events are found only if it is before today.
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        description: A Berlin day, inclusive.
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 80
+        required: true
+      tags:
+      - search
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     ApiError:
@@ -963,3 +1026,22 @@ components:
       - thumbnailUrl
       - url
       - width
+    SearchResults:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsArticle'
+        correctedQuery:
+          type: string
+          nullable: true
+          description: The query that was used instead, if `query` had no match.
+      required:
+      - correctedQuery
+      - events
+      - topics
