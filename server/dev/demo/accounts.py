@@ -1,0 +1,26 @@
+import json
+
+from django.conf import settings
+
+from dev.demo.records import Record, build_id
+from ringsum.accounts.models import User
+
+LOGINS_PATH = settings.BASE_DIR.parent / "dev" / "logins.json"
+
+
+def seed_accounts() -> list[User]:
+    """Create the missing accounts of dev/logins.json and return the members, in its order."""
+    logins = json.loads(LOGINS_PATH.read_bytes())
+    _get_or_create_user(
+        logins["editor"], display_name="Redaktion", is_staff=True, is_superuser=True
+    )
+    return [
+        _get_or_create_user(login, display_name=login["displayName"]) for login in logins["members"]
+    ]
+
+
+def _get_or_create_user(login: Record, **fields: object) -> User:
+    email = login["email"]
+    return User.objects.filter(email=email).first() or User.objects.create_user(
+        email, login["password"], id=build_id("user", email), **fields
+    )
