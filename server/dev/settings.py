@@ -2,6 +2,7 @@
 
 import os
 import tempfile
+import warnings
 from pathlib import Path
 
 os.environ.setdefault("SECRET_KEY", "insecure-key-for-development-and-tests-only")
@@ -42,6 +43,8 @@ STORAGES = {
 }
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
+# Django warns about every file that it serves over ASGI; production serves them over WSGI.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 CELERY_BROKER_URL = "memory://"

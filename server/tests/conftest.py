@@ -2,6 +2,9 @@ import pytest
 from django.core.cache import caches
 from rest_framework.test import APIClient
 
+from ringsum.core.signals import content_changed
+from tests.factories.accounts import UserFactory
+
 
 @pytest.fixture(autouse=True)
 def _isolate_process_state(settings, tmp_path):
@@ -13,3 +16,22 @@ def _isolate_process_state(settings, tmp_path):
 @pytest.fixture
 def api_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def admin_user(db):
+    """Overrides pytest-django's fixture, which `admin_client` signs in."""
+    return UserFactory(email="editor@example.org", is_staff=True, is_superuser=True)
+
+
+@pytest.fixture
+def content_signals():
+    """The keyword arguments of each `content_changed` signal sent during the test."""
+    calls = []
+
+    def record_call(signal, **arguments):
+        calls.append(arguments)
+
+    content_changed.connect(record_call)
+    yield calls
+    content_changed.disconnect(record_call)

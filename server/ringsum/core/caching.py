@@ -48,10 +48,11 @@ def serve_cached_responses(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponseBase:
         body = caches["responses"].get(_get_cache_key(request)) if request.method == "GET" else None
         try:
-            is_current = body is not None and body.version == get_content_version()
+            if body is not None and body.version == get_content_version():
+                return _build_response(request, body)
         except DATABASE_ERRORS:
             return build_unavailable_response()
-        return _build_response(request, body) if is_current else get_response(request)
+        return get_response(request)
 
     return handle_request
 

@@ -116,6 +116,10 @@ def _get_content_field_names(model: type[ContentEntry]) -> list[str]:
 
 
 def _lock_entries(queryset: QuerySet[EntryT]) -> QuerySet[EntryT]:
+    # PostgreSQL cannot lock the rows of a DISTINCT query, which the admin's search can produce.
+    # Any other query is locked directly, so its conditions are checked again after a lock wait.
+    if queryset.query.distinct:
+        queryset = queryset.model._default_manager.filter(id__in=queryset.values("id"))
     # A fixed lock order prevents deadlocks between concurrent bulk writes.
     return queryset.select_for_update(of=["self"], no_key=True).order_by("id")
 

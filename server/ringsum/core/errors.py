@@ -59,8 +59,7 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> HttpRespo
         fields = list(_flatten_field_errors(error.detail))
         response.data = _build_body("invalid", "The request has invalid fields.", fields=fields)
     else:
-        # simplejwt nests the message in a dictionary.
-        detail: Any = error.detail["detail"] if isinstance(error.detail, dict) else error.detail
+        detail = response.data["detail"]
         response.data = _build_body(detail.code, detail, retry_at=_get_retry_time(error))
     return response
 

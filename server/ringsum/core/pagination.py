@@ -17,7 +17,7 @@ class KeysetPagination(BasePagination):
 
     page_size = 20
 
-    def paginate_queryset(
+    def paginate_queryset(  # type: ignore[override]
         self, queryset: QuerySet[Any], request: Request, view: APIView | None = None
     ) -> list[Any]:
         sort_order, id_order = map(str, queryset.query.order_by)
@@ -73,7 +73,7 @@ class KeysetPagination(BasePagination):
 class CountedKeysetPagination(KeysetPagination):
     """Adds `totalCount`, the number of rows on all pages."""
 
-    def paginate_queryset(
+    def paginate_queryset(  # type: ignore[override]
         self, queryset: QuerySet[Any], request: Request, view: APIView | None = None
     ) -> list[Any]:
         page = super().paginate_queryset(queryset, request, view)

@@ -176,8 +176,8 @@ class Event(ContentEntry):
 
     @classmethod
     def derive_fields(cls, entries: Sequence[Self]) -> None:
-        venues = Venue.objects.filter(id__in={event.venue_id for event in entries}).order_by()
-        city_ids = dict(venues.values_list("id", "city_id"))
+        venue_ids = {event.venue_id for event in entries if event.venue_id}
+        city_ids = dict(Venue.objects.filter(id__in=venue_ids).values_list("id", "city_id"))
         for event in entries:
             if event.venue_id:
                 event.city_id = city_ids.get(event.venue_id)

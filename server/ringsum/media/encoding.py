@@ -1,6 +1,7 @@
 """Validation and re-encoding of untrusted image bytes."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -46,7 +47,7 @@ def encode_image(source: IO[bytes], *, formats: Sequence[str] = PHOTO_FORMATS) -
             _("The image has more than %(limit)d megapixels.") % {"limit": MAX_MEGAPIXELS},
             code="too_many_pixels",
         ) from None
-    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError):
+    except (OSError, SyntaxError, ValueError):
         raise ValidationError(
             _("The file is not a readable image (%(formats)s).") % {"formats": ", ".join(formats)},
             code="invalid_image",
@@ -76,9 +77,11 @@ def _convert_to_rgba(picture: Image.Image) -> Image.Image:
         # Pillow clips 16-bit values in a conversion instead of scaling them.
         picture = picture.point(lambda value: value / 256)
     elif (profile := picture.info.get("icc_profile")) and picture.mode in {"RGB", "RGBA"}:
-        ImageCms.profileToProfile(
-            picture, BytesIO(profile), ImageCms.createProfile("sRGB"), inPlace=True
-        )
+        # Like browsers, treat the pixels as sRGB if the profile is unreadable.
+        with suppress(ImageCms.PyCMSError):
+            ImageCms.profileToProfile(
+                picture, BytesIO(profile), ImageCms.createProfile("sRGB"), inPlace=True
+            )
     return picture.convert("RGBA")
 
 

@@ -10,6 +10,4 @@ def serve_image(request: HttpRequest, path: str) -> HttpResponseBase:
     """Serve an image from MEDIA_ROOT where no reverse proxy or S3 store does."""
     response = serve(request, path, document_root=settings.MEDIA_ROOT)
     response["Cache-Control"] = settings.MEDIA_CACHE_CONTROL
-    # JPEG is already compressed, and GZipMiddleware skips responses with this header.
-    response["Content-Encoding"] = "identity"
     return response

@@ -1,0 +1,119 @@
+from ringsum.events.models import Event, Venue
+from tests.factories.events import EventFactory, VenueFactory
+from tests.factories.media import ImageFactory, build_image_file
+from tests.responses import get_admin_form_errors, get_result_values
+
+ADD_URL = "/admin/events/event/add/"
+
+
+def build_form_data(**fields):
+    return {
+        "title": "Hofkonzert",
+        "category": "concert",
+        "status": "published",
+        "venue": VenueFactory().id,
+        "starts_at_0": "2027-05-08",
+        "starts_at_1": "20:00",
+        **fields,
+    }
+
+
+def get_change_url(event):
+    return f"/admin/events/event/{event.id}/change/"
+
+
+def test_added_event_appears_in_the_day_list_with_its_image(admin_client, api_client):
+    api_client.get("/events?date=2027-05-08")
+
+    admin_client.post(ADD_URL, build_form_data(image_upload=build_image_file()))
+
+    [event] = api_client.get("/events?date=2027-05-08").json()["results"]
+    assert (event["title"], event["startsAt"]) == ("Hofkonzert", "2027-05-08T20:00:00+02:00")
+    assert api_client.get(event["thumbnailUrl"])["Content-Type"] == "image/jpeg"
+
+
+def test_form_explains_each_violated_constraint(admin_client):
+    form_data = build_form_data(
+        venue="", is_free="on", price_min="5", ends_at_0="2027-05-08", ends_at_1="19:00"
+    )
+
+    assert get_admin_form_errors(admin_client.post(ADD_URL, form_data)) == {
+        "__all__": [
+            "The end must be after the start.",
+            "A free event cannot have a price.",
+            "Only a draft can be saved without a venue.",
+        ]
+    }
+
+
+def test_form_names_a_missing_start_of_an_all_day_event(admin_client):
+    form_data = build_form_data(is_all_day="on", starts_at_0="", starts_at_1="")
+
+    errors = get_admin_form_errors(admin_client.post(ADD_URL, form_data))
+
+    assert errors == {"starts_at": ["This field is required."]}
+
+
+def test_form_rejects_a_file_that_is_not_an_image(admin_client):
+    form_data = build_form_data(image_upload=build_image_file(image_format="PDF"))
+
+    errors = get_admin_form_errors(admin_client.post(ADD_URL, form_data))
+
+    assert errors == {"image_upload": ["The file is not a readable image (JPEG, PNG, WEBP, GIF)."]}
+
+
+def test_link_without_a_scheme_becomes_https(admin_client):
+    admin_client.post(ADD_URL, build_form_data(ticket_url="example.org/tickets"))
+
+    assert Event.objects.get().ticket_url == "https://example.org/tickets"
+
+
+def test_form_rejects_a_link_that_the_app_would_hide(admin_client):
+    response = admin_client.post(ADD_URL, build_form_data(ticket_url="http://example.org"))
+
+    assert get_admin_form_errors(response) == {
+        "ticket_url": ["The app opens only links that start with https://."]
+    }
+
+
+def test_edit_without_an_upload_keeps_the_image(admin_client):
+    event = EventFactory(image=ImageFactory())
+
+    admin_client.post(get_change_url(event), build_form_data())
+
+    assert Event.objects.values_list("title", "image_id").get() == ("Hofkonzert", event.image_id)
+
+
+def test_image_can_be_removed(admin_client):
+    event = EventFactory(image=ImageFactory())
+
+    admin_client.post(get_change_url(event), build_form_data(remove_image="on"))
+
+    assert Event.objects.get().image is None
+
+
+def test_published_event_cannot_return_to_draft(admin_client):
+    response = admin_client.post(get_change_url(EventFactory()), build_form_data(status="draft"))
+
+    assert list(get_admin_form_errors(response)) == ["status"]
+
+
+def test_only_a_draft_can_be_deleted(admin_client):
+    published = EventFactory()
+
+    for event in (published, EventFactory(status="draft")):
+        admin_client.post(f"/admin/events/event/{event.id}/delete/", {"post": "yes"})
+
+    assert list(Event.objects.all()) == [published]
+
+
+def test_venue_edit_updates_its_events(admin_client, api_client):
+    admin_client.post(ADD_URL, build_form_data())
+    api_client.get("/events?date=2027-05-08")
+    venue = {"name": "Innhalle", "address": "Kai 1", "city": "passau", "lat": 48.5, "lon": 13.4}
+
+    admin_client.post(f"/admin/events/venue/{Venue.objects.get().id}/change/", venue)
+
+    response = api_client.get("/events?date=2027-05-08")
+    assert get_result_values(response, "venueName") == ["Innhalle"]
+    assert get_result_values(response, "cityId") == ["passau"]

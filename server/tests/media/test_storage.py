@@ -1,0 +1,46 @@
+from datetime import timedelta
+
+import pytest
+from django.core.files.storage import default_storage
+from django.utils import timezone
+
+from ringsum.media.models import Image
+from ringsum.media.tasks import delete_unused_images
+from tests.factories.events import EventFactory
+from tests.factories.media import ImageFactory
+
+pytestmark = pytest.mark.django_db
+
+
+def test_image_is_served_uncompressed_with_a_long_cache_lifetime(client):
+    response = client.get(ImageFactory().url, headers={"Accept-Encoding": "gzip"})
+
+    assert response.getvalue()[:3] == b"\xff\xd8\xff"
+    assert response["Cache-Control"] == "public, max-age=604800, immutable"
+
+
+def test_files_are_deleted_only_when_the_deletion_commits(django_capture_on_commit_callbacks):
+    image = ImageFactory()
+
+    with django_capture_on_commit_callbacks(execute=True):
+        image.delete()
+        assert len(default_storage.listdir("images")[1]) == 2
+
+    assert default_storage.listdir("images") == ([], [])
+
+
+def test_storing_an_id_again_keeps_its_url():
+    image = ImageFactory()
+
+    assert ImageFactory(image_id=image.id).url == image.url
+
+
+def test_job_deletes_only_old_images_without_a_reference():
+    used, _unused = ImageFactory.create_batch(2)
+    EventFactory(image=used)
+    Image.objects.update(created_at=timezone.now() - timedelta(days=2))
+    recent = ImageFactory()
+
+    delete_unused_images()
+
+    assert set(Image.objects.all()) == {used, recent}
