@@ -8,6 +8,7 @@ UNFOLD: dict[str, Any] = {
     "SITE_SYMBOL": "radar",
     "SITE_URL": None,
     "SHOW_LANGUAGES": True,
+    "LOGIN": {"form": "ringsum.accounts.forms.EditorLoginForm"},
     "BORDER_RADIUS": "10px",
     "COLORS": {
         "primary": {

@@ -220,6 +220,18 @@ CELERY_BEAT_SCHEDULE = {
         "task": "ringsum.media.tasks.delete_unused_images",
         "schedule": crontab(hour="4", minute="15"),
     },
+    "purge-accounts": {
+        "task": "ringsum.accounts.tasks.purge_expired_records",
+        "schedule": crontab(minute="20"),
+    },
+    "purge-feed": {
+        "task": "ringsum.feed.tasks.purge_expired_records",
+        "schedule": crontab(minute="25"),
+    },
+    "purge-moderation": {
+        "task": "ringsum.moderation.tasks.purge_expired_records",
+        "schedule": crontab(hour="4", minute="30"),
+    },
 }
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
@@ -255,6 +267,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "ringsum.live.schema.add_live_message",
+    ],
     "ENUM_NAME_OVERRIDES": {
         "LegalSlug": "ringsum.core.models.LegalSlug",
         "Language": LANGUAGES,
@@ -266,6 +282,9 @@ SPECTACULAR_SETTINGS = {
         "HousingType": "ringsum.housing.models.HousingType",
         "ListingStatus": "ringsum.housing.models.PUBLIC_LISTING_STATUSES",
         "EnergyCertificateType": "ringsum.housing.models.EnergyCertificateType",
+        "PostStatus": "ringsum.feed.models.API_POST_STATUSES",
+        "ReportReason": "ringsum.feed.models.ReportReason",
+        "ReportTargetType": "ringsum.moderation.models.ReportTargetType",
     },
 }
 

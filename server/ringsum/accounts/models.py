@@ -1,6 +1,8 @@
 import uuid
+from datetime import timedelta
 from typing import Any, ClassVar
 
+from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.core.validators import MinLengthValidator
@@ -10,6 +12,9 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from ringsum.core.models import City
+
+# How long after a sign-in by link the member may set a password without the current one.
+PASSWORD_RESET_WINDOW = timedelta(minutes=30)
 
 
 class UserManager(BaseUserManager["User"]):
@@ -42,6 +47,9 @@ class User(AbstractBaseUser, PermissionsMixin):
     is_active = models.BooleanField(_("active"), default=True)
     is_staff = models.BooleanField(_("editor"), default=False)
     created_at = models.DateTimeField(_("created"), default=timezone.now, editable=False)
+    email_verified_at = models.DateTimeField(_("address confirmed"), null=True, editable=False)
+    terms_accepted_at = models.DateTimeField(_("terms accepted"), null=True, editable=False)
+    suspended_at = models.DateTimeField(_("suspended since"), null=True, editable=False)
 
     objects: ClassVar[UserManager] = UserManager()
 
@@ -64,3 +72,66 @@ class User(AbstractBaseUser, PermissionsMixin):
     def clean(self) -> None:
         super().clean()
         self.email = UserManager.normalize_email(self.email)
+
+    @property
+    def is_suspended(self) -> bool:
+        return self.suspended_at is not None
+
+    @property
+    def accepts_email_links(self) -> bool:
+        """Access to a mailbox must not grant access to an editor's or a deactivated account."""
+        return self.is_active and not self.is_staff and not self.is_superuser
+
+
+class MemberSession(models.Model):
+    """One sign-in in the app. Deleting the row revokes its token."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    is_from_link = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+    @property
+    def requires_current_password(self) -> bool:
+        is_reset = self.is_from_link and timezone.now() < self.created_at + PASSWORD_RESET_WINDOW
+        return self.user.has_usable_password() and not is_reset
+
+
+class LinkPurpose(models.TextChoices):
+    SIGN_IN = "sign_in"
+    DELETE_ACCOUNT = "delete_account"
+
+
+class EmailLink(models.Model):
+    """A single-use link. `token_hash` and `expires_at` are set when the mail is sent."""
+
+    email = models.EmailField(db_index=True)
+    purpose = models.CharField(max_length=20, choices=LinkPurpose)
+    language = models.CharField(max_length=2, choices=settings.LANGUAGES)
+    token_hash = models.CharField(max_length=64, unique=True, null=True, blank=True)
+    expires_at = models.DateTimeField(null=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return f"{self.purpose} {self.pk}"
+
+
+class RateLimitHit(models.Model):
+    key = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        default_permissions = ()
+        indexes = [models.Index(name="rate_limit_hit_window", fields=["key", "expires_at"])]
+
+    def __str__(self) -> str:
+        return self.key

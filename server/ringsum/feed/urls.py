@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.feed import views
+
+urlpatterns = [
+    path("media", views.PhotoUploadView.as_view()),
+    path("posts", views.PostListView.as_view()),
+    path("posts/<uuid:id>", views.PostDetailView.as_view()),
+    path("me/posts", views.OwnPostListView.as_view()),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from ringsum.live.consumers import LiveConsumer
+
+websocket_urlpatterns = [path("live", LiveConsumer.as_asgi())]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringsum.moderation import views
+
+urlpatterns = [
+    path("reports", views.ReportView.as_view()),
+    path("crash-reports", views.CrashReportView.as_view()),
+]

@@ -1,0 +1,36 @@
+from typing import Any
+
+from django import forms
+from django.utils.translation import gettext_lazy as _
+from unfold.forms import AuthenticationForm
+
+from ringsum.accounts.errors import RateLimitError
+from ringsum.accounts.models import UserManager
+from ringsum.accounts.rate_limits import get_network_address, limit_failed_logins
+
+
+class EditorLoginForm(AuthenticationForm):
+    """The admin's login form, under the same limits as POST /auth/login."""
+
+    def clean(self) -> dict[str, Any]:
+        assert self.request is not None
+        try:
+            with limit_failed_logins(
+                email=self.cleaned_data.get("username", ""),
+                network_address=get_network_address(self.request),
+            ):
+                return super().clean()
+        except RateLimitError as error:
+            raise forms.ValidationError(str(error), code="rate_limited") from None
+
+
+class DeletionRequestForm(forms.Form):
+    email = forms.EmailField(
+        label=_("E-mail address"),
+        label_suffix="",
+        max_length=254,
+        widget=forms.EmailInput(attrs={"autocomplete": "email"}),
+    )
+
+    def clean_email(self) -> str:
+        return UserManager.normalize_email(self.cleaned_data["email"])

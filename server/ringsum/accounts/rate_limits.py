@@ -1,0 +1,75 @@
+"""Sliding-window rate limits, counted in PostgreSQL so that they are exact across processes."""
+
+import ipaddress
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import cast
+
+from django.db import connection, transaction
+from django.http import HttpRequest
+from django.utils import timezone
+from django.utils.crypto import salted_hmac
+from rest_framework.request import Request
+from rest_framework.throttling import BaseThrottle
+
+from ringsum.accounts.errors import RateLimitError
+from ringsum.accounts.models import RateLimitHit
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+    def consume(self, subject: object) -> RateLimitHit:
+        """Count one hit for `subject`, or raise RateLimitError if the window is full.
+
+        The stored key is an HMAC, so the table holds no e-mail or network address.
+        """
+        key = salted_hmac(self.name, str(subject), algorithm="sha256").hexdigest()
+        with transaction.atomic():
+            with connection.cursor() as cursor:
+                cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
+            now = timezone.now()
+            expiry_times = list(
+                RateLimitHit.objects.filter(key=key, expires_at__gt=now)
+                .order_by("-expires_at")
+                .values_list("expires_at", flat=True)[: self.max_count]
+            )
+            if len(expiry_times) == self.max_count:
+                raise RateLimitError(retry_at=expiry_times[-1])
+            return RateLimitHit.objects.create(key=key, expires_at=now + self.window)
+
+
+FAILED_LOGINS_PER_NETWORK = RateLimit("login.network", 30, timedelta(minutes=15))
+FAILED_LOGINS_PER_EMAIL = RateLimit("login.email", 10, timedelta(minutes=15))
+SIGN_UPS_PER_NETWORK = RateLimit("sign-up.network", 20, timedelta(hours=1))
+MAILS_PER_NETWORK = RateLimit("mail.network", 20, timedelta(hours=1))
+MAILS_PER_EMAIL = RateLimit("mail.email", 5, timedelta(hours=1))
+
+
+@contextmanager
+def limit_failed_logins(*, email: str, network_address: str) -> Iterator[None]:
+    """Count a password check before it runs, and refund it unless the block raises."""
+    network_hit = FAILED_LOGINS_PER_NETWORK.consume(network_address)
+    email_hit = FAILED_LOGINS_PER_EMAIL.consume(email.lower())
+    yield
+    RateLimitHit.objects.filter(pk__in=[network_hit.pk, email_hit.pk]).delete()
+
+
+def get_network_address(request: HttpRequest) -> str:
+    """Return the client's IPv4 address or IPv6 /64 prefix, honouring DRF's NUM_PROXIES."""
+    client_address = BaseThrottle().get_ident(cast("Request", request))
+    try:
+        address = ipaddress.IPv6Address(client_address)
+    except ipaddress.AddressValueError:
+        return client_address
+    return str(
+        address.ipv4_mapped
+        or ipaddress.IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    )
