@@ -4,6 +4,128 @@ info:
   version: 1.0.0
   description: Events, news, housing and the members' feed for Bavaria.
 paths:
+  /auth/login:
+    post:
+      operationId: logIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LogInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/logout:
+    post:
+      operationId: logOut
+      description: Base class of the views that read the session token. By default
+        they require one.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/magic:
+    post:
+      operationId: requestMagicLink
+      description: Send a sign-in link in the language of Accept-Language. All addresses
+        get one reply.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/magic/redeem:
+    post:
+      operationId: redeemMagicLink
+      description: Sign in. A new address gets 409 `profile_required`, which leaves
+        the token valid.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedeemMagicLinkRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkSession'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/signup:
+    post:
+      operationId: signUp
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /cities:
     get:
       operationId: listCities
@@ -55,6 +177,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedContentChangeList'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /crash-reports:
+    post:
+      operationId: createCrashReport
+      tags:
+      - crash-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrashReportRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -285,6 +429,177 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /me:
+    get:
+      operationId: getProfile
+      description: Base class of the views that read the session token. By default
+        they require one.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateProfile
+      description: Base class of the views that read the session token. By default
+        they require one.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteAccount
+      description: Base class of the views that read the session token. By default
+        they require one.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/export:
+    get:
+      operationId: exportAccount
+      description: Base class of the views that read the session token. By default
+        they require one.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountExport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/password:
+    put:
+      operationId: changePassword
+      description: Set the password. Every token is revoked, and the reply carries
+        a new one.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/posts:
+    get:
+      operationId: listOwnPosts
+      description: The member's posts, hidden and removed ones included, newest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        description: The value from the previous page's `nextPageUrl`.
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPostList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /media:
+    post:
+      operationId: uploadPhoto
+      description: Store a JPEG or PNG. It is deleted unless a post uses it within
+        24 hours.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /news:
     get:
       operationId: listNews
@@ -343,6 +658,186 @@ paths:
               schema:
                 $ref: '#/components/schemas/NewsArticle'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /posts:
+    get:
+      operationId: listPosts
+      description: Visible posts, newest first.
+      parameters:
+      - in: query
+        name: cityId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+      - name: cursor
+        in: query
+        required: false
+        description: The value from the previous page's `nextPageUrl`.
+        schema:
+          type: string
+      tags:
+      - posts
+      security:
+      - sessionToken: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPostList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createPost
+      description: Create a post. A repeated Idempotency-Key updates the post that
+        it created.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostContentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /posts/{id}:
+    get:
+      operationId: getPost
+      description: Base class of the views that read the session token. By default
+        they require one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - sessionToken: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updatePost
+      description: Base class of the views that read the session token. By default
+        they require one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPostContentRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deletePost
+      description: Base class of the views that read the session token. By default
+        they require one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports:
+    post:
+      operationId: createReport
+      description: Report an event, a post or a listing. A repeated report succeeds
+        and counts once.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      - {}
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -414,6 +909,64 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    AccountExport:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        homeCityId:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        emailVerifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+        termsAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        suspendedAt:
+          type: string
+          format: date-time
+          nullable: true
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedSession'
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedPost'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedPhoto'
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedReport'
+      required:
+      - createdAt
+      - displayName
+      - email
+      - emailVerifiedAt
+      - homeCityId
+      - photos
+      - posts
+      - reports
+      - sessions
+      - suspendedAt
+      - termsAcceptedAt
+      - userId
     ApiError:
       type: object
       properties:
@@ -503,6 +1056,28 @@ components:
       - let
       - published
       type: string
+    CrashReportRequest:
+      type: object
+      properties:
+        installId:
+          type: string
+          format: uuid
+        message:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        stack:
+          type: string
+          maxLength: 20000
+        appVersion:
+          type: string
+          maxLength: 40
+        platform:
+          type: string
+          maxLength: 40
+      required:
+      - installId
+      - message
     EnergyCertificate:
       type: object
       properties:
@@ -754,6 +1329,87 @@ components:
       - title
       - updatedAt
       - venueName
+    ExportedPhoto:
+      type: object
+      properties:
+        postId:
+          type: string
+          format: uuid
+          nullable: true
+        url:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - postId
+      - url
+    ExportedPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        cityId:
+          type: string
+        text:
+          type: string
+          nullable: true
+        status:
+          type: string
+        reviewReason:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - cityId
+      - createdAt
+      - editedAt
+      - id
+      - reviewReason
+      - status
+      - text
+    ExportedReport:
+      type: object
+      properties:
+        targetType:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+        details:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - details
+      - reason
+      - targetId
+      - targetType
+    ExportedSession:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+        isFromLink:
+          type: boolean
+      required:
+      - createdAt
+      - isFromLink
     FieldError:
       type: object
       properties:
@@ -918,12 +1574,52 @@ components:
       - privacy
       - terms
       type: string
+    LinkSession:
+      type: object
+      properties:
+        token:
+          type: string
+          readOnly: true
+        profile:
+          $ref: '#/components/schemas/Profile'
+        wasPasswordCleared:
+          type: boolean
+          readOnly: true
+      required:
+      - profile
+      - token
+      - wasPasswordCleared
     ListingStatus:
       enum:
       - active
       - let
       - expired
       type: string
+    LogInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    MagicLinkRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     NewsArticle:
       type: object
       properties:
@@ -1006,6 +1702,59 @@ components:
         nextPageUrl:
           type: string
           nullable: true
+    PaginatedPostList:
+      type: object
+      required:
+      - results
+      - nextPageUrl
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextPageUrl:
+          type: string
+          nullable: true
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          nullable: true
+          maxLength: 256
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - newPassword
+    PatchedPostContentRequest:
+      type: object
+      properties:
+        cityId:
+          type: string
+          minLength: 1
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 4
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 40
+        homeCityId:
+          type: string
+          minLength: 1
+          nullable: true
     Photo:
       type: object
       properties:
@@ -1026,6 +1775,176 @@ components:
       - thumbnailUrl
       - url
       - width
+    PhotoUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    Post:
+      type: object
+      description: A post. Only its author receives one that is hidden or removed,
+        with `reviewReason` set.
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/PostAuthor'
+        cityId:
+          type: string
+        text:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        status:
+          $ref: '#/components/schemas/PostStatus'
+        reviewReason:
+          allOf:
+          - $ref: '#/components/schemas/ReportReason'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - author
+      - cityId
+      - createdAt
+      - editedAt
+      - id
+      - photos
+      - reviewReason
+      - status
+      - text
+    PostAuthor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+    PostContentRequest:
+      type: object
+      properties:
+        cityId:
+          type: string
+          minLength: 1
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 4
+      required:
+      - cityId
+      - text
+    PostStatus:
+      enum:
+      - visible
+      - hidden
+      - removed
+      type: string
+    Profile:
+      type: object
+      description: The signed-in member's own profile.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        homeCityId:
+          type: string
+          nullable: true
+        email:
+          type: string
+          format: email
+        createdAt:
+          type: string
+          format: date-time
+        hasPassword:
+          type: boolean
+        requiresCurrentPassword:
+          type: boolean
+        isSuspended:
+          type: boolean
+      required:
+      - createdAt
+      - displayName
+      - email
+      - hasPassword
+      - homeCityId
+      - isSuspended
+      - requiresCurrentPassword
+      - userId
+    RedeemMagicLinkRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 40
+        acceptsTerms:
+          type: boolean
+      required:
+      - token
+    ReportReason:
+      enum:
+      - incorrect
+      - outdated
+      - spam
+      - scam
+      - offensive
+      - illegal
+      - other
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/ReportTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        details:
+          type: string
+          maxLength: 500
+        installId:
+          type: string
+          format: uuid
+          description: Required without a session token, and refused with one.
+      required:
+      - reason
+      - targetId
+      - targetType
+    ReportTargetType:
+      enum:
+      - event
+      - post
+      - housing
+      type: string
     SearchResults:
       type: object
       properties:
@@ -1045,3 +1964,89 @@ components:
       - correctedQuery
       - events
       - topics
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+          readOnly: true
+        profile:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - profile
+      - token
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 40
+        acceptsTerms:
+          type: boolean
+      required:
+      - acceptsTerms
+      - displayName
+      - email
+      - password
+    LiveMessage:
+      description: A JSON text frame that the server sends on the WebSocket /live.
+      oneOf:
+      - type: object
+        properties:
+          type:
+            enum:
+            - postCreated
+            type: string
+          id:
+            type: string
+          cityId:
+            type: string
+          authorId:
+            type: string
+        required:
+        - authorId
+        - cityId
+        - id
+        - type
+      - type: object
+        properties:
+          type:
+            enum:
+            - postRemoved
+            type: string
+          ids:
+            type: array
+            items:
+              type: string
+        required:
+        - ids
+        - type
+      - type: object
+        properties:
+          type:
+            enum:
+            - eventChanged
+            type: string
+          ids:
+            type: array
+            items:
+              type: string
+            nullable: true
+        required:
+        - ids
+        - type
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
