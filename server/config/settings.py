@@ -184,6 +184,18 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
         },
     }
 
+# Links that open the app
+
+# Each id has the form "<team id>.<bundle identifier>".
+IOS_APP_IDS: list[str] = env.list("IOS_APP_IDS", default=[])
+ANDROID_PACKAGE_NAME: str = env.str("ANDROID_PACKAGE_NAME", default="de.ringsum.app")
+# SHA-256 fingerprints of the signing certificates, as colon-separated hexadecimal pairs.
+ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = env.list(
+    "ANDROID_CERTIFICATE_FINGERPRINTS", default=[]
+)
+APP_STORE_URL: str = env.str("APP_STORE_URL", default="")
+PLAY_STORE_URL: str = env.str("PLAY_STORE_URL", default="")
+
 # Mail
 
 _smtp = env.email_url("EMAIL_URL", default="smtp://localhost:25")
