@@ -8,7 +8,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from ringsum.core.caching import render_cached_json
-from ringsum.core.models import City, LegalPage, LegalSlug
+from ringsum.core.models import City, LegalSlug
+from ringsum.core.selectors import find_legal_page
 from ringsum.core.serializers import ApiSerializer, parse_query
 
 
@@ -63,8 +64,7 @@ class LegalPageView(APIView):
 
     def get(self, request: Request, slug: str) -> Response:
         language = parse_query(request, LegalQuerySerializer)["language"]
-        pages = LegalPage.objects.filter(slug=slug)
-        page = pages.filter(language=language).first() or pages.first()
+        page = find_legal_page(slug=slug, language=language)
         if page is None:
             raise Http404
         return Response(LegalPageSerializer(page).data)
