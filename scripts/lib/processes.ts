@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import { ROOT_DIRECTORY } from './paths';
 import { ScriptError } from './ScriptError';
@@ -26,12 +27,17 @@ export function startProcess(
   return child;
 }
 
-/** Resolves when `child` exits with code 0, and rejects on any other exit. */
+/** Rejects unless `child` exits with code 0. A piped stderr becomes the error's message. */
 export async function waitForSuccess(child: ChildProcess): Promise<void> {
-  const [exitCode, signal] = await once(child, 'exit');
+  const [[exitCode, signal], stderr] = await Promise.all([
+    once(child, 'exit'),
+    child.stderr ? text(child.stderr) : '',
+  ]);
   if (exitCode !== 0) {
     const commandLine = [path.basename(child.spawnfile), ...child.spawnargs.slice(1)].join(' ');
-    throw new ScriptError(`"${commandLine}" exited with ${signal ?? `code ${exitCode}`}.`);
+    throw new ScriptError(
+      stderr.trim() || `"${commandLine}" exited with ${signal ?? `code ${exitCode}`}.`,
+    );
   }
 }
 

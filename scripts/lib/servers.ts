@@ -13,7 +13,7 @@ interface DatabaseOptions {
 /** Creates the database if it is missing, migrates it and adds the demo content. */
 export async function prepareDatabase({ env, dropExisting }: DatabaseOptions = {}): Promise<void> {
   const createArgs = ['-m', 'dev.create_database', ...(dropExisting ? ['--drop-existing'] : [])];
-  await waitForSuccess(startPython(createArgs, { env }));
+  await waitForSuccess(startPython(createArgs, { env, stdio: 'pipe' }));
   await runManagementCommand(['migrate', '--no-input', '--verbosity', '0'], { env });
   await runManagementCommand(['seed_demo'], { env });
 }
