@@ -1,0 +1,3 @@
+export function DeviceEventMap(): null {
+  return null;
+}

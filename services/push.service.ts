@@ -1,0 +1,3 @@
+export function createPushService(apiUrl: string): object {
+  return { apiUrl };
+}

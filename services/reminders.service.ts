@@ -1,0 +1,51 @@
+import * as Notifications from 'expo-notifications';
+
+import type { ReminderService } from './types/reminders';
+
+const CHANNEL_ID = 'reminders';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+export const reminderService: ReminderService = {
+  async requestPermission(channelName) {
+    // Android 13 and later show the permission prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  async replaceAll(reminders) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const { eventId, title, body, triggerMs } of reminders) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: eventId,
+        content: { title, body, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: triggerMs,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  },
+
+  onOpen(listener) {
+    function reportResponse(response: Notifications.NotificationResponse | null): void {
+      if (response === null) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.identifier);
+    }
+    reportResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportResponse);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,3 @@
+export type TokenStorage = object;
+export type PhotoService = object;
+export type PushService = object;

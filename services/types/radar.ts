@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+export type MapComponent = ComponentType;
+export type LocationService = object;

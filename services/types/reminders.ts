@@ -1,0 +1,15 @@
+export interface Reminder {
+  eventId: string;
+  title: string;
+  body: string;
+  triggerMs: number;
+}
+
+export interface ReminderService {
+  /** Asks for the notification permission if it is undecided; resolves to whether it is granted. */
+  requestPermission: (channelName: string) => Promise<boolean>;
+  /** Makes `reminders` the complete set of pending notifications. */
+  replaceAll: (reminders: Reminder[]) => Promise<void>;
+  /** Reports tapped reminders, also one that launched the app. Returns the unsubscribe function. */
+  onOpen: (listener: (eventId: string) => void) => () => void;
+}
