@@ -1,0 +1,3 @@
+export function useNewListingCount(): number {
+  return 0;
+}

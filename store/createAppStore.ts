@@ -1,0 +1,48 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import type { Services } from '@/services/types';
+
+import { baseApi } from './api/baseApi';
+import { CacheStorage } from './persistence/cacheStorage';
+import { restoreCache } from './persistence/offlineCache';
+import { persistState } from './persistence/persistState';
+import { loadFavourites } from './persistence/storedFavourites';
+import { loadStoredSlices } from './persistence/storedSlices';
+import { rootReducer, type RootState } from './rootReducer';
+import { setCityId } from './slices/browse';
+import { selectSettings } from './slices/settings';
+import type { AppDispatch, AppStore } from './types';
+
+/** Creates the store with everything that the phone has stored, before the first render. */
+export async function createAppStore(services: Services): Promise<AppStore> {
+  const { storage } = services;
+  const cacheStorage = new CacheStorage(storage);
+  // Favourites have a key each, so a session that starts without them overwrites none.
+  const [slices, favourites, cachedTexts] = await Promise.all([
+    loadStoredSlices(storage),
+    loadFavourites(storage).catch(() => ({})),
+    cacheStorage.readAll().catch(() => []),
+  ]);
+  const loadedData = { ...slices.state, favourites };
+
+  const listener = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: loadedData,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk every cached event on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listener.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  store.dispatch(restoreCache(cachedTexts));
+  store.dispatch(setCityId(selectSettings(store.getState()).defaultCityId));
+  const { unreadableNames } = slices;
+  persistState(listener.startListening, { storage, cacheStorage, loadedData, unreadableNames });
+  return store;
+}

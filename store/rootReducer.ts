@@ -1,0 +1,35 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/baseApi';
+import { blockedAuthorsSlice } from './slices/blockedAuthors';
+import { browseSlice } from './slices/browse';
+import { clockSlice } from './slices/clock';
+import { connectivitySlice } from './slices/connectivity';
+import { draftSlice } from './slices/draft';
+import { favouritesSlice } from './slices/favourites';
+import { housingFiltersSlice } from './slices/housingFilters';
+import { openedEntriesSlice } from './slices/openedEntries';
+import { recentSearchesSlice } from './slices/recentSearches';
+import { savedSearchesSlice } from './slices/savedSearches';
+import { sessionSlice } from './slices/session';
+import { settingsSlice } from './slices/settings';
+import { toastSlice } from './slices/toast';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  blockedAuthorsSlice,
+  browseSlice,
+  clockSlice,
+  connectivitySlice,
+  draftSlice,
+  favouritesSlice,
+  housingFiltersSlice,
+  openedEntriesSlice,
+  recentSearchesSlice,
+  savedSearchesSlice,
+  sessionSlice,
+  settingsSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

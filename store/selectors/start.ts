@@ -1,0 +1,58 @@
+import type { EventSummary } from '@/store/api/generated';
+import { selectEventFilters, selectExpandedDates } from '@/store/slices/browse';
+import { selectNowMs, selectToday } from '@/store/slices/clock';
+import { addDays } from '@/utils/berlinTime';
+import { matchesFilters } from '@/utils/eventFilters';
+import { buildEventListItems } from '@/utils/eventListItems';
+import { findQuickIdeas, type ScheduledEvent } from '@/utils/eventSchedule';
+
+import { createSelector } from './createSelector';
+import { selectDay, selectDayWindow, selectEventsOfDates, selectFilteredEvents } from './events';
+
+/** Keeps one date of each series, and puts long-running events after the others. */
+function toCarouselEvents(events: ScheduledEvent[]): EventSummary[] {
+  const firstBySeries = new Map<string, EventSummary>();
+  for (const { event } of events) {
+    const key = event.seriesId ?? event.id;
+    if (!firstBySeries.has(key)) firstBySeries.set(key, event);
+  }
+  return [...firstBySeries.values()].sort(
+    (first, second) => Number(first.isLongRunning) - Number(second.isLongRunning),
+  );
+}
+
+export const selectHighlights = createSelector([selectFilteredEvents], (events) =>
+  toCarouselEvents(events.filter(({ event }) => event.isHighlight)),
+);
+
+/** Empty under "Free only", where the row would repeat the list below it. */
+export const selectFreeEvents = createSelector(
+  [selectFilteredEvents, selectEventFilters],
+  (events, { price }) =>
+    price === 'free' ? [] : toCarouselEvents(events.filter(({ event }) => event.isFree)),
+);
+
+const selectQuickIdeaDates = createSelector([selectDay, selectToday], (day, today) =>
+  day === 'today' ? [today, addDays(today, 1)] : [],
+);
+
+export const selectQuickIdeas = createSelector(
+  [
+    (state) => selectEventsOfDates(state, selectQuickIdeaDates(state)),
+    selectEventFilters,
+    selectNowMs,
+  ],
+  (events, filters, nowMs) =>
+    toCarouselEvents(
+      findQuickIdeas(
+        events.filter(({ event }) => matchesFilters(event, filters)),
+        nowMs,
+      ),
+    ),
+);
+
+export const selectEventListItems = createSelector(
+  [selectFilteredEvents, selectDayWindow, selectEventFilters, selectExpandedDates],
+  (events, { dates }, { category }, expandedDates) =>
+    buildEventListItems(events, { dates, expandedDates, collapsesLongRunning: category === null }),
+);

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { contentApi } from '@/store/api/contentApi';
+import { type Entry, getEntryKey } from '@/utils/entries';
+
+export type Favourite = Entry & { itemId: string; savedAt: string };
+
+/** Keyed by `getEntryKey`. */
+export type Favourites = Record<string, Favourite>;
+
+const initialState: Favourites = {};
+
+function replaceSnapshot(state: Favourites, entry: Entry): void {
+  const key = getEntryKey(entry.itemType, entry.snapshot.id);
+  const favourite = state[key];
+  if (favourite) state[key] = { ...favourite, ...entry };
+}
+
+export const favouritesSlice = createSlice({
+  name: 'favourites',
+  initialState,
+  reducers: {
+    addFavourite(state, { payload: favourite }: PayloadAction<Favourite>) {
+      state[getEntryKey(favourite.itemType, favourite.itemId)] = favourite;
+    },
+    removeFavourite(state, { payload: key }: PayloadAction<string>) {
+      delete state[key];
+    },
+    clearFavourites: () => ({}),
+  },
+  extraReducers: (builder) => {
+    const { getEvent, getArticle, getListing } = contentApi.endpoints;
+    builder
+      .addMatcher(getEvent.matchFulfilled, (state, { payload }) =>
+        replaceSnapshot(state, { itemType: 'event', snapshot: payload }),
+      )
+      .addMatcher(getArticle.matchFulfilled, (state, { payload }) =>
+        replaceSnapshot(state, { itemType: 'news', snapshot: payload }),
+      )
+      .addMatcher(getListing.matchFulfilled, (state, { payload }) =>
+        replaceSnapshot(state, { itemType: 'housing', snapshot: payload }),
+      );
+  },
+  selectors: {
+    selectFavourites: (state) => state,
+    selectFavourite: (state, key: string) => state[key],
+  },
+});
+
+export const { addFavourite, removeFavourite, clearFavourites } = favouritesSlice.actions;
+export const { selectFavourites, selectFavourite } = favouritesSlice.selectors;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const housingFiltersSlice = createSlice({
+  name: 'housingFilters',
+  initialState: {},
+  reducers: {},
+});
