@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, spacing } from '@/constants/theme';
+import { useOpenEntry } from '@/hooks/useEntry';
+import type { Entry } from '@/utils/entries';
+import { joinParts } from '@/utils/text';
+
+import { SaveButton } from './SaveButton';
+
+const THUMBNAIL_SIZE = 76;
+
+interface EntryRowProps {
+  entry: Entry;
+  /** A picture that fills its parent. */
+  thumbnail: ReactNode;
+  /** The emphasized start of the first line, such as the time. */
+  lead: string;
+  /** The rest of the first line. */
+  context: string;
+  title: string;
+  /** The last line. */
+  children: ReactNode;
+  /** The content of `children` as text, for screen readers. */
+  summary: string;
+  /** Greys the row out. */
+  isPast?: boolean;
+}
+
+/** The compact card of an entry, which opens it and saves it. */
+export function EntryRow({
+  entry,
+  thumbnail,
+  lead,
+  context,
+  title,
+  children,
+  summary,
+  isPast,
+}: EntryRowProps): ReactElement {
+  const openEntry = useOpenEntry();
+  return (
+    <Card>
+      <Touchable
+        accessibilityLabel={joinParts([title, lead, context, summary])}
+        onPress={() => openEntry(entry)}
+        style={styles.body}
+      >
+        <View style={[styles.thumbnail, isPast && styles.pastThumbnail]}>{thumbnail}</View>
+        <View style={styles.texts}>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text variant="captionStrong" color={isPast ? 'secondaryText' : 'accent'}>
+              {lead}
+            </Text>
+            {context && ` · ${context}`}
+          </Text>
+          <Text variant="strong" color={isPast ? 'secondaryText' : 'text'} numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.lastLine}>{children}</View>
+        </View>
+      </Touchable>
+      <View style={styles.saveButton}>
+        <SaveButton entry={entry} title={title} />
+      </View>
+    </Card>
+  );
+}
+
+const SAVE_BUTTON_CLEARANCE = 32;
+
+const styles = StyleSheet.create({
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radius.thumbnail,
+    overflow: 'hidden',
+  },
+  pastThumbnail: { opacity: 0.45, filter: 'grayscale(1)' },
+  texts: { flex: 1, gap: 2 },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: 2,
+    marginRight: SAVE_BUTTON_CLEARANCE,
+  },
+  saveButton: { position: 'absolute', right: 0, bottom: 0 },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DetailPlaceholder } from '@/components/entries/DetailPlaceholder';
+import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
+import { ReportLink } from '@/components/entries/ReportLink';
+import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useLocalSnapshot } from '@/hooks/useEntry';
+import { useTranslator } from '@/hooks/useTranslator';
+import { contentApi } from '@/store/api/contentApi';
+import { isEventDetail } from '@/utils/entries';
+import { formatShareSummary } from '@/utils/eventLabels';
+import { getHttpsUrl } from '@/utils/links';
+
+import { EventActions } from './EventActions';
+import { EventBadges } from './EventBadges';
+import { EventDescription } from './EventDescription';
+import { EventFacts } from './EventFacts';
+import { EventPicture } from './EventPicture';
+
+export function EventDetailScreen({ eventId }: { eventId: string }): ReactElement {
+  const translator = useTranslator();
+  const { openLink } = useDeviceActions();
+  const { currentData, error, refetch } = contentApi.endpoints.getEvent.useQuery({ id: eventId });
+  const localEvent = useLocalSnapshot('event', eventId);
+  const event = currentData ?? localEvent;
+  if (!event) return <DetailPlaceholder error={error} onRetry={refetch} />;
+
+  const detail = isEventDetail(event) ? event : undefined;
+  const ticketUrl = event.status === 'published' ? getHttpsUrl(detail?.ticketUrl) : null;
+  const organiserUrl = getHttpsUrl(detail?.organiserUrl);
+
+  return (
+    <DetailScreen
+      entry={{ itemType: 'event', snapshot: event }}
+      title={event.title}
+      shareSummary={formatShareSummary(event, translator)}
+      hero={
+        <EventPicture
+          event={event}
+          url={event.imageUrl}
+          previewUrl={event.thumbnailUrl}
+          coverIconSize={72}
+          hasScrim
+          style={styles.hero}
+        >
+          <Text variant="title" color="onImage" accessibilityRole="header">
+            {event.title}
+          </Text>
+        </EventPicture>
+      }
+      footer={<EventActions event={event} ticketUrl={ticketUrl} organiserUrl={organiserUrl} />}
+    >
+      <EventBadges event={event} />
+      <EventFacts event={event} hasTicketLink={ticketUrl !== null} />
+      <EventDescription
+        description={detail?.description}
+        hasFailed={error !== undefined}
+        onRetry={refetch}
+      />
+      {ticketUrl !== null && organiserUrl !== null && (
+        <Card>
+          <InfoRow
+            icon="web"
+            title={translator.t('events.detail.organiser')}
+            subtitle={new URL(organiserUrl).hostname}
+            onPress={() => openLink(organiserUrl)}
+          />
+        </Card>
+      )}
+      <ReportLink targetType="event" targetId={event.id} />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    minHeight: HERO_HEIGHT,
+    justifyContent: 'flex-end',
+    padding: spacing.lg,
+    paddingTop: HERO_HEIGHT / 2,
+  },
+});

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EntryRow } from '@/components/entries/EntryRow';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { useEventLabels } from '@/hooks/useEventLabels';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { EventSummary } from '@/store/api/generated';
+import type { BerlinDate } from '@/utils/berlinTime';
+import { formatDistance } from '@/utils/distance';
+import { getKnownCategory } from '@/utils/eventFilters';
+import { formatWithdrawal } from '@/utils/eventLabels';
+import { joinParts } from '@/utils/text';
+
+import { EventPicture } from './EventPicture';
+
+interface EventRowProps {
+  event: EventSummary;
+  /** The date that the surrounding list names; without it the row names the event's day. */
+  listDate?: BerlinDate;
+  distanceMeters?: number;
+  /** Shows the category cover, so that no image request reveals which rows are on screen. */
+  hidesImage?: boolean;
+  isPast?: boolean;
+}
+
+export const EventRow = memo(function EventRow(props: EventRowProps): ReactElement {
+  const { event, listDate, distanceMeters, hidesImage, isPast } = props;
+  const translator = useTranslator();
+  const labels = useEventLabels(event, listDate);
+  const withdrawal = formatWithdrawal(event, translator);
+  const context =
+    distanceMeters === undefined
+      ? labels.location
+      : joinParts([formatDistance(distanceMeters, translator), event.venueName]);
+
+  return (
+    <EntryRow
+      entry={{ itemType: 'event', snapshot: event }}
+      thumbnail={
+        <EventPicture
+          event={event}
+          url={hidesImage ? null : event.thumbnailUrl}
+          style={styles.picture}
+        />
+      }
+      lead={labels.start}
+      context={context}
+      title={event.title}
+      summary={joinParts([withdrawal ?? labels.category, labels.price])}
+      isPast={isPast}
+    >
+      {withdrawal ? (
+        <Badge label={withdrawal} color="danger" />
+      ) : (
+        <Badge label={labels.category} color={isPast ? 'other' : getKnownCategory(event)} />
+      )}
+      {event.isFree ? (
+        <Badge label={labels.price} color={isPast ? 'other' : 'success'} />
+      ) : (
+        <Text variant="label" color="secondaryText">
+          {labels.price}
+        </Text>
+      )}
+    </EntryRow>
+  );
+});
+
+const styles = StyleSheet.create({ picture: { flex: 1 } });

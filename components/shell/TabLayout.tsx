@@ -1,0 +1,80 @@
+import { selectionAsync } from 'expo-haptics';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { fonts, typography } from '@/constants/theme';
+import { useNewListingCount } from '@/hooks/useNewListingCount';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
+
+const TAB_BAR_HEIGHT = 64;
+
+const TABS = [
+  {
+    name: 'index',
+    titleKey: 'events.title',
+    icon: 'home-variant-outline',
+    activeIcon: 'home-variant',
+  },
+  { name: 'radar', titleKey: 'radar.title', icon: 'radar', activeIcon: 'radar' },
+  {
+    name: 'news',
+    titleKey: 'news.title',
+    icon: 'newspaper-variant-outline',
+    activeIcon: 'newspaper-variant',
+  },
+  {
+    name: 'feed',
+    titleKey: 'feed.title',
+    icon: 'image-multiple-outline',
+    activeIcon: 'image-multiple',
+  },
+  { name: 'housing', titleKey: 'housing.title', icon: 'key-outline', activeIcon: 'key' },
+] as const;
+
+export function TabLayout(): ReactElement {
+  const { t } = useTranslator();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const badgeCounts: Record<string, number> = { housing: useNewListingCount() };
+  return (
+    <Tabs
+      screenListeners={{ tabPress: () => void selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...typography.label, fontSize: 11, fontWeight: 'normal' },
+        tabBarBadgeStyle: {
+          fontFamily: fonts.semiBold,
+          color: colors.onAccent,
+          backgroundColor: colors.accent,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
+      }}
+    >
+      {TABS.map(({ name, titleKey, icon, activeIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(titleKey),
+            tabBarAccessibilityLabel: t(titleKey),
+            tabBarBadge: badgeCounts[name] || undefined,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? activeIcon : icon}
+                size={28}
+                color={focused ? 'accent' : 'secondaryText'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EventPicture } from '@/components/events/EventPicture';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/theme';
+import { useEventLabels } from '@/hooks/useEventLabels';
+import type { EventSummary } from '@/store/api/generated';
+import type { BerlinDate } from '@/utils/berlinTime';
+import { joinParts } from '@/utils/text';
+
+import { EventTouchable } from './EventTouchable';
+
+interface HighlightCardProps {
+  event: EventSummary;
+  listDate?: BerlinDate;
+}
+
+export const HighlightCard = memo(function HighlightCard({
+  event,
+  listDate,
+}: HighlightCardProps): ReactElement {
+  const { start, location, category, price } = useEventLabels(event, listDate);
+  return (
+    <EventTouchable event={event} details={[start, location, category, price]}>
+      <EventPicture
+        event={event}
+        url={event.imageUrl}
+        previewUrl={event.thumbnailUrl}
+        coverIconSize={44}
+        hasScrim
+        style={styles.picture}
+      >
+        <View style={styles.badges}>
+          <Badge label={category} color="onImage" />
+          <Badge label={price} color="onImage" />
+        </View>
+        <View>
+          <Text variant="heading" color="onImage" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="caption" color="onImage" numberOfLines={1}>
+            {joinParts([start, location])}
+          </Text>
+        </View>
+      </EventPicture>
+    </EventTouchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  picture: {
+    flexGrow: 1,
+    minHeight: 184,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useTranslator } from '@/hooks/useTranslator';
+import { getHttpStatus, isUnreachableError, type QueryError } from '@/store/api/requestError';
+
+import { EmptyState } from './EmptyState';
+
+export function NotFoundState(): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <EmptyState
+      icon="map-marker-question-outline"
+      title={t('common.error.notFoundTitle')}
+      message={t('common.error.notFoundMessage')}
+      action={{ label: t('common.error.goToStart'), onPress: () => router.dismissTo('/') }}
+    />
+  );
+}
+
+interface ErrorStateProps {
+  error: QueryError;
+  onRetry: () => unknown;
+}
+
+/** Explains a failed request for which there is no data to show. */
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslator();
+  if (getHttpStatus(error) === 404) return <NotFoundState />;
+  const cause = isUnreachableError(error) ? 'offline' : 'server';
+  return (
+    <EmptyState
+      icon={cause === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      color={cause === 'offline' ? 'warning' : 'danger'}
+      title={t(`common.error.${cause}Title`)}
+      message={t(`common.error.${cause}Message`)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import { useTranslator } from '@/hooks/useTranslator';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslator();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={onClose}
+      topInset={insets.top + spacing.xl}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          accessibilityViewIsModal
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" accessibilityRole="header" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              variant="plain"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  background: { backgroundColor: colors.card, borderRadius: radius.sheet },
+  handle: { width: 40, backgroundColor: colors.border },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  title: { flex: 1 },
+}));

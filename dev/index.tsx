@@ -1,0 +1,44 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import { calendarService } from '../services/calendar.service';
+import { DeviceDatePicker } from '../services/datePicker.service';
+import { locationService } from '../services/location.service';
+import { networkService } from '../services/network.service';
+import { sharingService } from '../services/sharing.service';
+import type { Services } from '../services/types';
+import { FakeDatePicker } from './services/FakeDatePicker';
+import { FakeEventMap } from './services/FakeEventMap';
+import { fakeCalendar, fakeSharing } from './services/fakeHandovers';
+import { createFakeReminders } from './services/fakeReminders';
+import { createDevMemberServices } from './services/memberServices';
+
+const isBrowser = Platform.OS === 'web';
+
+// The server runs on the machine that serves the bundle, which a phone knows by its LAN address.
+const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
+const { hostname } = new URL(`http://${bundlerHost}`);
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`;
+
+const services: Services = {
+  apiUrl,
+  fetch: (request) => fetch(request),
+  storage: AsyncStorage,
+  network: networkService,
+  openUrl: openURL,
+  sharing: isBrowser ? fakeSharing : sharingService,
+  calendar: isBrowser ? fakeCalendar : calendarService,
+  reminders: createFakeReminders(),
+  DatePicker: isBrowser ? FakeDatePicker : DeviceDatePicker,
+  EventMap: FakeEventMap,
+  location: locationService,
+  ...createDevMemberServices(apiUrl),
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,3 @@
+export function FakeEventMap(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+import { openURL } from 'expo-linking';
+
+import type { CalendarService, SharingService } from '../../services/types/device';
+
+/** A browser has neither a share sheet nor a calendar, so these show what would be handed over. */
+export const fakeSharing: SharingService = {
+  shareText: async ({ message }) => window.alert(message),
+  async shareCalendarFile(url) {
+    await openURL(url);
+  },
+};
+
+export const fakeCalendar: CalendarService = {
+  async addEntry({ title, location, startMs, endMs }) {
+    const period = [startMs, endMs].map((epochMs) => new Date(epochMs).toISOString()).join(' – ');
+    window.alert([title, period, location].join('\n'));
+  },
+};

@@ -1,0 +1,3 @@
+export function createTestMemberServices() {
+  return { tokenStorage: {}, photos: {}, push: {} };
+}

@@ -1,0 +1,46 @@
+import { FakeDatePicker } from '@/dev/services/FakeDatePicker';
+import { FakeEventMap } from '@/dev/services/FakeEventMap';
+import { createFakeReminders } from '@/dev/services/fakeReminders';
+import type { Services } from '@/services/types';
+
+import { createFakeLocation } from './fakeLocation';
+import { API_URL, FakeServer } from './fakeServer';
+import { createFakeStorage } from './fakeStorage';
+import { createTestMemberServices } from './memberServices';
+
+/** The stand-ins of one phone and its server. They outlive a relaunch of the app. */
+export function createTestPhone() {
+  const server = new FakeServer();
+  const networkListeners = new Set<(isConnected: boolean) => void>();
+  const services = {
+    apiUrl: API_URL,
+    fetch: server.fetch,
+    storage: createFakeStorage(),
+    network: {
+      subscribe(listener: (isConnected: boolean) => void) {
+        networkListeners.add(listener);
+        listener(server.isReachable);
+        return () => networkListeners.delete(listener);
+      },
+    },
+    openUrl: jest.fn().mockResolvedValue(true),
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareCalendarFile: jest.fn().mockResolvedValue(undefined),
+    },
+    calendar: { addEntry: jest.fn().mockResolvedValue(undefined) },
+    reminders: createFakeReminders(),
+    DatePicker: FakeDatePicker,
+    EventMap: FakeEventMap,
+    location: createFakeLocation(),
+    ...createTestMemberServices(),
+  } satisfies Services;
+
+  function setConnected(isConnected: boolean) {
+    server.isReachable = isConnected;
+    networkListeners.forEach((listener) => listener(isConnected));
+  }
+  return { server, services, setConnected };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
