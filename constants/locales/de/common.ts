@@ -7,6 +7,8 @@ export const common = {
   undo: 'Rückgängig',
   share: 'Teilen',
   loading: 'Wird geladen',
+  loadMore: 'Mehr laden',
+  photoPosition: 'Foto %{position} von %{count}',
   reportProblem: 'Problem melden',
   resetFilters: 'Filter zurücksetzen',
   removeFilter: 'Filter entfernen: %{label}',

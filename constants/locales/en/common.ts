@@ -9,6 +9,8 @@ export const common: typeof german = {
   undo: 'Undo',
   share: 'Share',
   loading: 'Loading',
+  loadMore: 'Load more',
+  photoPosition: 'Photo %{position} of %{count}',
   reportProblem: 'Report a problem',
   resetFilters: 'Reset filters',
   removeFilter: 'Remove filter: %{label}',
