@@ -1,6 +1,7 @@
 import json
 
 from django.conf import settings
+from django.utils import timezone
 
 from dev.demo.records import Record, build_id
 from ringsum.accounts.models import User
@@ -22,5 +23,11 @@ def seed_accounts() -> list[User]:
 def _get_or_create_user(login: Record, **fields: object) -> User:
     email = login["email"]
     return User.objects.filter(email=email).first() or User.objects.create_user(
-        email, login["password"], id=build_id("user", email), **fields
+        email,
+        login["password"],
+        id=build_id("user", email),
+        # Otherwise the first sign-in by link would revoke the password.
+        email_verified_at=timezone.now(),
+        terms_accepted_at=timezone.now(),
+        **fields,
     )

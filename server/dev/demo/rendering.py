@@ -1,7 +1,8 @@
 """Rendering of illustrations/. Imports no models, so that worker processes need no setup."""
 
+import hashlib
+import tempfile
 from functools import cache
-from io import BytesIO
 from pathlib import Path
 from string import Template
 
@@ -12,8 +13,11 @@ from ringsum.media.encoding import EncodedImage, encode_image
 
 ILLUSTRATION_DIRECTORY = Path(__file__).parent / "illustrations"
 IMAGE_WIDTH = 1080
+# Rasterizing takes most of a first seed, so all databases on a machine share the results.
+CACHE_DIRECTORY = Path(tempfile.gettempdir()) / "ringsum-illustrations" / str(IMAGE_WIDTH)
 
 
+@cache
 def build_svg(name: str) -> str:
     """Return the SVG document for `name`, which has the form "scene/palette"."""
     scene_name, palette_name = name.split("/")
@@ -23,8 +27,19 @@ def build_svg(name: str) -> str:
 
 
 def render_svg(svg: str) -> EncodedImage:
-    png = resvg_py.svg_to_bytes(svg_string=svg, width=IMAGE_WIDTH, skip_system_fonts=True)
-    return encode_image(BytesIO(png))
+    png_path = CACHE_DIRECTORY / f"{hashlib.sha256(svg.encode()).hexdigest()}.png"
+    if not png_path.exists():
+        png = resvg_py.svg_to_bytes(svg_string=svg, width=IMAGE_WIDTH, skip_system_fonts=True)
+        _write_file_atomically(png_path, png)
+    with png_path.open("rb") as source:
+        return encode_image(source)
+
+
+def _write_file_atomically(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with tempfile.NamedTemporaryFile(dir=path.parent, delete=False) as file:
+        file.write(content)
+    Path(file.name).replace(path)
 
 
 @cache

@@ -9,6 +9,7 @@ from dev.demo.housing import seed_housing
 from dev.demo.images import ImageRegistry
 from dev.demo.legal import seed_legal_pages
 from dev.demo.news import seed_news
+from dev.demo.posts import seed_posts
 from dev.models import DemoMarker
 from ringsum.accounts.models import User
 from ringsum.core.version import record_content_change
@@ -26,10 +27,11 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         _mark_demo_database()
         images = ImageRegistry()
-        seed_accounts()
+        members = seed_accounts()
         seed_events(images)
         seed_news(images)
         seed_housing(images)
+        seed_posts(images, members)
         seed_legal_pages()
         images.store_missing_images()
         record_content_change()
