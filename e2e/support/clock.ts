@@ -13,8 +13,13 @@ export function getBerlinDate(dayOffset = 0): string {
   return dayjs.utc(today).add(dayOffset, 'day').format('YYYY-MM-DD');
 }
 
+/** Returns the instant of `time` (HH:mm) on `date` (YYYY-MM-DD) in Berlin. */
+export function getBerlinInstant(date: string, time: string): Date {
+  return dayjs.tz(`${date} ${time}`, TIME_ZONE).toDate();
+}
+
 /** Returns the next instant at which it is `time` (HH:mm) in Berlin. */
 export function getNextBerlinTime(time: string): Date {
   const isStillToday = dayjs().tz(TIME_ZONE).format('HH:mm') < time;
-  return dayjs.tz(`${getBerlinDate(isStillToday ? 0 : 1)} ${time}`, TIME_ZONE).toDate();
+  return getBerlinInstant(getBerlinDate(isStillToday ? 0 : 1), time);
 }
