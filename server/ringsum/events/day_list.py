@@ -1,16 +1,15 @@
 """The day list, the API's most requested and largest response."""
 
 from datetime import date
-from functools import cache
 from typing import Any
 
-from django.core.files.storage import default_storage
 from django.db.models import FloatField, TextField
 from django.db.models.functions import Cast
 
 from ringsum.core.days import BERLIN
 from ringsum.events.models import Event
 from ringsum.events.selectors import select_day_events
+from ringsum.media.selectors import get_file_url_prefix
 
 
 def build_day_list(day: date) -> dict[str, Any]:
@@ -38,7 +37,7 @@ def build_day_list(day: date) -> dict[str, Any]:
         series_id_text=Cast("series_id", TextField()),
         price_min_float=Cast("price_min", FloatField()),
     )
-    get_file_url = cache(default_storage.url)
+    url_prefix = get_file_url_prefix()
     return {
         "results": [
             {
@@ -60,8 +59,8 @@ def build_day_list(day: date) -> dict[str, Any]:
                 "address": row["venue__address"],
                 "lat": row["venue__lat"],
                 "lon": row["venue__lon"],
-                "imageUrl": row["image__file"] and get_file_url(row["image__file"]),
-                "thumbnailUrl": row["image__thumbnail"] and get_file_url(row["image__thumbnail"]),
+                "imageUrl": row["image__file"] and url_prefix + row["image__file"],
+                "thumbnailUrl": row["image__thumbnail"] and url_prefix + row["image__thumbnail"],
                 "updatedAt": row["updated_at"].astimezone(BERLIN),
             }
             for row in rows

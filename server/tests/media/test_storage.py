@@ -5,6 +5,7 @@ from django.core.files.storage import default_storage
 from django.utils import timezone
 
 from ringsum.media.models import Image
+from ringsum.media.selectors import get_file_url_prefix
 from ringsum.media.tasks import delete_unused_images
 from tests.factories.events import EventFactory
 from tests.factories.media import ImageFactory
@@ -33,6 +34,22 @@ def test_storing_an_id_again_keeps_its_url():
     image = ImageFactory()
 
     assert ImageFactory(image_id=image.id).url == image.url
+
+
+def test_url_prefix_is_that_of_an_s3_bucket(settings):
+    options = {
+        "bucket_name": "ringsum",
+        "endpoint_url": "https://s3.example.org",
+        "access_key": "key",
+        "secret_key": "secret",
+        "querystring_auth": False,
+    }
+    settings.STORAGES = {
+        **settings.STORAGES,
+        "default": {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": options},
+    }
+
+    assert get_file_url_prefix() == "https://s3.example.org/ringsum/"
 
 
 def test_job_deletes_only_old_images_without_a_reference():
