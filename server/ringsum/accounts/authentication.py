@@ -1,4 +1,5 @@
-from typing import cast
+from collections.abc import Sequence
+from typing import Any, cast
 
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
@@ -25,7 +26,7 @@ class MemberAuthentication(JWTAuthentication):
 
     def authenticate(self, request: Request) -> tuple[User, MemberSession] | None:  # type: ignore[override]
         try:
-            credentials: tuple[User, Token] | None = super().authenticate(request)
+            credentials = cast("tuple[User, Token] | None", super().authenticate(request))
             if credentials is None:
                 return None
             user, token = credentials
@@ -34,7 +35,7 @@ class MemberAuthentication(JWTAuthentication):
             raise SessionExpiredError from None
 
 
-class MemberAuthenticationScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
+class MemberAuthenticationScheme(SimpleJWTScheme):
     target_class = "ringsum.accounts.authentication.MemberAuthentication"
     name = "sessionToken"
 
@@ -43,7 +44,7 @@ class MemberView(APIView):
     """Base class of the views that read the session token. By default they require one."""
 
     authentication_classes = [MemberAuthentication]
-    permission_classes = [IsAuthenticated]
+    permission_classes: Sequence[Any] = [IsAuthenticated]
 
     @property
     def default_response_headers(self) -> dict[str, str]:

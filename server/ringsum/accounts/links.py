@@ -36,9 +36,9 @@ def request_link(*, email: str, purpose: LinkPurpose, network_address: str) -> N
     with transaction.atomic():
         MAILS_PER_NETWORK.consume(network_address)
         MAILS_PER_EMAIL.consume(email)
-        link = EmailLink.objects.create(email=email, purpose=purpose, language=get_language())
+        link = EmailLink.objects.create(email=email, purpose=purpose, language=str(get_language()))
     try:
-        send_email_link.apply_async([link.id], retry=False)
+        send_email_link.apply_async((link.id,), retry=False)
     except BrokerError:
         logger.exception("Cannot queue the mail of EmailLink %d", link.id)
         raise ApiError(

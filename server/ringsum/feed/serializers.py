@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.utils.translation import gettext as _
@@ -23,7 +24,7 @@ class PostAuthorSerializer(ApiSerializer):
 class ReviewReasonField(serializers.ChoiceField):
     """Represents a blank model field as null."""
 
-    def to_representation(self, value: str) -> str | None:
+    def to_representation(self, value: str) -> Any:
         return value or None
 
 

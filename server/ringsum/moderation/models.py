@@ -5,6 +5,7 @@ from django.db.models import Q
 from django.utils import timezone
 from django.utils.text import Truncator
 from django.utils.translation import gettext_lazy as _
+from django.utils.translation import pgettext_lazy
 
 from ringsum.accounts.models import User
 from ringsum.events.models import Event
@@ -23,7 +24,7 @@ class ReportTargetType(models.TextChoices):
 
 
 class CaseStatus(models.TextChoices):
-    OPEN = "open", _("Open")
+    OPEN = "open", pgettext_lazy("report status", "Open")
     KEPT = "kept", _("Content kept")
     REMOVED = "removed", _("Post removed")
     SUSPENDED = "suspended", _("Author suspended")

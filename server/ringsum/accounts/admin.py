@@ -1,0 +1,86 @@
+from collections.abc import Iterable
+from typing import Any
+
+from django.contrib import admin
+from django.contrib.auth import admin as auth_admin
+from django.contrib.auth.models import Group
+from django.db.models import QuerySet
+from django.http import HttpRequest
+from django.utils.translation import gettext_lazy as _
+from unfold.admin import ModelAdmin
+from unfold.forms import AdminPasswordChangeForm, UserChangeForm, UserCreationForm
+
+from ringsum.accounts.models import User
+from ringsum.accounts.services import delete_account
+from ringsum.moderation import decisions
+
+ACCESS_FIELDS = ("is_active", "is_staff", "is_superuser", "groups")
+DATE_FIELDS = ("created_at", "email_verified_at", "terms_accepted_at", "suspended_at")
+
+admin.site.unregister(Group)
+
+
+@admin.register(Group)
+class GroupAdmin(auth_admin.GroupAdmin, ModelAdmin):  # type: ignore[misc]
+    pass
+
+
+@admin.register(User)
+class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
+    """Only superusers grant access rights and change other editors."""
+
+    form = UserChangeForm
+    add_form = UserCreationForm
+    change_password_form = AdminPasswordChangeForm
+    list_display = ["display_name", "email", "is_staff", "suspended_at", "created_at"]
+    list_filter = ["is_staff", "is_active", ("suspended_at", admin.EmptyFieldListFilter)]
+    search_fields = ["email", "display_name"]
+    ordering = ["-created_at"]
+    filter_horizontal = ["groups"]
+    actions = ["suspend_members", "lift_suspensions"]
+    fieldsets = [
+        (None, {"fields": ["email", "display_name", "home_city", "password"]}),
+        (_("Access"), {"fields": ACCESS_FIELDS}),
+        (_("Account history"), {"fields": DATE_FIELDS}),
+    ]
+    add_fieldsets: Any = [
+        (None, {"fields": ["email", "display_name", "password1", "password2"]}),
+        (_("Access"), {"fields": ACCESS_FIELDS}),
+    ]
+
+    def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> list[str]:
+        # Changing the address would hand the account to another mailbox.
+        field_names = ["email", *DATE_FIELDS] if obj else []
+        return field_names if request.user.is_superuser else [*field_names, *ACCESS_FIELDS]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
+        users: QuerySet[User] = super().get_queryset(request)
+        if request.user.is_superuser:
+            return users
+        return users.filter(is_staff=False, is_superuser=False)
+
+    def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:
+        # Posts and reports cannot be deleted one by one, but they go with their account.
+        objects, counts, _missing_permissions, protected = super().get_deleted_objects(
+            objs, request
+        )
+        return objects, counts, set(), protected
+
+    def delete_model(self, request: HttpRequest, obj: User) -> None:
+        delete_account(obj)
+
+    def delete_queryset(self, request: HttpRequest, queryset: Iterable[User]) -> None:
+        for user in queryset:
+            delete_account(user)
+
+    @admin.action(description=_("Suspend selected members"), permissions=["change"])
+    def suspend_members(self, request: HttpRequest, queryset: QuerySet[User]) -> None:
+        for user in queryset:
+            decisions.suspend_member(user)
+        self.message_user(request, _("The members are suspended."))
+
+    @admin.action(description=_("Lift the suspension of selected members"), permissions=["change"])
+    def lift_suspensions(self, request: HttpRequest, queryset: QuerySet[User]) -> None:
+        for user in queryset:
+            decisions.lift_suspension(user)
+        self.message_user(request, _("The suspension is lifted."))

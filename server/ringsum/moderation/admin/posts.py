@@ -1,0 +1,40 @@
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+from django.utils.translation import gettext_lazy as _
+from unfold.decorators import display
+
+from ringsum.feed.models import Post, PostStatus
+from ringsum.feed.selectors import select_posts
+from ringsum.media.admin_mixins import render_thumbnail
+from ringsum.moderation.admin.base import ReviewAdmin
+from ringsum.moderation.models import CaseStatus, ReportCase
+
+STATUS_COLORS: dict[str, str] = {
+    PostStatus.VISIBLE: "success",
+    PostStatus.HIDDEN: "warning",
+    PostStatus.REMOVED: "danger",
+}
+
+
+@admin.register(Post)
+class PostAdmin(ReviewAdmin):
+    list_display = ["show_thumbnail", "__str__", "author", "city", "show_status", "created_at"]
+    list_display_links = ["__str__"]
+    list_filter = ["status", "city"]
+    search_fields = ["text", "author__display_name"]
+    show_full_result_count = False
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Post]:
+        return select_posts().select_related("city")
+
+    def get_review_subject(self, instance: Post) -> tuple[Post | None, ReportCase | None]:
+        return instance, instance.report_cases.filter(status=CaseStatus.OPEN).first()
+
+    @admin.display(description=_("photo"))
+    def show_thumbnail(self, post: Post) -> str:
+        return render_thumbnail(next(iter(post.images), None), height=40)
+
+    @display(description=_("status"), label=STATUS_COLORS, ordering="status")  # type: ignore[arg-type]
+    def show_status(self, post: Post) -> tuple[str, str]:
+        return post.status, post.get_status_display()

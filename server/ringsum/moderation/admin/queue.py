@@ -1,0 +1,77 @@
+from collections.abc import Iterator
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Count, QuerySet
+from django.http import HttpRequest
+from django.utils.text import Truncator
+from django.utils.translation import gettext_lazy as _
+from unfold.decorators import display
+
+from ringsum.feed.models import Post, PostStatus
+from ringsum.moderation.admin.base import ReviewAdmin
+from ringsum.moderation.models import CaseStatus, ReportCase
+from ringsum.moderation.selectors import get_main_reason
+
+STATUS_COLORS: dict[str, str] = {PostStatus.HIDDEN: "danger", CaseStatus.OPEN: "warning"}
+
+
+class QueueFilter(admin.SimpleListFilter):
+    """Shows the open cases unless the decided ones are selected."""
+
+    title = _("status")
+    parameter_name = "queue"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, Any]]:
+        return [("decided", _("Decided"))]
+
+    def choices(self, changelist: Any) -> Iterator[Any]:
+        default_choice, *other_choices = super().choices(changelist)
+        yield {**default_choice, "display": CaseStatus.OPEN.label}
+        yield from other_choices
+
+    def queryset(
+        self, request: HttpRequest, queryset: QuerySet[ReportCase]
+    ) -> QuerySet[ReportCase]:
+        return queryset.filter(closed_at__isnull=self.value() != "decided")
+
+
+@admin.register(ReportCase)
+class ReportCaseAdmin(ReviewAdmin):
+    list_display = [
+        "show_content",
+        "target_type",
+        "show_reason",
+        "show_report_count",
+        "show_status",
+        "created_at",
+    ]
+    list_filter = [QueueFilter, "target_type"]
+    ordering = ["created_at"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[ReportCase]:
+        cases: QuerySet[ReportCase] = super().get_queryset(request)
+        return cases.prefetch_related("reports", "post", "event", "housing").annotate(
+            report_count=Count("reports")
+        )
+
+    def get_review_subject(self, instance: ReportCase) -> tuple[Post | None, ReportCase | None]:
+        return instance.post, instance
+
+    @admin.display(description=_("content"))
+    def show_content(self, case: ReportCase) -> str:
+        return Truncator(case.post.text if case.post else str(case.target)).chars(120)
+
+    @admin.display(description=_("main reason"))
+    def show_reason(self, case: ReportCase) -> str:
+        return str(get_main_reason(case).label)
+
+    @admin.display(description=_("reports"), ordering="report_count")
+    def show_report_count(self, case: ReportCase) -> int:
+        return len(case.reports.all())
+
+    @display(description=_("status"), label=STATUS_COLORS)  # type: ignore[arg-type]
+    def show_status(self, case: ReportCase) -> tuple[str, str]:
+        if case.status == CaseStatus.OPEN and case.post and case.post.status == PostStatus.HIDDEN:
+            return case.post.status, case.post.get_status_display()
+        return case.status, case.get_status_display()
