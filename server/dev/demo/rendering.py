@@ -12,7 +12,7 @@ import yaml
 from ringsum.media.encoding import EncodedImage, encode_image
 
 ILLUSTRATION_DIRECTORY = Path(__file__).parent / "illustrations"
-IMAGE_WIDTH = 1080
+IMAGE_WIDTH = 960
 # Rasterizing takes most of a first seed, so all databases on a machine share the results.
 CACHE_DIRECTORY = Path(tempfile.gettempdir()) / "ringsum-illustrations" / str(IMAGE_WIDTH)
 

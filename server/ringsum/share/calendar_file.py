@@ -29,4 +29,5 @@ def build_calendar_file(event: Event) -> bytes:
     calendar.add("prodid", "-//Ringsum//Events//EN")
     calendar.add("version", "2.0")
     calendar.add_component(component)
-    return calendar.to_ical()
+    content: bytes = calendar.to_ical()
+    return content

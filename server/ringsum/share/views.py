@@ -11,7 +11,7 @@ from django.shortcuts import render
 from django.utils.http import content_disposition_header
 from django.utils.safestring import SafeString, mark_safe
 from django.utils.text import slugify
-from django.utils.translation import get_language
+from django.utils.translation import get_language_from_request
 from django.utils.translation import gettext as _
 from django.views.decorators.http import require_safe
 
@@ -76,7 +76,7 @@ def show_listing(request: HttpRequest, entry_id: UUID) -> HttpResponse:
 
 @require_safe
 def show_legal_page(request: HttpRequest, slug: str) -> HttpResponse:
-    page = find_legal_page(slug=slug, language=get_language())
+    page = find_legal_page(slug=slug, language=get_language_from_request(request))
     if page is None:
         return show_not_found(request)
     # The split alternates text and heading. The first text has no heading.

@@ -50,7 +50,7 @@
   category: exhibition
   hours: 11:00-21:00
   free: true
-  image: camera/mint
+  image: camera/rose
   description: Porträts von Menschen, die an den Steilhängen arbeiten, fotografiert über ein
     ganzes Jahr.
 

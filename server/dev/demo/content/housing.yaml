@@ -124,6 +124,7 @@
   available_in_days: 30
   hours_ago: 42
   photos:
+    - apartment-house/slate
     - kitchen/slate
     - bedroom/slate
     - balcony/slate
@@ -382,6 +383,7 @@
   available_in_days: 21
   hours_ago: 342
   photos:
+    - apartment-house/sage
     - kitchen/sage
     - dining-room/sage
     - bedroom/sage
@@ -620,6 +622,7 @@
   available_in_days: 42
   hours_ago: 930
   photos:
+    - apartment-house/linen
     - living-room/linen
     - bedroom/linen
   energy:

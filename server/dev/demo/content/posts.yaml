@@ -41,16 +41,16 @@
     und kein Empfang. Genau so war es gedacht.
   photos:
     - alps/apricot
-    - alps/rose
+    - songbird/mint
     - pretzel/azure
     - alps/midnight
 
 - author: 4
   city: wuerzburg
   hours_ago: 19
-  text: Feierabend auf der Brücke. Mehr Programm brauche ich heute nicht.
+  text: Feierabend im Weinberg, gegenüber die Festung. Mehr Programm brauche ich heute nicht.
   photos:
-    - bridge/dusk
+    - vineyard/apricot
 
 - author: 1
   city: fuerth

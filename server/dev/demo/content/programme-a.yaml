@@ -6,7 +6,7 @@
   category: other
   hours: 06:30-07:45
   free: true
-  image: alps/rose
+  image: yoga/apricot
   description: Eine ruhige Yogastunde, bevor die Stadt aufwacht. Matten liegen bereit, danach
     gibt es Tee für alle.
 
@@ -24,7 +24,7 @@
   category: other
   hours: 08:00-12:30
   free: true
-  image: market/mint
+  image: coffee/mint
   description: Gemüse direkt vom Feld, dazu Hörnla und Kaffee an der langen Tafel. Bring am
     besten deine eigene Tasche mit.
 
@@ -123,7 +123,7 @@
   category: other
   hours: '17:00'
   free: true
-  image: bridge/dusk
+  image: vineyard/apricot
   description: Ein Glas Silvaner, ein Akkordeon und der Blick auf die Festung. Wir bleiben,
     solange es schön ist.
 
@@ -287,6 +287,6 @@
   venue: Kulturwerk am Gleis
   category: nightlife
   hours: 23:45-04:30
-  image: stage/lagoon
+  image: headphones/lagoon
   description: Ein selbst gebautes Soundsystem füllt die alte Wagenhalle. Gehörschutz bekommst
     du kostenlos an der Kasse.

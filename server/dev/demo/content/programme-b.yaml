@@ -60,7 +60,7 @@
   category: family
   hours: 11:00-12:00
   price: 5
-  image: trumpet/honey
+  image: drums/honey
   description: 'Eimer, Dosen und echte Congas: Am Ende der Stunde spielt die ganze Gruppe ein
     Stück. Ab vier Jahren.'
 
@@ -114,7 +114,7 @@
   category: family
   hours: 16:00-18:00
   price: 4
-  image: planets/dusk
+  image: rocket/midnight
   description: Aus Flaschen und Pappe entstehen Wasserraketen, die wir im Hof starten. Für Kinder
     von acht bis zwölf Jahren.
 
@@ -123,7 +123,7 @@
   category: other
   hours: 16:30-18:30
   free: true
-  image: camera/apricot
+  image: camera/mint
   description: Gemeinsam suchen wir Spiegelungen, Gassen und das letzte Licht. Ein Handy reicht
     als Kamera völlig aus.
 
@@ -277,6 +277,6 @@
   category: nightlife
   hours: 23:45-06:00
   price: 8
-  image: disco/ember
+  image: drums/violet
   description: Afrobeats, Cumbia und alles, was in die Beine geht. Ab 18 Jahren, der Zugang
     ist stufenlos.

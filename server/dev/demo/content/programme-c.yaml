@@ -6,7 +6,7 @@
   category: other
   hours: 06:15-08:00
   free: true
-  image: kites/apricot
+  image: songbird/mint
   description: Ein Spaziergang durch den Hain mit gespitzten Ohren. Ferngläser kannst du ausleihen.
 
 - title: Bauernmarkt im Hof
@@ -252,7 +252,7 @@
   hours: 23:00-05:00
   price: 11
   highlight: true
-  image: disco/midnight
+  image: headphones/violet
   description: Drei Kanäle, drei DJs, und du entscheidest, wozu du tanzt. Für die Kopfhörer
     brauchst du einen Ausweis als Pfand.
 

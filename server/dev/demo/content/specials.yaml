@@ -53,7 +53,7 @@
   category: concert
   hours: 19:00-20:45
   price: 21
-  image: piano/midnight
+  image: piano/lagoon
   description: Lieder von Schubert und Fanny Hensel. Das Konzert fällt wegen Krankheit aus,
     Karten werden erstattet.
   day: 1
@@ -64,7 +64,6 @@
   category: family
   hours: 19:30-21:30
   price: 5
-  image: kites/dusk
   description: Wegen angekündigter Böen bleiben die Ballons am Boden. Gekaufte Karten gelten
     für den Ersatztermin.
   day: 3

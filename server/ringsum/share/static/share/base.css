@@ -100,7 +100,7 @@ footer a {
 
 h1 {
   margin: 16px 0 12px;
-  font-size: 1.5rem;
+  font-size: clamp(1.3125rem, 6.2vw, 1.5rem);
   line-height: 1.25;
 }
 

@@ -46,7 +46,7 @@
 
 .facts div {
   display: grid;
-  grid-template-columns: minmax(5.5rem, 1fr) 2fr;
+  grid-template-columns: 4.5rem 1fr;
   align-items: baseline;
   gap: 12px;
   padding: 12px 0;
@@ -67,6 +67,12 @@
 .facts dd {
   margin: 0;
   font-weight: 600;
+}
+
+/* Stays in reach while a long description scrolls. */
+main > .button {
+  position: sticky;
+  bottom: 16px;
 }
 
 .actions {

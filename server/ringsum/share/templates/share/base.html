@@ -17,8 +17,8 @@
     <main>{% block content %}{% endblock %}</main>
     <footer>
       <a href="{% url 'share:legal' 'imprint' %}">{% translate "Imprint" %}</a>
-      <a href="{% url 'share:legal' 'privacy' %}">{% translate "Privacy policy" %}</a>
-      <a href="{% url 'share:legal' 'terms' %}">{% translate "Terms of use" %}</a>
+      <a href="{% url 'share:legal' 'privacy' %}">{% translate "Privacy" context "footer link" %}</a>
+      <a href="{% url 'share:legal' 'terms' %}">{% translate "Terms" context "footer link" %}</a>
     </footer>
   </body>
 </html>
