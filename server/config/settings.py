@@ -220,6 +220,14 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
+    "poll-import-sources": {
+        "task": "ringsum.imports.tasks.poll_due_sources",
+        "schedule": crontab(minute="*/5"),
+    },
+    "purge-import-history": {
+        "task": "ringsum.imports.tasks.purge_import_history",
+        "schedule": crontab(hour="3", minute="50"),
+    },
     "refresh-search-index": {
         "task": "ringsum.search.tasks.refresh_index",
         "schedule": crontab(minute="20"),

@@ -1,0 +1,80 @@
+"""Text handling that the parsers share."""
+
+import hashlib
+import html
+import re
+import unicodedata
+
+import charset_normalizer
+from bs4 import BeautifulSoup
+from django.utils.text import Truncator
+from django.utils.translation import gettext_noop
+
+from ringsum.imports.limits import MAX_URL_LENGTH
+from ringsum.imports.problems import ImportRefusedError
+
+BLOCK_TAGS = ["p", "div", "blockquote", "ul", "ol", "table", "h1", "h2", "h3", "h4", "h5", "h6"]
+LINE_TAGS = ["br", "li", "tr"]
+# A closing tag or a void element. "<KEIN ORT>" and "a < b" are plain text.
+HTML_MARKUP = re.compile(r"</[a-z][a-z0-9]*>|<(br|hr|img|p)(\s[^<>]*)?/?>", re.IGNORECASE)
+HTML_ENTITY = re.compile(r"&(#\d{1,7}|#x[0-9a-f]{1,6}|[a-z][a-z0-9]{1,30});", re.IGNORECASE)
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ufeff]")
+
+
+def decode_text(content: bytes) -> str:
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
+    ).best()
+    if match is None:
+        raise ImportRefusedError(
+            gettext_noop("The file is not a text file in UTF-8 or Windows encoding.")
+        )
+    return str(match)
+
+
+def clean_paragraphs(text: str) -> str:
+    """Normalize to NFC, drop invisible characters and keep at most one blank line in a row."""
+    text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
+    lines = (" ".join(line.split()) for line in text.splitlines())
+    return re.sub(r"\n{3,}", "\n\n", "\n".join(lines)).strip()
+
+
+def clean_line(text: str) -> str:
+    return " ".join(clean_paragraphs(text).split())
+
+
+def convert_to_plain_text(text: str) -> str:
+    """Return the visible text of `text`, which may be HTML or already plain."""
+    if not HTML_MARKUP.search(text):
+        return clean_paragraphs(HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text))
+    document = BeautifulSoup(text, "html.parser")
+    for element in document.find_all(["script", "style", "head"]):
+        element.extract()
+    for element in document.find_all(BLOCK_TAGS):
+        element.insert(0, "\n\n")
+        element.append("\n\n")
+    for element in document.find_all(LINE_TAGS):
+        element.insert(0, "\n")
+    for element in document.find_all(["td", "th"]):
+        element.append(" ")
+    return clean_paragraphs(document.get_text())
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else Truncator(text).chars(max_length)
+
+
+def fold_text(text: str) -> str:
+    """Return lower-case words without accents or punctuation: "Nürnberg!" and "nuernberg" agree."""
+    decomposed = unicodedata.normalize("NFKD", text.casefold())
+    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
+    return " ".join(re.findall(r"[^\W_]+", re.sub(r"(?<=[aou])e", "", unaccented)))
+
+
+def build_key(*parts: object) -> str:
+    """Return a fixed-length key, so that any upstream id fits an index."""
+    return hashlib.sha256(repr([str(part) for part in parts]).encode()).hexdigest()[:32]
+
+
+def is_web_url(url: str) -> bool:
+    return len(url) <= MAX_URL_LENGTH and bool(re.fullmatch(r"https?://[^\s/]+\S*", url))

@@ -1,0 +1,13 @@
+{% extends "admin/base_site.html" %}
+{% load static %}
+
+{% block extrahead %}
+  {{ block.super }}
+  <link rel="stylesheet" href="{% static 'imports/admin.css' %}">
+  <script src="{% static 'imports/admin.js' %}" defer></script>
+  {% if is_pending %}<meta http-equiv="refresh" content="2">{% endif %}
+{% endblock %}
+
+{% block content %}
+  <div class="imports-page">{% block page %}{% endblock %}</div>
+{% endblock %}

@@ -1,0 +1,183 @@
+import json
+from datetime import date, datetime, time
+from decimal import Decimal
+from io import BytesIO, StringIO
+
+import openpyxl
+import pytest
+from django.core.management import CommandError, call_command
+
+from ringsum.imports.parsers.files import parse_file
+from ringsum.imports.problems import ImportRefusedError
+from tests.imports.builders import EVENT_CELLS, LISTING_CELLS, build_csv, build_workbook
+
+pytestmark = pytest.mark.usefixtures("cities")
+
+
+def parse_listing(cells):
+    return parse_file("housing", build_csv(LISTING_CELLS, cells))
+
+
+def parse_event(cells):
+    return parse_file("events", build_csv(EVENT_CELLS, cells))
+
+
+@pytest.mark.parametrize(
+    "text", ["1.250,00 €", "1250", "1.250", "1.250,-", "1,250.00", "€ 1 250", "1250.0 EUR"]
+)
+def test_rent_is_read_in_german_and_english_notation(text):
+    assert parse_listing({"Kaltmiete": text}).records[0].rent_base == Decimal("1250.00")
+
+
+@pytest.mark.parametrize("text", ["3.6.2027", "03.06.27", "2027-06-03", "Do., 3. Juni 2027"])
+def test_date_is_read(text):
+    assert parse_listing({"Frei ab": text}).records[0].available_from == date(2027, 6, 3)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("ab 12,50 €", (Decimal("12.50"), False)),
+        ("8 - 15 €", (Decimal(8), False)),
+        ("Eintritt frei", (None, True)),
+        ("0,00", (None, True)),
+        ("", (None, False)),
+    ],
+)
+def test_price_is_read(text, expected):
+    [record] = parse_event({"Preis": text}).records
+
+    assert (record.price_min, record.is_free) == expected
+
+
+@pytest.mark.parametrize(
+    ("start", "end", "expected_end"),
+    [
+        ("10.04.2027 22:00", "03:00", "2027-04-11T01:00:00+00:00"),
+        ("10.04.2027 19 Uhr", "24:00", "2027-04-10T22:00:00+00:00"),
+        ("17.09.2027", "20.09.2027", "2027-09-20T22:00:00+00:00"),
+        ("17.09.2027", "", "2027-09-17T22:00:00+00:00"),
+    ],
+)
+def test_end_is_read(start, end, expected_end):
+    [record] = parse_event({"Beginn": start, "Ende": end}).records
+
+    assert record.ends_at.isoformat() == expected_end
+
+
+@pytest.mark.parametrize(
+    ("column", "text", "cause"),
+    [
+        ("Titel", "", "A value is required."),
+        ("Beginn", "31.04.2027", "“31.04.2027” is not a date."),
+        ("Beginn", "04/05/2027", "In “04/05/2027”, day and month are ambiguous."),
+        ("Beginn", "28.03.2027 02:30", "28.03.2027 02:30 does not exist"),
+        ("Beginn", "19:00", "The date is missing."),
+        ("Ende", "09.04.2027", "The end is before the start."),
+        ("Stadt", "Hamburg", "“Hamburg” is unknown. Use one of: München"),
+        ("Preis", "Spende", "“Spende” is not a price"),
+        ("Link", "javascript:run()", "“javascript:run()” is not a link"),
+        ("Koordinaten", "48.1", "“48.1” is not a position."),
+    ],
+)
+def test_invalid_cell_names_row_column_and_cause(column, text, cause):
+    result = parse_event({column: text})
+
+    assert result.records == []
+    assert [
+        str(problem).startswith(f"Row 2, column “{column}”: {cause}") for problem in result.problems
+    ] == [True]
+
+
+def test_temporary_listing_needs_minimum_months():
+    [problem] = parse_listing({"Art": "Auf Zeit"}).problems
+
+    assert problem.column == "Mindestmonate"
+
+
+def test_windows_file_with_title_rows_counts_rows_as_excel_does():
+    content = "Angebote;;\r\n;;\r\n" + build_csv(LISTING_CELLS, {}, {"Zimmer": "viele"}).decode()
+
+    result = parse_file("housing", content.encode("cp1252"))
+
+    assert (result.records[0].city_id, result.problems[0].row) == ("muenchen", 5)
+
+
+def test_english_file_with_commas_is_read():
+    content = b'Title,City,Date,Time,Price (EUR)\n"Rock, live",Nuremberg,2027-04-10,7:30 PM,9.50'
+
+    [record] = parse_file("events", content).records
+
+    assert (record.title, record.city_id) == ("Rock, live", "nuernberg")
+    assert record.starts_at.isoformat() == "2027-04-10T17:30:00+00:00"
+
+
+def test_workbook_with_typed_cells_is_read():
+    content = build_workbook(
+        ["Titel", "Datum", "Uhrzeit", "Preis", "Breitengrad", "Längengrad"],
+        ["Lesung", datetime.fromisoformat("2027-04-10"), time(19, 30), 12.125, 48.137, 11.575],
+    )
+
+    [record] = parse_file("events", content).records
+
+    assert record.starts_at.isoformat() == "2027-04-10T17:30:00+00:00"
+    assert (record.price_min, record.lat) == (Decimal("12.13"), 48.137)
+
+
+def test_unknown_column_is_listed():
+    assert parse_event({"Notiz": "intern"}).ignored_columns == ["Notiz"]
+
+
+def test_repeated_row_is_reported():
+    [problem] = parse_file("events", build_csv(EVENT_CELLS, {}, {})).problems
+
+    assert str(problem).startswith("Row 3: This is the same entry as row 2.")
+
+
+def test_unquoted_delimiter_is_reported():
+    [problem] = parse_event({"Titel": "Rock; live"}).problems
+
+    assert str(problem) == "Row 2: The row has more cells than the header has columns."
+
+
+@pytest.mark.parametrize(
+    ("content", "cause"),
+    [
+        (b"Titel;Stadt\nLesung;Augsburg", "These columns are missing: “Beginn”"),
+        (b"Lesung;10.04.2027", "No header row was found"),
+        (b'Titel;Beginn\n"Lesung;10.04.2027\nKino;11.04.2027', "Row 2 has a misplaced"),
+        (b"PK\x03\x04broken", "not a readable Excel workbook"),
+        (b"Titel;Beginn\n" + b"Lesung;10.04.2027\n" * 20_001, "more than 20000 entries"),
+    ],
+    ids=["missing-column", "no-header", "open-quote", "broken-workbook", "record-limit"],
+)
+def test_unusable_file_is_refused(content, cause):
+    with pytest.raises(ImportRefusedError, match=cause):
+        parse_file("events", content)
+
+
+@pytest.mark.parametrize("language", ["de", "en"])
+@pytest.mark.parametrize("kind", ["events", "housing", "venues"])
+def test_every_template_column_is_recognised(staff_client, kind, language):
+    url = f"/admin/imports/upload/template/{kind}/"
+    content = staff_client.get(url, headers={"Accept-Language": language}).content
+
+    assert openpyxl.load_workbook(BytesIO(content)).active.max_column >= 5
+    assert parse_file(kind, content).ignored_columns == []
+
+
+def test_preview_command_prints_api_field_names(tmp_path):
+    (tmp_path / "flats.csv").write_bytes(build_csv(LISTING_CELLS))
+    output = StringIO()
+
+    call_command("preview_import", "housing", tmp_path / "flats.csv", stdout=output)
+
+    [record] = json.loads(output.getvalue())
+    assert (record["cityId"], record["rentTotal"], record["deposit"]) == ("muenchen", 1050, None)
+
+
+def test_preview_command_fails_with_the_invalid_cells(tmp_path):
+    (tmp_path / "flats.csv").write_bytes(build_csv(LISTING_CELLS, {"Zimmer": ""}))
+
+    with pytest.raises(CommandError, match="Row 2, column “Zimmer”: A value is required"):
+        call_command("preview_import", "housing", tmp_path / "flats.csv", stdout=StringIO())
