@@ -38,7 +38,7 @@ class CityField(serializers.PrimaryKeyRelatedField[City]):
 
     def to_internal_value(self, data: Any) -> City:
         # `pk_field` alone runs no validators, so a NUL character would reach the database.
-        return super().to_internal_value(serializers.SlugField().run_validation(data))
+        return super().to_internal_value(serializers.CharField().run_validation(data))
 
 
 class SignUpSerializer(ApiSerializer):

@@ -1,0 +1,148 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from django.test import RequestFactory
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from ringsum.accounts.models import RateLimitHit
+from ringsum.accounts.rate_limits import (
+    FAILED_LOGINS_PER_EMAIL,
+    FAILED_LOGINS_PER_NETWORK,
+    SIGN_UPS_PER_NETWORK,
+    get_network_address,
+)
+from tests.factories.accounts import UserFactory
+from tests.members import (
+    PASSWORD,
+    build_member_client,
+    get_error,
+    send_concurrently,
+)
+
+pytestmark = pytest.mark.django_db
+
+EMAIL = "resi@example.org"
+
+
+def consume(rate_limit, subject, hit_count):
+    for _ in range(hit_count):
+        rate_limit.consume(subject)
+
+
+def log_in(password=PASSWORD):
+    return APIClient().post("/auth/login", {"email": EMAIL, "password": password})
+
+
+def request_link(email=EMAIL):
+    return APIClient().post("/auth/magic", {"email": email})
+
+
+def test_tenth_failed_login_blocks_address_for_15_minutes(time_machine):
+    time_machine.move_to(datetime(2027, 1, 10, 12, tzinfo=UTC), tick=False)
+    UserFactory(email=EMAIL, password=PASSWORD)
+    consume(FAILED_LOGINS_PER_EMAIL, EMAIL, 9)
+    assert log_in("wrong-password").status_code == 400
+
+    response = log_in()
+
+    assert get_error(response) == (429, "rate_limited")
+    assert response.json()["retryAt"] == "2027-01-10T13:15:00+01:00"
+    assert response["Retry-After"] == "900"
+
+
+def test_login_works_again_after_window(time_machine):
+    UserFactory(email=EMAIL, password=PASSWORD)
+    consume(FAILED_LOGINS_PER_EMAIL, EMAIL, 10)
+
+    time_machine.move_to(timezone.now() + timedelta(minutes=15))
+
+    assert log_in().status_code == 200
+
+
+def test_successful_login_is_not_counted():
+    UserFactory(email=EMAIL, password=PASSWORD)
+
+    log_in()
+
+    assert RateLimitHit.objects.count() == 0
+
+
+def test_failed_logins_block_network():
+    consume(FAILED_LOGINS_PER_NETWORK, "127.0.0.1", 30)
+
+    assert log_in().status_code == 429
+
+
+def test_failed_admin_login_counts_towards_limit(client):
+    UserFactory(email=EMAIL, password=PASSWORD, is_staff=True)
+    consume(FAILED_LOGINS_PER_EMAIL, EMAIL, 9)
+    client.post("/admin/login/", {"username": EMAIL.upper(), "password": "wrong-password"})
+
+    response = client.post("/admin/login/", {"username": EMAIL, "password": PASSWORD})
+
+    assert "Too many attempts." in response.text
+
+
+def test_admin_login_succeeds_below_limit(client):
+    UserFactory(email=EMAIL, password=PASSWORD, is_staff=True)
+
+    assert client.post("/admin/login/", {"username": EMAIL, "password": PASSWORD}).url == "/admin/"
+
+
+def test_current_password_check_shares_login_limit():
+    client = build_member_client(UserFactory(email=EMAIL, password=PASSWORD))
+    consume(FAILED_LOGINS_PER_EMAIL, EMAIL, 10)
+
+    response = client.put("/me/password", {"currentPassword": "x", "newPassword": "obazda-radi"})
+
+    assert response.status_code == 429
+
+
+def test_sign_ups_are_limited_per_network(api_client):
+    consume(SIGN_UPS_PER_NETWORK, "127.0.0.1", 20)
+    body = {"email": EMAIL, "password": PASSWORD, "displayName": "Resi", "acceptsTerms": True}
+
+    assert api_client.post("/auth/signup", body).status_code == 429
+
+
+def test_mails_are_limited_per_network():
+    status_codes = [request_link(f"{index}@example.org").status_code for index in range(21)]
+
+    assert status_codes == [204] * 20 + [429]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_mail_limit_per_address_is_exact_under_concurrent_requests():
+    assert send_concurrently(lambda _: request_link(), 8) == [204] * 5 + [429] * 3
+
+
+def test_hits_store_no_address():
+    log_in()
+
+    stored_text = str(list(RateLimitHit.objects.values_list("key")))
+    assert RateLimitHit.objects.count() == 2
+    assert EMAIL not in stored_text
+    assert "127.0.0.1" not in stored_text
+
+
+@pytest.mark.parametrize(
+    ("remote_address", "expected_address"),
+    [
+        ("192.0.2.7", "192.0.2.7"),
+        ("::ffff:192.0.2.7", "192.0.2.7"),
+        ("2001:db8:1:2:3:4:5:6", "2001:db8:1:2::/64"),
+    ],
+)
+def test_network_address_identifies_subscriber(remote_address, expected_address):
+    request = RequestFactory().get("/", REMOTE_ADDR=remote_address)
+
+    assert get_network_address(request) == expected_address
+
+
+@pytest.mark.parametrize(("proxy_count", "expected_address"), [(0, "127.0.0.1"), (1, "192.0.2.2")])
+def test_network_address_trusts_only_configured_proxies(settings, proxy_count, expected_address):
+    settings.REST_FRAMEWORK = {**settings.REST_FRAMEWORK, "NUM_PROXIES": proxy_count}
+    request = RequestFactory().get("/", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
+
+    assert get_network_address(request) == expected_address

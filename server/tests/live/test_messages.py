@@ -1,0 +1,106 @@
+import pytest
+
+from ringsum.core.content import update_entries
+from ringsum.events.models import Event
+from ringsum.moderation.decisions import remove_post, suspend_member
+from tests.factories.accounts import UserFactory
+from tests.factories.events import EventFactory, VenueFactory
+from tests.factories.feed import PostFactory
+from tests.members import (
+    build_member_client,
+    capture_live_messages,
+    report_as_three_guests,
+)
+
+pytestmark = pytest.mark.django_db
+
+
+def test_new_post_is_announced():
+    author = UserFactory()
+
+    with capture_live_messages() as messages:
+        reply = build_member_client(author).post("/posts", {"cityId": "passau", "text": "Servus"})
+
+    assert messages == [
+        {
+            "type": "postCreated",
+            "id": reply.json()["id"],
+            "cityId": "passau",
+            "authorId": str(author.id),
+        }
+    ]
+
+
+@pytest.mark.parametrize(
+    "withdraw_post",
+    [
+        pytest.param(
+            lambda post: build_member_client(post.author).delete(f"/posts/{post.id}"), id="deleted"
+        ),
+        pytest.param(report_as_three_guests, id="hidden"),
+        pytest.param(
+            lambda post: remove_post(post, reason="spam", editor=UserFactory()), id="removed"
+        ),
+        pytest.param(lambda post: suspend_member(post.author), id="author_suspended"),
+    ],
+)
+def test_withdrawn_post_is_announced(withdraw_post):
+    post = PostFactory()
+
+    with capture_live_messages() as messages:
+        withdraw_post(post)
+
+    assert messages == [{"type": "postRemoved", "ids": [str(post.id)]}]
+
+
+def test_account_deletion_announces_all_posts_in_one_message():
+    author = UserFactory()
+    PostFactory.create_batch(3, author=author)
+
+    with capture_live_messages() as messages:
+        build_member_client(author).delete("/me")
+
+    assert [(message["type"], len(message["ids"])) for message in messages] == [("postRemoved", 3)]
+
+
+@pytest.mark.parametrize(
+    ("old_status", "new_status"), [("published", "cancelled"), ("cancelled", "published")]
+)
+def test_cancelled_or_reinstated_event_is_announced(old_status, new_status):
+    event = EventFactory(status=old_status)
+
+    with capture_live_messages() as messages:
+        update_entries(Event.objects.all(), status=new_status)
+
+    assert messages == [{"type": "eventChanged", "ids": [str(event.id)]}]
+
+
+def test_moved_event_is_announced():
+    event = EventFactory()
+
+    with capture_live_messages() as messages:
+        update_entries(Event.objects.all(), venue=VenueFactory(name="Other hall"))
+
+    assert messages == [{"type": "eventChanged", "ids": [str(event.id)]}]
+
+
+@pytest.mark.parametrize(
+    ("status", "values"),
+    [("published", {"title": "New title"}), ("draft", {"status": "published"})],
+)
+def test_other_event_changes_are_not_announced(status, values):
+    EventFactory(status=status)
+
+    with capture_live_messages() as messages:
+        update_entries(Event.objects.all(), **values)
+
+    assert messages == []
+
+
+def test_bulk_change_is_one_message_without_ids():
+    EventFactory.create_batch(101, venue=VenueFactory())
+
+    with capture_live_messages() as messages:
+        update_entries(Event.objects.all(), status="cancelled")
+
+    assert messages == [{"type": "eventChanged", "ids": None}]
