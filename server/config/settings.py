@@ -216,6 +216,8 @@ DEFAULT_FROM_EMAIL = env.str(
 REDIS_URL: str = env.str("REDIS_URL", default="redis://localhost:6379/0")
 
 CELERY_BROKER_URL = REDIS_URL
+# Publishing fails at once while Redis is down, instead of blocking a web worker.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 2}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TIMEZONE = TIME_ZONE

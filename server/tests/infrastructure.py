@@ -6,6 +6,7 @@ from contextlib import contextmanager
 
 import pytest
 from celery import Celery
+from django.conf import settings
 
 from config.celery import app as celery_app
 
@@ -24,9 +25,10 @@ def reserve_closed_port():
 @contextmanager
 def use_broker(url, queue_name="celery"):
     """Publish tasks to `url` instead of running them eagerly."""
-    with Celery(broker=url, task_default_queue=queue_name) as publisher:
+    options = settings.CELERY_BROKER_TRANSPORT_OPTIONS
+    with Celery(broker=url, broker_transport_options=options, task_default_queue=queue_name):
         try:
-            yield publisher
+            yield
         finally:
             celery_app.set_current()
 
