@@ -8,7 +8,6 @@ module.exports = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: '../assets/images/icon.png',
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single', favicon: '../assets/images/mark.png' },
 };

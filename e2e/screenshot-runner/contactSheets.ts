@@ -13,7 +13,7 @@ const SHEET_STYLE = `
   main { display: inline-flex; flex-wrap: wrap; gap: 16px; padding: 16px; background: #C9CEDA; }
   figure { margin: 0; }
   figcaption { font: 600 17px/28px sans-serif; }
-  img { display: block; zoom: 0.5; }
+  img { display: block; zoom: 0.5; max-width: 1590px; }
 `;
 
 async function renderFigure({ label, filePath }: Screenshot): Promise<string> {

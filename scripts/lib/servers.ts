@@ -37,7 +37,6 @@ export function startExpo(args: string[], options: SpawnOptions = {}): ChildProc
     env: {
       EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...options.env,
     },
   });
