@@ -1,6 +1,12 @@
 const ts = require('typescript');
 
 const TEXT_TYPE_FLAGS = ts.TypeFlags.String | ts.TypeFlags.Number;
+const CONDITIONAL_CHILD_SELECTOR =
+  ':matches(JSXElement[openingElement.name.name!="Text"], JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"]';
+
+function listOperands(node) {
+  return node.operator === '&&' ? [node.left, node.right].flatMap(listOperands) : [node];
+}
 
 /**
  * Reports `{value && <View />}` where `value` is a string or a number. It renders a bare "" or 0,
@@ -15,21 +21,16 @@ module.exports = {
     },
   },
   create(context) {
-    const { getTypeAtLocation } = context.sourceCode.parserServices;
+    function canBeText(node) {
+      const type = context.sourceCode.parserServices.getTypeAtLocation(node);
+      const memberTypes = type.isUnion() ? type.types : [type];
+      return memberTypes.some((memberType) => memberType.flags & TEXT_TYPE_FLAGS);
+    }
+
     return {
-      ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"]'(
-        node,
-      ) {
-        const operands = [node.left];
-        while (operands[0].operator === '&&') {
-          operands.splice(0, 1, operands[0].left, operands[0].right);
-        }
-        for (const operand of operands) {
-          const type = getTypeAtLocation(operand);
-          const memberTypes = type.isUnion() ? type.types : [type];
-          if (memberTypes.some((memberType) => memberType.flags & TEXT_TYPE_FLAGS)) {
-            context.report({ node: operand, messageId: 'leakedText' });
-          }
+      [CONDITIONAL_CHILD_SELECTOR](node) {
+        for (const operand of listOperands(node.left).filter(canBeText)) {
+          context.report({ node: operand, messageId: 'leakedText' });
         }
       },
     };
