@@ -6,7 +6,7 @@ from ringsum.media.serializers import IllustratedSerializer
 
 
 class EventSummarySerializer(IllustratedSerializer):
-    # `ringsum.events.day_list` builds the same representation without this class.
+    # `ringsum.events.summaries` builds the same representation without this class.
     id = serializers.UUIDField()
     title = serializers.CharField()
     category = serializers.ChoiceField(EventCategory.choices)

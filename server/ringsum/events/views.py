@@ -7,14 +7,14 @@ from rest_framework.views import APIView
 
 from ringsum.core.caching import render_cached_json
 from ringsum.core.serializers import parse_query
-from ringsum.events.day_list import build_day_list
 from ringsum.events.models import Event
-from ringsum.events.selectors import select_public_events
+from ringsum.events.selectors import select_day_events, select_public_events
 from ringsum.events.serializers import (
     DayQuerySerializer,
     EventDetailSerializer,
     EventListSerializer,
 )
+from ringsum.events.summaries import build_event_summaries
 
 
 @extend_schema_view(
@@ -27,7 +27,8 @@ class EventListView(APIView):
 
     def get(self, request: Request) -> HttpResponse:
         day = parse_query(request, DayQuerySerializer)["date"]
-        return render_cached_json(request, lambda: build_day_list(day))
+        events = select_day_events(day)
+        return render_cached_json(request, lambda: {"results": build_event_summaries(events)})
 
 
 @extend_schema_view(get=extend_schema(operation_id="getEvent"))

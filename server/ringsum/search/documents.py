@@ -1,5 +1,6 @@
 """Builds the unsaved documents of events and articles."""
 
+from collections import Counter
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
@@ -25,10 +26,10 @@ CATEGORY_NAMES: dict[str, str] = {
 
 
 class DocumentBuilder:
-    """Collects the words of the documents that it builds in `vocabulary`."""
+    """Maps each word of its documents to its number of uses in headings, in `vocabulary`."""
 
     def __init__(self) -> None:
-        self.vocabulary: set[str] = set()
+        self.vocabulary: Counter[str] = Counter()
 
     def build_event_documents(self, events: Iterable[Event]) -> list[EventDocument]:
         """`events` must hold each of their series completely, ordered by start."""
@@ -78,7 +79,8 @@ class DocumentBuilder:
         title_words = extract_index_words(title)
         heading_words = title_words + extract_index_words("\n".join([city_name, *keywords]))
         text_words = heading_words + extract_index_words("\n".join(details))
-        self.vocabulary.update(text_words)
+        self.vocabulary.update(dict.fromkeys(text_words, 0))
+        self.vocabulary.update(heading_words)
         return {
             "title": build_index_text(title_words),
             "heading": build_index_text(heading_words),

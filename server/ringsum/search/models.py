@@ -84,6 +84,9 @@ class VocabularyWord(models.Model):
 
     word = models.CharField(primary_key=True, max_length=MAX_WORD_LENGTH)
     deletion_keys = ArrayField(models.TextField())
+    usage_count = models.PositiveBigIntegerField(
+        default=0, help_text="How often it was indexed in a heading. Ranks corrections."
+    )
 
     class Meta:
         indexes = [

@@ -4,11 +4,12 @@ Two words that differ by one inserted, dropped, replaced or swapped letter becom
 most one letter is deleted from each, so one index lookup finds every candidate.
 """
 
-from collections.abc import Iterable
+from collections.abc import Mapping
 from itertools import product
 
 from rapidfuzz.distance import OSA
 
+from ringsum.core.content import BATCH_SIZE
 from ringsum.search.models import MAX_WORD_LENGTH, VocabularyWord
 from ringsum.search.normalization import normalize_word, split_words
 from ringsum.search.terms import MAX_TERM_COUNT
@@ -28,15 +29,25 @@ def build_deletion_keys(word: str) -> list[str]:
     return sorted({normalize_word(variant) for variant in variants})
 
 
-def add_vocabulary_words(words: Iterable[str]) -> None:
-    correctable_words = set(filter(is_correctable, words))
-    known_words = VocabularyWord.objects.filter(word__in=correctable_words)
-    # Sorted inserts keep concurrent writers from deadlocking on the primary key.
-    new_words = sorted(correctable_words.difference(known_words.values_list("word", flat=True)))
+def add_vocabulary_words(usage_counts: Mapping[str, int]) -> None:
+    """Insert the new words of `usage_counts`, and add its counts to those of stored words."""
+    words = list(filter(is_correctable, usage_counts))
+    stored_words = VocabularyWord.objects.filter(word__in=words)
+    stored_counts = dict(stored_words.values_list("word", "usage_count"))
     VocabularyWord.objects.bulk_create(
-        [VocabularyWord(word=word, deletion_keys=build_deletion_keys(word)) for word in new_words],
-        ignore_conflicts=True,
-        batch_size=2_000,
+        [
+            VocabularyWord(
+                word=word,
+                deletion_keys=build_deletion_keys(word),
+                usage_count=stored_counts.get(word, 0) + usage_counts[word],
+            )
+            for word in words
+            if usage_counts[word] or word not in stored_counts
+        ],
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["word"],
+        update_fields=["usage_count"],
     )
 
 
@@ -45,7 +56,7 @@ def count_edits(word: str, candidate: str) -> int:
     return min(OSA.distance(word, candidate), normalized_distance)
 
 
-def select_candidates(word: str, vocabulary: list[str]) -> list[str]:
+def select_candidates(word: str, vocabulary: dict[str, int]) -> list[str]:
     """Return the closest replacements for `word`, or none if it is spelled correctly."""
     if not is_correctable(word):
         return []
@@ -54,15 +65,8 @@ def select_candidates(word: str, vocabulary: list[str]) -> list[str]:
         return []
     max_edit_count = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     candidates = [candidate for candidate in vocabulary if edit_counts[candidate] <= max_edit_count]
-    # Swapped letters are the likeliest cause, and the first letter is rarely wrong.
     candidates.sort(
-        key=lambda candidate: (
-            edit_counts[candidate],
-            sorted(candidate) != sorted(word),
-            candidate[0] != word[0],
-            -len(candidate),
-            candidate,
-        )
+        key=lambda candidate: (edit_counts[candidate], -vocabulary[candidate], candidate)
     )
     return candidates[:MAX_CANDIDATES_PER_WORD]
 
@@ -76,7 +80,7 @@ def suggest_queries(query: str) -> list[str]:
     if not deletion_keys or len(words) > MAX_TERM_COUNT:
         return []
     matches = VocabularyWord.objects.filter(deletion_keys__overlap=deletion_keys)
-    vocabulary = list(matches.values_list("word", flat=True))
+    vocabulary = dict(matches.values_list("word", "usage_count"))
     alternatives = [[word, *select_candidates(word, vocabulary)] for word in words]
     _, *suggestions = sorted(
         product(*alternatives), key=lambda suggestion: len(set(suggestion) - set(words))

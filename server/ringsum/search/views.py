@@ -1,11 +1,18 @@
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+import orjson
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from ringsum.core.serializers import parse_query
 from ringsum.events.selectors import select_public_events
+from ringsum.events.summaries import build_event_summaries
 from ringsum.news.selectors import select_public_articles
+from ringsum.news.serializers import NewsArticleSerializer
 from ringsum.search.selectors import SearchFilters, search_content
 from ringsum.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
@@ -20,14 +27,31 @@ from ringsum.search.serializers import SearchQuerySerializer, SearchResultsSeria
 class SearchView(APIView):
     """The best 50 events and 20 articles that contain every word. A series appears once."""
 
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         parameters = dict(parse_query(request, SearchQuerySerializer))
         result = search_content(parameters.pop("query"), SearchFilters(**parameters))
-        events = select_public_events().in_bulk(result.event_ids)
-        articles = select_public_articles().in_bulk(result.article_ids)
         payload = {
-            "events": [events[event_id] for event_id in result.event_ids],
-            "topics": [articles[article_id] for article_id in result.article_ids],
-            "corrected_query": result.corrected_query,
+            "events": _build_events(result.event_ids),
+            "topics": _build_topics(result.article_ids),
+            "correctedQuery": result.corrected_query,
         }
-        return Response(SearchResultsSerializer(payload).data)
+        return HttpResponse(orjson.dumps(payload), content_type="application/json")
+
+
+def _build_events(event_ids: list[UUID]) -> list[dict[str, Any]]:
+    if not event_ids:
+        return []
+    events = build_event_summaries(select_public_events().filter(id__in=event_ids))
+    return _sort_by_ids(events, event_ids)
+
+
+def _build_topics(article_ids: list[UUID]) -> list[dict[str, Any]]:
+    if not article_ids:
+        return []
+    articles = select_public_articles().filter(id__in=article_ids)
+    return _sort_by_ids(NewsArticleSerializer(articles, many=True).data, article_ids)
+
+
+def _sort_by_ids(items: Iterable[Any], ids: list[UUID]) -> list[dict[str, Any]]:
+    positions = {str(item_id): position for position, item_id in enumerate(ids)}
+    return sorted(items, key=lambda item: positions[item["id"]])

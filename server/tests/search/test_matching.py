@@ -159,6 +159,14 @@ def test_typo_is_corrected(search, query, expected_correction):
     assert results["correctedQuery"] == expected_correction
 
 
+def test_ambiguous_typo_is_corrected_to_the_more_frequent_word(search):
+    create_event("Konzept")
+    create_event("Konzert im Park")
+    create_event("Konzert am See")
+
+    assert search("konzext")["correctedQuery"] == "konzert"
+
+
 def test_correctly_spelled_word_is_not_replaced(search):
     create_event("Wein", venue__city__id="passau")
     create_event("Wien", venue__city__id="bamberg")
