@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/ui/Screen';
+export { RadarScreen as default } from '@/components/radar/RadarScreen';

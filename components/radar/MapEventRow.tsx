@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { EventRow } from '@/components/events/EventRow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { EventSummary } from '@/store/api/generated';
+import { selectDayWindow } from '@/store/selectors/events';
+import { type Coordinates, getDistanceMeters } from '@/utils/distance';
+
+interface MapEventRowProps {
+  event: EventSummary;
+  position: Coordinates | null;
+}
+
+/** With `position` it shows the distance and no image, whose request would reveal the position. */
+export function MapEventRow({ event, position }: MapEventRowProps): ReactElement {
+  const listDate = useAppSelector((state) => {
+    const { dates } = selectDayWindow(state);
+    return dates.length === 1 ? dates[0] : undefined;
+  });
+  return (
+    <EventRow
+      event={event}
+      listDate={listDate}
+      distanceMeters={position ? getDistanceMeters(position, event) : undefined}
+      hidesImage={position !== null}
+    />
+  );
+}

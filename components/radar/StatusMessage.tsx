@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import type { EmptyStateAction } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/constants/icons';
+import { type ColorName, spacing } from '@/constants/theme';
+import { useTranslator } from '@/hooks/useTranslator';
+
+export interface StatusMessageProps {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  message: string;
+  action: EmptyStateAction;
+  onClose?: () => void;
+}
+
+/** An empty or error state that is compact enough to leave the map visible. */
+export function StatusMessage(props: StatusMessageProps): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <View style={styles.container}>
+      <View style={styles.summary}>
+        <IconTile icon={props.icon} color={props.color} />
+        <View accessible accessibilityLiveRegion="polite" style={styles.texts}>
+          <Text variant="strong">{props.title}</Text>
+          <Text variant="caption" color="secondaryText">
+            {props.message}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        {props.onClose && (
+          <Button
+            variant="secondary"
+            label={t('common.close')}
+            onPress={props.onClose}
+            style={styles.button}
+          />
+        )}
+        <Button {...props.action} style={styles.button} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
