@@ -8,8 +8,9 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
-from unfold.forms import AdminPasswordChangeForm, UserChangeForm, UserCreationForm
+from unfold.forms import AdminPasswordChangeForm, UserCreationForm
 
+from ringsum.accounts.forms import UserAdminForm
 from ringsum.accounts.models import User
 from ringsum.accounts.services import delete_account
 from ringsum.moderation import decisions
@@ -29,14 +30,15 @@ class GroupAdmin(auth_admin.GroupAdmin, ModelAdmin):  # type: ignore[misc]
 class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
     """Only superusers grant access rights and change other editors."""
 
-    form = UserChangeForm
+    form = UserAdminForm
     add_form = UserCreationForm
     change_password_form = AdminPasswordChangeForm
     list_display = ["display_name", "email", "is_staff", "suspended_at", "created_at"]
     list_filter = ["is_staff", "is_active", ("suspended_at", admin.EmptyFieldListFilter)]
     search_fields = ["email", "display_name"]
     ordering = ["-created_at"]
-    filter_horizontal = ["groups"]
+    filter_horizontal = []
+    autocomplete_fields = ["groups"]
     actions = ["suspend_members", "lift_suspensions"]
     fieldsets = [
         (None, {"fields": ["email", "display_name", "home_city", "password"]}),

@@ -1,8 +1,9 @@
 from typing import Any
 
 from django import forms
+from django.utils.html import format_html
 from django.utils.translation import gettext_lazy as _
-from unfold.forms import AuthenticationForm
+from unfold.forms import AuthenticationForm, UserChangeForm
 
 from ringsum.accounts.errors import RateLimitError
 from ringsum.accounts.models import UserManager
@@ -22,6 +23,16 @@ class EditorLoginForm(AuthenticationForm):
                 return super().clean()
         except RateLimitError as error:
             raise forms.ValidationError(str(error), code="rate_limited") from None
+
+
+class UserAdminForm(UserChangeForm):
+    """Replaces django-unfold's help text for the password, which has no German translation."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.fields["password"].help_text = format_html(
+            '<a href="../password/" class="text-link">{}</a>', _("Set a new password")
+        )
 
 
 class DeletionRequestForm(forms.Form):

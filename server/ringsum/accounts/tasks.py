@@ -32,7 +32,7 @@ def send_email_link(link_id: int) -> None:
     mail = build_link_mail(link, issue_token(link))
     try:
         mail.send()
-    except OSError as error:
+    except (OSError, ValueError) as error:
         raise MailDeliveryError(f"{type(error).__name__} for EmailLink {link_id}") from None
 
 

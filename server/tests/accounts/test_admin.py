@@ -85,3 +85,11 @@ def test_suspension_decides_whether_posts_are_listed(
     admin_client.post(USERS_URL, {"action": action, "_selected_action": post.author_id})
 
     assert get_result_values(api_client.get("/posts"), "text") == expected_texts
+
+
+def test_editor_with_view_permission_opens_user(client):
+    editor = UserFactory(is_staff=True)
+    editor.user_permissions.add(Permission.objects.get(codename="view_user"))
+    client.force_login(editor)
+
+    assert client.get(f"{USERS_URL}{UserFactory().id}/change/").status_code == 200

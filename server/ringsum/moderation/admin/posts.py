@@ -23,7 +23,6 @@ class PostAdmin(ReviewAdmin):
     list_display_links = ["__str__"]
     list_filter = ["status", "city"]
     search_fields = ["text", "author__display_name"]
-    show_full_result_count = False
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Post]:
         return select_posts().select_related("city")

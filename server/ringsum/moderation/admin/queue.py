@@ -40,7 +40,6 @@ class QueueFilter(admin.SimpleListFilter):
 class ReportCaseAdmin(ReviewAdmin):
     list_display = [
         "show_content",
-        "target_type",
         "show_reason",
         "show_report_count",
         "show_status",
@@ -58,9 +57,10 @@ class ReportCaseAdmin(ReviewAdmin):
     def get_review_subject(self, instance: ReportCase) -> tuple[Post | None, ReportCase | None]:
         return instance.post, instance
 
-    @admin.display(description=_("content"))
-    def show_content(self, case: ReportCase) -> str:
-        return Truncator(case.post.text if case.post else str(case.target)).chars(120)
+    @display(description=_("content"), header=True)  # type: ignore[arg-type]
+    def show_content(self, case: ReportCase) -> list[str]:
+        text = case.post.text if case.post else str(case.target)
+        return [Truncator(text).chars(120), case.get_target_type_display()]
 
     @admin.display(description=_("main reason"))
     def show_reason(self, case: ReportCase) -> str:
