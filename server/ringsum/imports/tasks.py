@@ -80,7 +80,7 @@ def purge_import_history() -> None:
     now = timezone.now()
     Upload.objects.filter(created_at__lt=now - UPLOAD_RETENTION).delete()
     ImportRun.objects.filter(started_at__lt=now - RUN_RETENTION).delete()
-    # Articles and listings can stay upstream indefinitely, so their outcome is never forgotten.
+    # Articles can stay upstream indefinitely, so their outcome is never forgotten.
     ImportEntry.objects.filter(
         Q(source__kind__in=EVENT_KINDS) | ~Q(state__in=[EntryState.IMPORTED, EntryState.CLOSED]),
         expires_at__lt=now - ENTRY_RETENTION,

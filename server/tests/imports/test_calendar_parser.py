@@ -109,6 +109,7 @@ def test_private_event_is_left_out():
     ("line", "cause"),
     [
         ("DTSTART:tomorrow", "The date or the recurrence rule is invalid"),
+        ("DTEND:99991231T235959", "The date or the recurrence rule is invalid"),
         ("RRULE:FREQ=SOMETIMES", "The date or the recurrence rule is invalid"),
         ("DTSTART;TZID=Isar/Ufer:20270410T190000", "The time zone “Isar/Ufer” is unknown."),
         ("RRULE:FREQ=SECONDLY", "The event repeats more than 24 times a day."),

@@ -35,6 +35,15 @@ def test_changed_link_with_same_guid_updates_the_article():
     assert list_values("source_url") == ["https://example.org/new-bridge"]
 
 
+def test_guid_reused_for_a_later_item_is_a_new_article():
+    import_items(build_item(guid="1"))
+
+    date = "Mon, 01 Mar 2027 10:00:00 +0100"
+    import_items(build_item(guid="1", title="Stau", link="https://example.org/jam", pubDate=date))
+
+    assert sorted(list_values("title")) == ["Neue Brücke", "Stau"]
+
+
 def test_ten_items_with_one_guid_are_ten_articles():
     items = [build_item(guid="1", link=f"https://example.org/{index}") for index in range(10)]
 
@@ -62,6 +71,11 @@ def test_tracking_pixel_is_not_the_image():
     [record] = parse_file("feed", content).records
 
     assert (record.teaser, record.image_urls) == ("Text", ("https://example.org/a.jpg",))
+
+
+def test_invalid_character_reference_is_refused():
+    with pytest.raises(ImportRefusedError, match="The feed is damaged"):
+        parse_file("feed", build_feed(build_item(title="&#xD800;")))
 
 
 def test_web_page_is_refused():

@@ -13,6 +13,7 @@ from ringsum.imports.services.review import synchronize_location
 @admin.register(VenueAlias)
 class VenueAliasAdmin(ModelAdmin):
     actions = None
+    autocomplete_fields = ["venue"]
     fields = ["location_text", "city", "venue"]
     readonly_fields = ["location_text", "city"]
     list_display = ["location_text", "city", "get_venue"]

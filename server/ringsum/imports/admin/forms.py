@@ -23,6 +23,12 @@ def build_venue_widget() -> forms.Widget:
     return widgets.UnfoldAdminSelect2Widget(attrs={"data-width": "100%"})
 
 
+def label_empty_defaults(form: forms.BaseForm) -> None:
+    for field in form.fields.values():
+        if isinstance(field, forms.ModelChoiceField):
+            field.empty_label = _("No default")
+
+
 class SourceForm(forms.ModelForm[Source]):
     kind = forms.ChoiceField(
         label=_("Content"),
@@ -33,6 +39,7 @@ class SourceForm(forms.ModelForm[Source]):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
+        label_empty_defaults(self)
         if "kind" in self.fields:
             # The source's entries belong to the content model of its kind.
             self.fields["kind"].disabled = self.instance.pk is not None
@@ -78,6 +85,7 @@ class UploadForm(forms.ModelForm[Upload]):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
+        label_empty_defaults(self)
         self.fields["file"].help_text %= {"limit": MAX_FILE_MEGABYTES}
 
     def clean_file(self) -> Any:
@@ -92,7 +100,10 @@ class UploadForm(forms.ModelForm[Upload]):
 
 class ExistingVenueForm(forms.Form):
     venue = forms.ModelChoiceField(
-        Venue.objects.all(), label=_("Search all venues"), widget=build_venue_widget()
+        Venue.objects.all(),
+        label=_("Search all venues"),
+        empty_label=_("Choose a venue"),
+        widget=build_venue_widget(),
     )
 
 

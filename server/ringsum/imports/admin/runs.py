@@ -16,6 +16,7 @@ from ringsum.imports.reports import Report
 STATUS_VARIANTS: dict[str, str] = {
     RunStatus.PENDING: "info",
     RunStatus.SUCCEEDED: "success",
+    RunStatus.NOT_MODIFIED: "default",
     RunStatus.FAILED: "danger",
 }
 

@@ -36,6 +36,7 @@ class SourceAdmin(ModelAdmin):
     list_display = ["name", "kind", "default_city", "get_health", "last_polled_at", "get_button"]
     list_filter = ["kind", "is_active", "default_city"]
     list_select_related = ["default_city"]
+    autocomplete_fields = ["default_venue"]
     search_fields = ["name", "url"]
     change_form_outer_before_template = "imports/partials/source_runs.html"
     warn_unsaved_form = True
@@ -83,6 +84,14 @@ class SourceAdmin(ModelAdmin):
                 for run in source.runs.all()[:RECENT_RUN_COUNT]
             ]
         return super().render_change_form(request, context, *args, **kwargs)
+
+    def response_add(
+        self, request: HttpRequest, obj: Source, post_url_continue: str | None = None
+    ) -> HttpResponse:
+        """Open the new source, where the editor can fetch it and map its categories."""
+        response = super().response_add(request, obj, post_url_continue)
+        is_plain_save = "_save" in request.POST
+        return redirect("admin:imports_source_change", obj.id) if is_plain_save else response
 
     def save_model(self, request: HttpRequest, obj: Source, form: Any, change: bool) -> None:
         # Changed defaults must reach the entries even if the upstream file is unchanged.

@@ -221,8 +221,8 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
-                "verbose_name": "import",
-                "verbose_name_plural": "import history",
+                "verbose_name": "import run",
+                "verbose_name_plural": "import runs",
                 "ordering": ["-started_at", "-id"],
             },
         ),

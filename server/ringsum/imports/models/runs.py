@@ -51,8 +51,8 @@ class ImportRun(models.Model):
             )
         ]
         indexes = [models.Index(name="run_newest", fields=["source", "-started_at"])]
-        verbose_name = _("import")
-        verbose_name_plural = _("import history")
+        verbose_name = _("import run")
+        verbose_name_plural = _("import runs")
 
     def __str__(self) -> str:
         return self.file_name or self.source.name

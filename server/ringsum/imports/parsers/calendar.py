@@ -22,7 +22,14 @@ from ringsum.imports.parsers.calendar_properties import (
     is_too_frequent,
     read_descriptive_fields,
 )
-from ringsum.imports.parsers.text import build_key, decode_text, fold_text, truncate_text
+from ringsum.imports.parsers.text import (
+    build_key,
+    clean_line,
+    decode_text,
+    describe_error,
+    fold_text,
+    truncate_text,
+)
 from ringsum.imports.problems import (
     ImportRefusedError,
     InvalidValueError,
@@ -30,6 +37,8 @@ from ringsum.imports.problems import (
 )
 from ringsum.imports.records import EventRecord, ParseResult
 
+# An earlier start makes a rule slow to expand, and a later end overflows in UTC.
+MIN_YEAR, MAX_YEAR = 1900, 2999
 # The parsers raise these for malformed properties, some only when the value is first read.
 LIBRARY_ERRORS = (ValueError, TypeError, KeyError, AttributeError, OverflowError)
 
@@ -124,9 +133,15 @@ def check_component(component: Component) -> None:
     if "DTSTART" not in component:
         raise InvalidValueError(gettext_noop("The start (DTSTART) is missing."))
     start: Any = component["DTSTART"]
+    if any(
+        not MIN_YEAR <= value.dt.year <= MAX_YEAR
+        for value in [start, component.get("DTEND", start)]
+    ):
+        raise ValueError(f"DTSTART and DTEND must be between {MIN_YEAR} and {MAX_YEAR}")
     if "TZID" in start.params and isinstance(start.dt, datetime) and start.dt.tzinfo is None:
         raise InvalidValueError(
-            gettext_noop("The time zone “%(value)s” is unknown."), value=start.params["TZID"]
+            gettext_noop("The time zone “%(value)s” is unknown."),
+            value=clean_line(str(start.params["TZID"])),
         )
     if any(is_too_frequent(rule) for rule in get_rules(component)):
         raise InvalidValueError(
@@ -212,10 +227,6 @@ def convert_to_instant(value: date | datetime) -> datetime:
     return convert_to_local(value).astimezone(UTC)
 
 
-def describe_error(error: Exception) -> str:
-    return truncate_text(repr(str(error))[1:-1], 200)
-
-
 def add_problem(
     result: ParseResult[EventRecord],
     error: InvalidValueError,
@@ -223,5 +234,7 @@ def add_problem(
     components: list[Component],
 ) -> None:
     title = get_text(components[0], "SUMMARY") or get_text(components[0], "UID")
-    result.problems.append(replace(error.problem, title=truncate_text(title, MAX_TITLE_LENGTH)))
+    result.problems.append(
+        replace(error.problem, title=truncate_text(clean_line(title), MAX_TITLE_LENGTH))
+    )
     result.unreadable_group_keys.add(group_key)

@@ -14,6 +14,7 @@ from ringsum.imports.parsers.text import (
     build_key,
     clean_line,
     convert_to_plain_text,
+    describe_error,
     is_web_url,
     truncate_text,
 )
@@ -27,8 +28,15 @@ TRACKING_PIXEL_SIZES = {"0", "1"}
 def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleRecord]:
     """Return one record per article. Relative links are resolved against `base_url`."""
     check_record_count(content.count(b"</item>") + content.count(b"</entry>"))
-    # A stream, because feedparser tries to open a bytes argument as a path.
-    feed = parse_document(BytesIO(content), response_headers={"content-location": base_url})  # type: ignore[no-untyped-call]
+    try:
+        # A stream, because feedparser tries to open a bytes argument as a path.
+        feed = parse_document(  # type: ignore[no-untyped-call]
+            BytesIO(content), response_headers={"content-location": base_url}
+        )
+    except (ValueError, OverflowError) as error:
+        raise ImportRefusedError(
+            gettext_noop("The feed is damaged (%(detail)s)."), detail=describe_error(error)
+        ) from error
     if not feed.get("version"):
         raise ImportRefusedError(gettext_noop("This is not an RSS or Atom feed."))
     check_record_count(len(feed.entries))
@@ -36,7 +44,10 @@ def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleReco
     result: ParseResult[ArticleRecord] = ParseResult()
     items_by_identity: dict[tuple[str, str], FeedItem] = {}
     for item in feed.entries:
-        title, link = read_text(item.get("title", "")), item.get("link", "").strip()
+        title, link = (
+            read_text(item.get("title", "")),
+            clean_line(item.get("link", "")).replace(" ", "%20"),
+        )
         if title:
             items_by_identity.setdefault((title, link), item)
         else:
@@ -48,14 +59,18 @@ def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleReco
         # The link identifies an article: publishers change guids with headlines, or reuse one.
         unique_guid = item.get("id") if guid_counts[item.get("id")] == 1 else None
         has_unique_link = bool(link) and link_counts[link] == 1
+        published_at = read_publication_time(item)
         result.records.append(
             ArticleRecord(
                 key=build_key(link) if has_unique_link else build_key(link, unique_guid or title),
-                fallback_key=build_key(unique_guid) if unique_guid else "",
+                # With the date, because some feeds number their items by position.
+                fallback_key=build_key(unique_guid, published_at)
+                if unique_guid and published_at
+                else "",
                 title=truncate_text(title, MAX_TITLE_LENGTH),
                 teaser=truncate_text(read_text(item.get("summary", "")), MAX_TEASER_LENGTH),
                 source_url=link if is_web_url(link) else "",
-                published_at=read_publication_time(item),
+                published_at=published_at,
                 image_urls=read_image_urls(item),
             )
         )

@@ -23,6 +23,13 @@ CATEGORY_LABELS = index_labels(
         "other": "Sonstiges, Sonstige, Andere, Weitere",
     }
 )
+# A sheet's category must be known, so it also accepts genres without a category of their own.
+SHEET_CATEGORY_LABELS = CATEGORY_LABELS | index_labels(
+    {
+        "other": "Theater, Theatre, Lesung, Reading, Vortrag, Talk, Führung, Tour, Kabarett, "
+        "Comedy, Tanz, Dance, Sport, Markt, Market, Fest, Festival, Workshop, Kurs"
+    }
+)
 EVENT_STATUS_LABELS = index_labels(
     {
         "published": "veröffentlicht, findet statt, bestätigt, confirmed",

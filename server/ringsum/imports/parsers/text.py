@@ -18,12 +18,15 @@ LINE_TAGS = ["br", "li", "tr"]
 # A closing tag or a void element. "<KEIN ORT>" and "a < b" are plain text.
 HTML_MARKUP = re.compile(r"</[a-z][a-z0-9]*>|<(br|hr|img|p)(\s[^<>]*)?/?>", re.IGNORECASE)
 HTML_ENTITY = re.compile(r"&(#\d{1,7}|#x[0-9a-f]{1,6}|[a-z][a-z0-9]{1,30});", re.IGNORECASE)
-INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ufeff]")
+INVISIBLE_CHARACTERS = re.compile(
+    r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ud800-\udfff\ufeff]"
+)
 
 
 def decode_text(content: bytes) -> str:
+    # The default threshold rejects valid text that has many symbols.
     match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0
     ).best()
     if match is None:
         raise ImportRefusedError(
@@ -77,4 +80,10 @@ def build_key(*parts: object) -> str:
 
 
 def is_web_url(url: str) -> bool:
-    return len(url) <= MAX_URL_LENGTH and bool(re.fullmatch(r"https?://[^\s/]+\S*", url))
+    is_storable = len(url) <= MAX_URL_LENGTH and url.isprintable()
+    return is_storable and bool(re.fullmatch(r"https?://[^\s/]+\S*", url))
+
+
+def describe_error(error: Exception) -> str:
+    """Return a library's message, shortened and without control characters."""
+    return truncate_text(clean_line(str(error)), 200)

@@ -19,7 +19,7 @@ from ringsum.media.services import create_image
 
 def list_pending_image_urls(source: Source) -> list[str]:
     entries = (
-        source.entries.filter(expires_at__gt=timezone.now())
+        source.entries.exclude(expires_at__lte=timezone.now())
         .exclude(state__in=[EntryState.SKIPPED, EntryState.CLOSED])
         .exclude(image_urls=[])
         .order_by("dated_at")

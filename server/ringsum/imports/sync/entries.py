@@ -9,7 +9,6 @@ from uuid import NAMESPACE_URL, uuid5
 from django.utils import timezone
 
 from ringsum.events.models import OPEN_ENDED_LISTING_DURATION, EventStatus
-from ringsum.housing.models import LISTING_LIFETIME
 from ringsum.imports.models import ImportEntry, ImportOptions, Source
 from ringsum.imports.parsers.labels import CATEGORY_LABELS
 from ringsum.imports.parsers.text import build_key, fold_text
@@ -124,7 +123,6 @@ def update_entry(
             "city_id": entry.city_id,
         }
     elif isinstance(record, ListingRecord):
-        entry.expires_at = entry.expires_at or timezone.now() + LISTING_LIFETIME
         values = {name: getattr(record, name) for name in LISTING_FIELDS}
     else:
         values = {"name": record.title, "city_id": record.city_id}

@@ -50,7 +50,7 @@ class Command(BaseCommand):
         except ImportRefusedError as error:
             raise CommandError(str(error.problem)) from error
         records = [serialize_record(record) for record in result.records]
-        self.stdout.write(json.dumps(records, ensure_ascii=False, indent=2))
+        self.stdout.write(json.dumps(records, indent=2))
         if result.ignored_columns:
             self.stderr.write(f"Ignored columns: {', '.join(result.ignored_columns)}")
         if result.problems:

@@ -8,7 +8,7 @@ from django.utils.translation import gettext_noop
 
 from ringsum.core.days import BERLIN
 from ringsum.imports.limits import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH
-from ringsum.imports.parsers.labels import CATEGORY_LABELS, EVENT_STATUS_LABELS
+from ringsum.imports.parsers.labels import EVENT_STATUS_LABELS, SHEET_CATEGORY_LABELS
 from ringsum.imports.parsers.sheets.columns import EVENT_COLUMNS
 from ringsum.imports.parsers.sheets.dates import (
     combine_local,
@@ -26,7 +26,7 @@ from ringsum.imports.records import EventRecord, ParseResult
 ONE_DAY = timedelta(days=1)
 parse_category = partial(
     parse_choice,
-    choices=CATEGORY_LABELS,
+    choices=SHEET_CATEGORY_LABELS,
     examples="Konzert, Kino, Ausstellung, Flohmarkt, Familie, Nachtleben, Sonstiges",
 )
 parse_status = partial(parse_choice, choices=EVENT_STATUS_LABELS, examples="abgesagt, findet statt")

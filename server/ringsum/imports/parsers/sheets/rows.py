@@ -92,6 +92,8 @@ def parse_rows(
             continue
         texts = {name: cells[index] for name, index in indexes.items() if index < len(cells)}
         texts = {name: text for name, text in texts.items() if text not in {"-", "–"}}
+        if not any(texts.values()):
+            continue
         row = Row(number, texts, headers, cities)
         for column in columns:
             if column.is_required and not any(

@@ -4,6 +4,7 @@ import csv
 import io
 import re
 import zipfile
+import zlib
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
@@ -24,6 +25,11 @@ MIN_HEADER_MATCH_COUNT = 2
 MAX_WORKSHEET_COLUMN_COUNT = 100
 ZIP_SIGNATURE = b"PK\x03\x04"
 LEGACY_EXCEL_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# openpyxl passes on the errors of the ZIP and XML layers, and of its own type checks.
+WORKBOOK_ERRORS = (
+    *(zipfile.BadZipFile, zlib.error, EOFError, OSError, RuntimeError),
+    *(SyntaxError, LookupError, TypeError, ValueError),
+)
 
 NumberedRows = Iterator[tuple[int, list[str]]]
 
@@ -86,7 +92,7 @@ def read_workbook(content: bytes, columns: tuple[Column, ...]) -> Table:
             if worksheet.sheet_state == "visible" and match_count >= MIN_HEADER_MATCH_COUNT:
                 rows = read_worksheet_rows(worksheet)
                 tables[worksheet.title] = collect_table(rows, header_number)
-    except (zipfile.BadZipFile, KeyError, ValueError, OSError, SyntaxError) as error:
+    except WORKBOOK_ERRORS as error:
         raise ImportRefusedError(
             gettext_noop("The file is not a readable Excel workbook. Save it as XLSX or CSV.")
         ) from error

@@ -18,6 +18,8 @@ NUMBER = re.compile(
     r"(?P<whole>[1-9]\d{0,2}(?P<group>[.,' ’])\d{3}(?:(?P=group)\d{3})*|\d+)"
     r"(?:(?!(?P=group))[.,](?:(?P<fraction>\d{1,2}|\d{4,9})|[-–]{1,2}))?"
 )
+SCIENTIFIC_NUMBER = re.compile(r"\d([.,]\d+)?E[+-]\d\d")
+UNKNOWN_PRICE_WORDS = {"spende", "auf spendenbasis", "unbekannt", "k a", "donation", "unknown"}
 FREE_WORDS = {
     fold_text(word)
     for word in (
@@ -37,13 +39,16 @@ def parse_line(text: str, *, max_length: int) -> str:
 
 
 def parse_number(text: str, *, minimum: int, maximum: int, decimal_places: int) -> Decimal:
-    match = NUMBER.fullmatch(UNITS.sub("", text).strip())
-    if not match:
+    digits = UNITS.sub("", text).strip()
+    if match := NUMBER.fullmatch(digits):
+        whole = re.sub(r"\D", "", match["whole"])
+        number = Decimal(f"{whole}.{match['fraction'] or 0}")
+    elif SCIENTIFIC_NUMBER.fullmatch(digits):
+        number = Decimal(digits.replace(",", "."))
+    else:
         raise InvalidValueError(
             gettext_noop("“%(value)s” is not a number. Write it like 12 or 1.250,50."), value=text
         )
-    whole = re.sub(r"\D", "", match["whole"])
-    number = Decimal(f"{whole}.{match['fraction'] or 0}")
     if not minimum <= number <= maximum:
         raise InvalidValueError(
             gettext_noop("“%(value)s” is not between %(minimum)s and %(maximum)s."),
@@ -61,8 +66,10 @@ def parse_month_count(text: str) -> int:
     return int(number)
 
 
-def parse_price(text: str) -> Decimal:
-    """Return the lowest price, which is zero for a free event."""
+def parse_price(text: str) -> Decimal | None:
+    """Return the lowest price, which is zero for a free event and None if there is no fixed one."""
+    if fold_text(text) in UNKNOWN_PRICE_WORDS:
+        return None
     if fold_text(text) in FREE_WORDS:
         return Decimal(0)
     amounts = re.split(

@@ -214,6 +214,9 @@
 .imports-table :is(th, td):last-child {
   padding-right: 0;
 }
+.imports-table thead th {
+  white-space: nowrap;
+}
 .imports-table th {
   color: var(--imports-muted);
   font-weight: 500;
@@ -231,6 +234,9 @@
 .imports-comparison {
   table-layout: fixed;
   color: var(--imports-text);
+}
+.imports-comparison thead th {
+  white-space: normal;
 }
 .imports-comparison thead td {
   width: 22%;

@@ -1,5 +1,5 @@
 {% load i18n %}
-<div>
+<div class="py-1">
   {% if not source.is_active %}
     {% include "unfold/helpers/label.html" with text=_("Paused") %}
   {% elif cause %}
