@@ -1,0 +1,16 @@
+interface Emitter<Value> {
+  /** Returns the function that unsubscribes. */
+  subscribe: (listener: (value: Value) => void) => () => void;
+  emit: (value: Value) => void;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
