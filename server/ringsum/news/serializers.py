@@ -6,6 +6,7 @@ from ringsum.news.models import PUBLIC_ARTICLE_STATUSES
 
 
 class NewsArticleSerializer(IllustratedSerializer):
+    # `ringsum.news.summaries` builds the same representation without this class.
     id = serializers.UUIDField()
     status = serializers.ChoiceField(PUBLIC_ARTICLE_STATUSES)
     title = serializers.CharField()

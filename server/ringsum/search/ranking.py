@@ -1,5 +1,6 @@
 """Finds a bounded set of candidate documents in PostgreSQL and ranks them."""
 
+from operator import itemgetter
 from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
@@ -9,14 +10,8 @@ from ringsum.search.models import Document
 from ringsum.search.terms import MatchLevel, Term
 
 DocumentT = TypeVar("DocumentT", bound=Document)
+Candidate = dict[str, Any]
 
-# Each tier contributes its first rows by date. A frequent term therefore reads only a few rows,
-# and weak matches cannot crowd out strong ones with a later date.
-CANDIDATE_TIERS = [
-    ("heading", MatchLevel.WHOLE_WORD),
-    ("heading", MatchLevel.PREFIX),
-    ("text", MatchLevel.INFIX),
-]
 # From the strongest to the weakest match. Any other match ranks below the last.
 RANKS = [
     ("title", MatchLevel.WHOLE_WORD),
@@ -28,9 +23,10 @@ RANKS = [
 ]
 
 
-class RankPatterns(NamedTuple):
+class RankedPattern(NamedTuple):
+    rank: int
     field_name: str
-    patterns: list[str]
+    pattern: str
 
 
 def find_best_ids(
@@ -38,29 +34,40 @@ def find_best_ids(
 ) -> list[UUID]:
     """Return the ids of the best `documents` that contain all `terms`.
 
-    The ordering of `documents` breaks ties, and selects the one document that represents those
-    with the same non-null `group_field`.
+    `documents` must be ordered by a date and the id, in the same direction. That order breaks
+    ties, and selects the one document that represents those with the same non-null `group_field`.
     """
-    sort_fields = [str(order).removeprefix("-") for order in documents.query.order_by]
-    rows = documents.values(*dict.fromkeys([*sort_fields, group_field, "title", "heading", "text"]))
-    first_tier, *other_tiers = (
-        rows.filter(_build_condition(terms, field_name, level))[:limit]
-        for field_name, level in CANDIDATE_TIERS
-    )
-    candidates = first_tier.union(*other_tiers, all=True).order_by(*documents.query.order_by)
+    date_order = str(documents.query.order_by[0])
+    date_field = date_order.removeprefix("-")
+    rows = documents.values(*{"pk", date_field, group_field, "title", "heading", "text"})
+    candidates = _fetch_candidates(rows, terms, limit)
+    candidates.sort(key=itemgetter(date_field, "pk"), reverse=date_order.startswith("-"))
 
-    representatives: dict[UUID, dict[str, Any]] = {}
+    representatives: dict[UUID, Candidate] = {}
     for candidate in candidates:
         representatives.setdefault(candidate[group_field] or candidate["pk"], candidate)
-    term_ranks = [
-        [RankPatterns(field_name, term.build_patterns(level)) for field_name, level in RANKS]
-        for term in terms
-    ]
+    patterns_by_term = [_build_ranked_patterns(term) for term in terms]
     ranked = sorted(
         representatives.values(),
-        key=lambda candidate: sum(_get_rank(candidate, ranks) for ranks in term_ranks),
+        key=lambda candidate: sum(_get_rank(candidate, patterns) for patterns in patterns_by_term),
     )
     return [candidate["pk"] for candidate in ranked[:limit]]
+
+
+def _fetch_candidates(
+    rows: QuerySet[DocumentT, Candidate], terms: list[Term], limit: int
+) -> list[Candidate]:
+    """Return the first `limit` rows of each of three kinds of match.
+
+    A frequent term reads only a few rows this way, and weak matches cannot crowd out strong ones
+    with a later date.
+    """
+    any_matches = list(rows.filter(_build_condition(terms, "text", MatchLevel.INFIX))[:limit])
+    if not any_matches:
+        return []
+    word_matches = rows.filter(_build_condition(terms, "heading", MatchLevel.WHOLE_WORD))[:limit]
+    affix_matches = rows.filter(_build_condition(terms, "heading", MatchLevel.PREFIX))[:limit]
+    return [*any_matches, *word_matches.union(affix_matches, all=True)]
 
 
 def _build_condition(terms: list[Term], field_name: str, level: MatchLevel) -> Q:
@@ -73,8 +80,16 @@ def _build_condition(terms: list[Term], field_name: str, level: MatchLevel) -> Q
     return condition
 
 
-def _get_rank(candidate: dict[str, str], ranks: list[RankPatterns]) -> int:
-    for index, (field_name, patterns) in enumerate(ranks):
-        if any(pattern in candidate[field_name] for pattern in patterns):
-            return index
-    return len(ranks)
+def _build_ranked_patterns(term: Term) -> list[RankedPattern]:
+    return [
+        RankedPattern(rank, field_name, pattern)
+        for rank, (field_name, level) in enumerate(RANKS)
+        for pattern in term.build_patterns(level)
+    ]
+
+
+def _get_rank(candidate: Candidate, patterns: list[RankedPattern]) -> int:
+    for rank, field_name, pattern in patterns:
+        if pattern in candidate[field_name]:
+            return rank
+    return len(RANKS)

@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -12,7 +11,7 @@ from ringsum.core.serializers import parse_query
 from ringsum.events.selectors import select_public_events
 from ringsum.events.summaries import build_event_summaries
 from ringsum.news.selectors import select_public_articles
-from ringsum.news.serializers import NewsArticleSerializer
+from ringsum.news.summaries import build_article_summaries
 from ringsum.search.selectors import SearchFilters, search_content
 from ringsum.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
@@ -48,10 +47,10 @@ def _build_events(event_ids: list[UUID]) -> list[dict[str, Any]]:
 def _build_topics(article_ids: list[UUID]) -> list[dict[str, Any]]:
     if not article_ids:
         return []
-    articles = select_public_articles().filter(id__in=article_ids)
-    return _sort_by_ids(NewsArticleSerializer(articles, many=True).data, article_ids)
+    articles = build_article_summaries(select_public_articles().filter(id__in=article_ids))
+    return _sort_by_ids(articles, article_ids)
 
 
-def _sort_by_ids(items: Iterable[Any], ids: list[UUID]) -> list[dict[str, Any]]:
+def _sort_by_ids(items: list[dict[str, Any]], ids: list[UUID]) -> list[dict[str, Any]]:
     positions = {str(item_id): position for position, item_id in enumerate(ids)}
     return sorted(items, key=lambda item: positions[item["id"]])

@@ -13,7 +13,9 @@ from ringsum.search.documents import CATEGORY_NAMES
 from ringsum.search.models import EventDocument
 from ringsum.search.tasks import refresh_index
 from tests.factories.core import CityFactory
+from tests.factories.events import VenueFactory
 from tests.factories.news import NewsArticleFactory
+from tests.imports.builders import build_vevent, import_calendar
 from tests.search.factories import build_march_time, create_event, create_events, create_series
 
 
@@ -21,10 +23,26 @@ def test_every_category_has_search_names():
     assert set(CATEGORY_NAMES) == set(EventCategory.values)
 
 
-def test_edited_title_replaces_the_old_one(find_event_titles):
-    create_event("Lesung")
+def test_imported_series_is_found_once(find_event_titles):
+    VenueFactory(name="Isarhalle")
 
-    update_entries(Event.objects.all(), title="Vortrag")
+    import_calendar(build_vevent(summary="Stadtführung", rrule="FREQ=WEEKLY;COUNT=3"))
+
+    assert find_event_titles("fuehrung") == ["Stadtführung"]
+
+
+def test_title_edited_in_the_admin_replaces_the_old_one(admin_client, find_event_titles):
+    event = create_event("Lesung")
+    form_data = {
+        "title": "Vortrag",
+        "category": "other",
+        "status": "published",
+        "venue": event.venue_id,
+        "starts_at_0": "2027-03-20",
+        "starts_at_1": "20:00",
+    }
+
+    admin_client.post(f"/admin/events/event/{event.id}/change/", form_data)
 
     assert (find_event_titles("lesung"), find_event_titles("vortrag")) == ([], ["Vortrag"])
 
