@@ -105,7 +105,7 @@ class HousingListing(ContentEntry, EnergyCertificate):
     )
     size_sqm = models.DecimalField(_("size in m²"), max_digits=6, decimal_places=2)
     price_per_sqm = models.GeneratedField(
-        expression=(F("rent_base") + F("rent_extras")) / Greatest("size_sqm", Decimal(1)),
+        expression=F("rent_base") / Greatest("size_sqm", Decimal(1)),
         output_field=models.DecimalField(max_digits=10, decimal_places=2),
         db_persist=True,
     )

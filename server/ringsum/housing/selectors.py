@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 
 from django.db.models import Prefetch, QuerySet
@@ -27,6 +27,7 @@ def select_active_listings(
     max_rent_total: Decimal | None = None,
     min_size_sqm: Decimal | None = None,
     available_by: date | None = None,
+    published_after: datetime | None = None,
     sort: str = "newest",
 ) -> QuerySet[HousingListing]:
     filters = {
@@ -35,6 +36,7 @@ def select_active_listings(
         "rent_total__lte": max_rent_total,
         "size_sqm__gte": min_size_sqm,
         "available_from__lte": available_by,
+        "published_at__gt": published_after,
     }
     return (
         select_public_listings()

@@ -29,7 +29,7 @@ class HousingListingSerializer(ApiSerializer):
     rent_base = MoneyField()
     rent_extras = MoneyField()
     rent_total = MoneyField()
-    price_per_sqm = MoneyField(help_text="`rentTotal` divided by `sizeSqm`.")
+    price_per_sqm = MoneyField(help_text="`rentBase` divided by `sizeSqm`.")
     deposit = MoneyField(allow_null=True)
     size_sqm = serializers.FloatField()
     rooms = serializers.FloatField()
@@ -50,4 +50,5 @@ class HousingQuerySerializer(ApiSerializer):
         required=False, max_digits=8, decimal_places=2, min_value=0
     )
     available_by = BoundedDateField(required=False, help_text="The latest move-in date.")
+    published_after = serializers.DateTimeField(required=False)
     sort = serializers.ChoiceField(list(ORDERINGS), default="newest")

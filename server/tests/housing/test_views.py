@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
@@ -16,6 +16,13 @@ from tests.responses import fetch_all_results, get_result_values
         ("maxRentTotal=900", {"rent_extras": "150.01"}),
         ("minSizeSqm=45", {"size_sqm": "44.9"}),
         ("availableBy=2027-03-01", {"available_from": date(2027, 3, 2)}),
+        (
+            "publishedAfter=2020-01-01T00:00:00Z",
+            {
+                "published_at": datetime(2020, 1, 1, tzinfo=UTC),
+                "expires_at": datetime(2099, 1, 1, tzinfo=UTC),
+            },
+        ),
         ("", {"status": "let"}),
         ("", {"status": "draft"}),
     ],
@@ -72,7 +79,7 @@ def test_detail_has_the_total_rent_as_a_number(api_client):
 
     detail = api_client.get(f"/housing/{listing.id}").json()
 
-    assert (detail["rentTotal"], detail["pricePerSqm"]) == (900.3, 20.01)
+    assert (detail["rentTotal"], detail["pricePerSqm"]) == (900.3, 16.67)
     assert detail["energyCertificate"] is None
 
 

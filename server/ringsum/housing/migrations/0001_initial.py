@@ -187,9 +187,7 @@ class Migration(migrations.Migration):
                     models.GeneratedField(
                         db_persist=True,
                         expression=django.db.models.expressions.CombinedExpression(
-                            django.db.models.expressions.CombinedExpression(
-                                models.F("rent_base"), "+", models.F("rent_extras")
-                            ),
+                            models.F("rent_base"),
                             "/",
                             django.db.models.functions.comparison.Greatest(
                                 "size_sqm", Decimal("1")
