@@ -3,12 +3,14 @@ import { useEffect, useRef } from 'react';
 import { SECOND_MS } from '@/constants/time';
 import { baseApi } from '@/store/api/baseApi';
 import { contentApi } from '@/store/api/contentApi';
+import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectIsOffline, setDeviceConnected } from '@/store/slices/connectivity';
 
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const OFFLINE_POLLING_INTERVAL_MS = 15 * SECOND_MS;
+const { listCities } = contentApi.endpoints;
 
 /** Tracks the connection, polls the server while offline, and reloads visible data afterwards. */
 export function useConnectivity(): void {
@@ -16,20 +18,17 @@ export function useConnectivity(): void {
   const { network } = useServices();
   const isOffline = useAppSelector(selectIsOffline);
   const wasOffline = useRef(isOffline);
-  const { refetch: refetchCities } = contentApi.endpoints.listCities.useQuerySubscription(
-    undefined,
-    {
-      pollingInterval: isOffline ? OFFLINE_POLLING_INTERVAL_MS : 0,
-    },
-  );
+  listCities.useQuerySubscription(undefined, {
+    pollingInterval: isOffline ? OFFLINE_POLLING_INTERVAL_MS : 0,
+  });
 
   useEffect(
     () =>
       network.subscribe((isConnected) => {
         dispatch(setDeviceConnected(isConnected));
-        if (isConnected) void refetchCities();
+        if (isConnected) void dispatch(listCities.initiate(undefined, FETCH_ONCE));
       }),
-    [dispatch, network, refetchCities],
+    [dispatch, network],
   );
 
   useEffect(() => {

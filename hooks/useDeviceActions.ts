@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 
+import type { EventSummary } from '@/store/api/generated';
 import { showToast } from '@/store/slices/toast';
+import { buildCalendarEntry } from '@/utils/calendarEntry';
 import { buildShareUrl, type Entry } from '@/utils/entries';
 import { buildRouteUrl, type Destination } from '@/utils/links';
 import type { TranslationKey } from '@/utils/translation';
@@ -13,6 +15,8 @@ interface DeviceActions {
   openRoute: (destination: Destination) => void;
   /** Shares `summary` followed by the link to the entry's public page. */
   shareEntry: (entry: Entry, summary: string) => void;
+  addToCalendar: (event: EventSummary) => void;
+  shareCalendarFile: (event: EventSummary) => void;
   /** Shows the message of `messageKey` if `action` rejects. */
   reportFailure: (action: Promise<unknown>, messageKey: TranslationKey) => void;
 }
@@ -20,10 +24,13 @@ interface DeviceActions {
 /** Hands over to other apps, and tells the user when that fails. */
 export function useDeviceActions(): DeviceActions {
   const dispatch = useAppDispatch();
-  const { apiUrl, openUrl, sharing } = useServices();
+  const { apiUrl, calendar, openUrl, sharing } = useServices();
 
   function reportFailure(action: Promise<unknown>, messageKey: TranslationKey): void {
     action.catch(() => dispatch(showToast({ messageKey })));
+  }
+  function getEventUrl(event: EventSummary): string {
+    return buildShareUrl({ itemType: 'event', snapshot: event }, apiUrl);
   }
   function openLink(url: string): void {
     reportFailure(openUrl(url), 'common.linkFailed');
@@ -32,6 +39,13 @@ export function useDeviceActions(): DeviceActions {
     reportFailure,
     openLink,
     openRoute: (destination) => openLink(buildRouteUrl(destination, Platform.OS)),
+    addToCalendar(event) {
+      const entry = buildCalendarEntry(event, getEventUrl(event));
+      reportFailure(calendar.addEntry(entry), 'events.detail.calendarFailed');
+    },
+    shareCalendarFile(event) {
+      reportFailure(sharing.shareCalendarFile(`${getEventUrl(event)}.ics`), 'common.shareFailed');
+    },
     shareEntry(entry, summary) {
       const message = `${summary}\n${buildShareUrl(entry, apiUrl)}`;
       reportFailure(sharing.shareText({ title: summary, message }), 'common.shareFailed');

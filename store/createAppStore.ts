@@ -3,6 +3,8 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '@/services/types';
 
 import { baseApi } from './api/baseApi';
+import { announceEventChanges } from './listeners/announceEventChanges';
+import { scheduleReminders } from './listeners/scheduleReminders';
 import { CacheStorage } from './persistence/cacheStorage';
 import { restoreCache } from './persistence/offlineCache';
 import { persistState } from './persistence/persistState';
@@ -40,6 +42,8 @@ export async function createAppStore(services: Services): Promise<AppStore> {
         .concat(baseApi.middleware),
   });
 
+  announceEventChanges(listener.startListening);
+  scheduleReminders(listener.startListening);
   store.dispatch(restoreCache(cachedTexts));
   store.dispatch(setCityId(selectSettings(store.getState()).defaultCityId));
   const { unreadableNames } = slices;

@@ -1,8 +1,13 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+// The endpoints must exist before the offline cache restores their replies.
+import './api/housingApi';
+import './api/newsApi';
+
 import { baseApi } from './api/baseApi';
 import { blockedAuthorsSlice } from './slices/blockedAuthors';
 import { browseSlice } from './slices/browse';
+import { changeFeedSlice } from './slices/changeFeed';
 import { clockSlice } from './slices/clock';
 import { connectivitySlice } from './slices/connectivity';
 import { draftSlice } from './slices/draft';
@@ -19,6 +24,7 @@ export const rootReducer = combineSlices(
   baseApi,
   blockedAuthorsSlice,
   browseSlice,
+  changeFeedSlice,
   clockSlice,
   connectivitySlice,
   draftSlice,

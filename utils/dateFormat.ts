@@ -41,6 +41,14 @@ export function formatDay(date: BerlinDate, today: BerlinDate, translator: Trans
   );
 }
 
+/** Like `formatDay`, but names a date within the coming week by its weekday alone. */
+export function formatNearDay(date: BerlinDate, today: BerlinDate, translator: Translator): string {
+  const isLaterThisWeek = date > addDays(today, 1) && date < addDays(today, 7);
+  return isLaterThisWeek
+    ? formatDate(date, 'weekday', translator)
+    : formatDay(date, today, translator);
+}
+
 /** Formats the ISO 8601 `instant` as "12 min ago", "yesterday" or a date. */
 export function formatAge(instant: string, nowMs: number, translator: Translator): string {
   const { t } = translator;

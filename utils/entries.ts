@@ -29,6 +29,17 @@ const SHARE_PATHS: Record<EntryType, string> = {
 };
 const ROUTE_NAMES = { event: 'event', news: 'article', housing: 'listing' } as const;
 
+const SHARE_PATH_PATTERN = /\/share\/([a-z]+)\/([\w-]+)/;
+
+/** Returns the app route for the URL of a share page, and any other `url` unchanged. */
+export function resolveShareUrl(url: string): string {
+  const [, sharePath, itemId] = SHARE_PATH_PATTERN.exec(url) ?? [];
+  const itemType = (Object.keys(SHARE_PATHS) as EntryType[]).find(
+    (type) => SHARE_PATHS[type] === sharePath,
+  );
+  return itemType && itemId ? getEntryRoute(itemType, itemId) : url;
+}
+
 export function buildShareUrl({ itemType, snapshot }: Entry, apiUrl: string): string {
   return `${apiUrl}/share/${SHARE_PATHS[itemType]}/${snapshot.id}`;
 }

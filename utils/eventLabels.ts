@@ -3,8 +3,20 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { EventSummary } from '@/store/api/generated';
 
 import { type BerlinDate, formatClockTime, getBerlinDate } from './berlinTime';
-import { formatDate, formatDay, formatShortDate, getRelativeDayName } from './dateFormat';
-import { hasEnded, lacksOpeningHours, type ScheduledEvent, scheduleEvent } from './eventSchedule';
+import {
+  formatDate,
+  formatDay,
+  formatNearDay,
+  formatShortDate,
+  getRelativeDayName,
+} from './dateFormat';
+import {
+  getLastDate,
+  hasEnded,
+  lacksOpeningHours,
+  type ScheduledEvent,
+  scheduleEvent,
+} from './eventSchedule';
 import type { Translator } from './translation';
 
 export function formatPrice({ isFree, priceMin }: EventSummary, translator: Translator): string {
@@ -14,9 +26,9 @@ export function formatPrice({ isFree, priceMin }: EventSummary, translator: Tran
   return t('events.price.from', { price: formatEuro(priceMin) });
 }
 
-/** The end is exclusive, so an event that ends at midnight has its last day before it. */
-function getLastDate({ startMs, endMs }: ScheduledEvent): BerlinDate {
-  return getBerlinDate(endMs === null ? startMs : endMs - 1);
+/** Such an event counts to its first day even if it passes midnight. */
+function lastsUnderOneDay({ event, startMs, endMs }: ScheduledEvent): boolean {
+  return !event.isAllDay && (endMs ?? startMs) - startMs < DAY_MS;
 }
 
 function formatLastDay(
@@ -32,29 +44,32 @@ interface StartContext {
   today: BerlinDate;
   /** The date that the surrounding list already names; it is left out of the label. */
   listDate?: BerlinDate;
+  isRunning: boolean;
 }
 
-/** Formats the time of a list row: "20:00", "Sat 15 May, 20:00", "All day" or "Until 30 May". */
-export function formatEventStart(
+/** Formats the time of a list row: "20:00", "Sat, 20:00", "All day", "Until 19:00" or "Until 30 May". */
+export function formatEventTime(
   event: EventSummary,
-  { today, listDate }: StartContext,
+  { today, listDate, isRunning }: StartContext,
   translator: Translator,
 ): string {
   const { t } = translator;
   const scheduled = scheduleEvent(event);
-  const startDate = getBerlinDate(scheduled.startMs);
-  const hasStartedEarlier = startDate < (listDate ?? today);
+  const { startMs, endMs } = scheduled;
+  const startDate = getBerlinDate(startMs);
+  const hasStarted = isRunning || (listDate !== undefined && startDate < listDate);
 
-  if (hasStartedEarlier && (event.isAllDay || lacksOpeningHours(scheduled))) {
-    return formatLastDay(scheduled, today, translator);
+  if (hasStarted && endMs !== null) {
+    const shownDate = listDate ?? today;
+    const endsLater = getLastDate(scheduled) > shownDate && !lastsUnderOneDay(scheduled);
+    if (endsLater || lacksOpeningHours(scheduled))
+      return formatLastDay(scheduled, today, translator);
+    return event.isAllDay
+      ? t('events.time.allDay')
+      : t('events.time.until', { end: formatClockTime(endMs) });
   }
-  if (hasStartedEarlier && scheduled.endMs !== null && listDate !== undefined) {
-    return getLastDate(scheduled) === listDate
-      ? t('events.time.until', { end: formatClockTime(scheduled.endMs) })
-      : formatLastDay(scheduled, today, translator);
-  }
-  const time = event.isAllDay ? t('events.time.allDay') : formatClockTime(scheduled.startMs);
-  return startDate === listDate ? time : `${formatDay(startDate, today, translator)}, ${time}`;
+  const time = event.isAllDay ? t('events.time.allDay') : formatClockTime(startMs);
+  return startDate === listDate ? time : `${formatNearDay(startDate, today, translator)}, ${time}`;
 }
 
 function formatCountdown(remainingMs: number, { t, formatNumber }: Translator): string {
@@ -91,7 +106,7 @@ export interface ScheduleLabels {
   hours: string;
 }
 
-function formatHours(scheduled: ScheduledEvent, { t }: Translator): string {
+export function formatHours(scheduled: ScheduledEvent, { t }: Translator): string {
   if (lacksOpeningHours(scheduled)) return t('events.time.openingHoursUnknown');
   if (scheduled.event.isAllDay) return t('events.time.allDay');
   const start = formatClockTime(scheduled.startMs);
@@ -109,8 +124,7 @@ export function formatSchedule(
   const hours = formatHours(scheduled, translator);
   const startDate = getBerlinDate(scheduled.startMs);
   const lastDate = getLastDate(scheduled);
-  const isOvernight = !event.isAllDay && (scheduled.endMs ?? 0) - scheduled.startMs < DAY_MS;
-  if (lastDate !== startDate && !isOvernight) {
+  if (lastDate !== startDate && !lastsUnderOneDay(scheduled)) {
     const days = [startDate, lastDate]
       .map((date) => formatDay(date, today, translator))
       .join(' – ');

@@ -6,6 +6,7 @@ import {
 } from '@/constants/limits';
 import type { EventSummary } from '@/store/api/generated';
 
+import { type BerlinDate, getBerlinDate } from './berlinTime';
 import type { DayWindow } from './dayWindows';
 
 /** An event with its instants parsed once, so that list code compares numbers. */
@@ -31,6 +32,21 @@ export function mergeDayLists(dayLists: ScheduledEvent[][]): ScheduledEvent[] {
 
 export function hasEnded({ startMs, endMs }: ScheduledEvent, nowMs: number): boolean {
   return (endMs ?? startMs + OPEN_ENDED_LISTING_MS) <= nowMs;
+}
+
+/** An event without an end never counts as running. */
+export function isRunning({ startMs, endMs }: ScheduledEvent, nowMs: number): boolean {
+  return endMs !== null && startMs <= nowMs && nowMs < endMs;
+}
+
+/** True if `event` is neither withdrawn nor over. */
+export function isStillOn(event: EventSummary, nowMs: number): boolean {
+  return event.status === 'published' && !hasEnded(scheduleEvent(event), nowMs);
+}
+
+/** The end is exclusive, so an event that ends at midnight has its last day before it. */
+export function getLastDate({ startMs, endMs }: ScheduledEvent): BerlinDate {
+  return getBerlinDate(endMs === null ? startMs : endMs - 1);
 }
 
 /** An event without an end belongs to the window of its start. */

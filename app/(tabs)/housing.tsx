@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/ui/Screen';
+export { HousingScreen as default } from '@/components/housing/HousingScreen';

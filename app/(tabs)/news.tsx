@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/ui/Screen';
+export { NewsScreen as default } from '@/components/news/NewsScreen';

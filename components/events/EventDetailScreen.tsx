@@ -4,11 +4,8 @@ import { StyleSheet } from 'react-native';
 import { DetailPlaceholder } from '@/components/entries/DetailPlaceholder';
 import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
 import { ReportLink } from '@/components/entries/ReportLink';
-import { Card } from '@/components/ui/Card';
-import { InfoRow } from '@/components/ui/InfoRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useLocalSnapshot } from '@/hooks/useEntry';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
@@ -20,11 +17,12 @@ import { EventActions } from './EventActions';
 import { EventBadges } from './EventBadges';
 import { EventDescription } from './EventDescription';
 import { EventFacts } from './EventFacts';
+import { EventLinks } from './EventLinks';
 import { EventPicture } from './EventPicture';
+import { NearbySuggestions } from './NearbySuggestions';
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactElement {
   const translator = useTranslator();
-  const { openLink } = useDeviceActions();
   const { currentData, error, refetch } = contentApi.endpoints.getEvent.useQuery({ id: eventId });
   const localEvent = useLocalSnapshot('event', eventId);
   const event = currentData ?? localEvent;
@@ -62,16 +60,8 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactElemen
         hasFailed={error !== undefined}
         onRetry={refetch}
       />
-      {ticketUrl !== null && organiserUrl !== null && (
-        <Card>
-          <InfoRow
-            icon="web"
-            title={translator.t('events.detail.organiser')}
-            subtitle={new URL(organiserUrl).hostname}
-            onPress={() => openLink(organiserUrl)}
-          />
-        </Card>
-      )}
+      <EventLinks event={event} organiserUrl={ticketUrl ? organiserUrl : null} />
+      <NearbySuggestions event={event} />
       <ReportLink targetType="event" targetId={event.id} />
     </DetailScreen>
   );

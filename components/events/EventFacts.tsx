@@ -6,8 +6,9 @@ import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { EventSummary } from '@/store/api/generated';
-import { selectToday } from '@/store/slices/clock';
+import { selectNowMs, selectToday } from '@/store/slices/clock';
 import { formatPrice, formatSchedule } from '@/utils/eventLabels';
+import { isStillOn } from '@/utils/eventSchedule';
 
 interface EventFactsProps {
   event: EventSummary;
@@ -18,11 +19,18 @@ interface EventFactsProps {
 export function EventFacts({ event, hasTicketLink }: EventFactsProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { openRoute } = useDeviceActions();
+  const { addToCalendar, openRoute } = useDeviceActions();
   const schedule = formatSchedule(event, useAppSelector(selectToday), translator);
+  const isUpcoming = useAppSelector((state) => isStillOn(event, selectNowMs(state)));
   return (
     <Card>
-      <InfoRow icon="calendar-clock" title={schedule.days} subtitle={schedule.hours} />
+      <InfoRow
+        icon="calendar-clock"
+        title={schedule.days}
+        subtitle={schedule.hours}
+        actionLabel={t('events.detail.calendar')}
+        onPress={isUpcoming ? () => addToCalendar(event) : undefined}
+      />
       <InfoRow
         icon="map-marker"
         title={event.venueName}

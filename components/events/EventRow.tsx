@@ -45,7 +45,7 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
           style={styles.picture}
         />
       }
-      lead={labels.start}
+      lead={labels.time}
       context={context}
       title={event.title}
       summary={joinParts([withdrawal ?? labels.category, labels.price])}

@@ -1,13 +1,18 @@
 import { useClock } from '@/hooks/useClock';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useDayLists } from '@/hooks/useDayLists';
+import { useFavouriteUpdates } from '@/hooks/useFavouriteUpdates';
 import { useMemberLifecycle } from '@/hooks/useMemberLifecycle';
+import { useSyncEffect } from '@/hooks/useSyncEffect';
+import { countNewListings } from '@/store/thunks/savedSearches';
 
 /** Runs the app-wide effects in a leaf, so that their updates re-render no screen. */
 export function BackgroundTasks(): null {
   useClock();
   useConnectivity();
   useDayLists();
+  useFavouriteUpdates();
   useMemberLifecycle();
+  useSyncEffect(countNewListings);
   return null;
 }

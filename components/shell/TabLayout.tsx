@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { fonts, typography } from '@/constants/theme';
-import { useNewListingCount } from '@/hooks/useNewListingCount';
+import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { selectNewListingCount } from '@/store/slices/savedSearches';
 
 const TAB_BAR_HEIGHT = 64;
 
@@ -38,7 +39,7 @@ export function TabLayout(): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const badgeCounts: Record<string, number> = { housing: useNewListingCount() };
+  const badgeCounts: Record<string, number> = { housing: useAppSelector(selectNewListingCount) };
   return (
     <Tabs
       screenListeners={{ tabPress: () => void selectionAsync() }}

@@ -21,17 +21,17 @@ export const FreeEventCard = memo(function FreeEventCard({
   event,
   listDate,
 }: FreeEventCardProps): ReactElement {
-  const { start, location, price } = useEventLabels(event, listDate);
+  const { time, location, shortLocation, price } = useEventLabels(event, listDate);
   return (
     <Card style={styles.card}>
-      <EventTouchable event={event} details={[start, location, price]}>
+      <EventTouchable event={event} details={[time, location, price]}>
         <EventPicture event={event} url={event.thumbnailUrl} style={styles.picture} />
         <View style={styles.texts}>
           <Text variant="captionStrong" numberOfLines={2}>
             {event.title}
           </Text>
           <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {joinParts([start, location])}
+            {joinParts([time, shortLocation])}
           </Text>
         </View>
       </EventTouchable>

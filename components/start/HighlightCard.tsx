@@ -21,9 +21,9 @@ export const HighlightCard = memo(function HighlightCard({
   event,
   listDate,
 }: HighlightCardProps): ReactElement {
-  const { start, location, category, price } = useEventLabels(event, listDate);
+  const { time, location, category, price } = useEventLabels(event, listDate);
   return (
-    <EventTouchable event={event} details={[start, location, category, price]}>
+    <EventTouchable event={event} details={[time, location, category, price]}>
       <EventPicture
         event={event}
         url={event.imageUrl}
@@ -41,7 +41,7 @@ export const HighlightCard = memo(function HighlightCard({
             {event.title}
           </Text>
           <Text variant="caption" color="onImage" numberOfLines={1}>
-            {joinParts([start, location])}
+            {joinParts([time, location])}
           </Text>
         </View>
       </EventPicture>

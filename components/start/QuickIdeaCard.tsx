@@ -21,8 +21,8 @@ export const QuickIdeaCard = memo(function QuickIdeaCard({
 }: {
   event: EventSummary;
 }): ReactElement {
-  const { start, location, price } = useEventLabels(event);
-  const status = formatLiveStatus(event, useAppSelector(selectNowMs), useTranslator()) ?? start;
+  const { time, location, price } = useEventLabels(event);
+  const status = formatLiveStatus(event, useAppSelector(selectNowMs), useTranslator()) ?? time;
   const category = getKnownCategory(event);
   return (
     <Card style={styles.card}>

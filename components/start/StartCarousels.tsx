@@ -43,7 +43,7 @@ export function StartCarousels(): ReactElement {
       <Carousel
         title={t('events.start.free')}
         events={useAppSelector(selectFreeEvents)}
-        cardWidth={getCardWidth(164)}
+        cardWidth={getCardWidth(176)}
         renderCard={(event) => <FreeEventCard event={event} listDate={listDate} />}
       />
     </>

@@ -1,4 +1,5 @@
-import type { Reminder, ReminderService } from '../../services/types/reminders';
+import type { ReminderService } from '../../services/types/reminders';
+import type { Reminder } from '../../utils/reminders';
 
 export interface FakeReminders extends ReminderService {
   isPermissionGranted: boolean;

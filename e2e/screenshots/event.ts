@@ -1,8 +1,9 @@
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 import { getBerlinDate } from '../support/clock';
 import { fetchJson } from '../support/network';
+import { scrollDown } from '../support/scroll';
 
-async function getHighlightRoute(): Promise<string> {
+export async function getHighlightRoute(): Promise<string> {
   const { results } = await fetchJson<{ results: { id: string; isHighlight: boolean }[] }>(
     `/events?date=${getBerlinDate(2)}`,
   );
@@ -15,4 +16,5 @@ export const scenarios: Scenario[] = [
     route: getHighlightRoute,
     states: ALL_STATES,
   },
+  { name: 'scrolled', route: getHighlightRoute, steps: scrollDown },
 ];

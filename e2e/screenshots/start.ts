@@ -1,11 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
-
-async function scrollToList(page: Page): Promise<void> {
-  await page.mouse.move(160, 450);
-  await page.mouse.wheel(0, 700);
-}
+import { scrollDown } from '../support/scroll';
 
 async function showWeekend(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /Wochenende|Weekend/ }).click();
@@ -15,9 +11,14 @@ async function openCityPicker(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Alle Städte|All cities/ }).click();
 }
 
+async function openDatePicker(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /Datum wählen|Choose a date/ }).click();
+}
+
 export const scenarios: Scenario[] = [
   { name: 'today', route: '/', states: ALL_STATES },
-  { name: 'scrolled', route: '/', steps: scrollToList },
+  { name: 'scrolled', route: '/', steps: scrollDown },
   { name: 'weekend', route: '/', steps: showWeekend },
   { name: 'city-picker', route: '/', steps: openCityPicker },
+  { name: 'date-picker', route: '/', steps: openDatePicker },
 ];

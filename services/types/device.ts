@@ -2,6 +2,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { ComponentType } from 'react';
 
 import type { BerlinDate } from '@/utils/berlinTime';
+import type { CalendarEntry } from '@/utils/calendarEntry';
 import type { Language } from '@/utils/translation';
 
 export type StorageService = Pick<
@@ -18,16 +19,6 @@ export interface SharingService {
   shareText: (content: { title: string; message: string }) => Promise<void>;
   /** Downloads the iCalendar file at `url` and opens the share sheet with it. */
   shareCalendarFile: (url: string) => Promise<void>;
-}
-
-export interface CalendarEntry {
-  title: string;
-  location: string;
-  notes: string;
-  startMs: number;
-  /** Exclusive. */
-  endMs: number;
-  isAllDay: boolean;
 }
 
 export interface CalendarService {

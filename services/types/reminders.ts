@@ -1,9 +1,4 @@
-export interface Reminder {
-  eventId: string;
-  title: string;
-  body: string;
-  triggerMs: number;
-}
+import type { Reminder } from '@/utils/reminders';
 
 export interface ReminderService {
   /** Asks for the notification permission if it is undecided; resolves to whether it is granted. */

@@ -3,6 +3,7 @@ import type * as v from 'valibot';
 import type { StorageService } from '@/services/types/device';
 import type { RootState } from '@/store/rootReducer';
 import { blockedAuthorsSchema } from '@/store/slices/blockedAuthors';
+import { changeFeedSchema } from '@/store/slices/changeFeed';
 import { draftSchema } from '@/store/slices/draft';
 import { recentSearchesSchema } from '@/store/slices/recentSearches';
 import { savedSearchesSchema } from '@/store/slices/savedSearches';
@@ -13,6 +14,7 @@ import { parseStoredJson } from './parseStoredJson';
 /** The slices that are stored whole, each under its own key. */
 const storedSliceSchemas = {
   blockedAuthors: blockedAuthorsSchema,
+  changeFeed: changeFeedSchema,
   draft: draftSchema,
   recentSearches: recentSearchesSchema,
   savedSearches: savedSearchesSchema,

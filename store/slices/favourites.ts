@@ -1,9 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { contentApi } from '@/store/api/contentApi';
+import type { ContentChange } from '@/store/api/generated';
 import { type Entry, getEntryKey } from '@/utils/entries';
 
-export type Favourite = Entry & { itemId: string; savedAt: string };
+export type Favourite = Entry & {
+  itemId: string;
+  savedAt: string;
+  /** False while `snapshot` is the list row, which may be partial or from the offline cache. */
+  isComplete: boolean;
+};
 
 /** Keyed by `getEntryKey`. */
 export type Favourites = Record<string, Favourite>;
@@ -13,7 +19,7 @@ const initialState: Favourites = {};
 function replaceSnapshot(state: Favourites, entry: Entry): void {
   const key = getEntryKey(entry.itemType, entry.snapshot.id);
   const favourite = state[key];
-  if (favourite) state[key] = { ...favourite, ...entry };
+  if (favourite) state[key] = { ...favourite, ...entry, isComplete: true };
 }
 
 export const favouritesSlice = createSlice({
@@ -25,6 +31,12 @@ export const favouritesSlice = createSlice({
     },
     removeFavourite(state, { payload: key }: PayloadAction<string>) {
       delete state[key];
+    },
+    applyContentChanges(state, action: PayloadAction<ContentChange[]>) {
+      for (const { itemType, itemId, status, event } of action.payload) {
+        const favourite = state[getEntryKey(itemType, itemId)];
+        if (favourite) Object.assign(favourite.snapshot, event, { status });
+      }
     },
     clearFavourites: () => ({}),
   },
@@ -47,5 +59,6 @@ export const favouritesSlice = createSlice({
   },
 });
 
-export const { addFavourite, removeFavourite, clearFavourites } = favouritesSlice.actions;
+export const { addFavourite, removeFavourite, applyContentChanges, clearFavourites } =
+  favouritesSlice.actions;
 export const { selectFavourites, selectFavourite } = favouritesSlice.selectors;

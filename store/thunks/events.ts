@@ -1,4 +1,5 @@
 import { contentApi } from '@/store/api/contentApi';
+import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectLoadedDates } from '@/store/selectors/events';
 import { setNow } from '@/store/slices/clock';
 import type { AppThunk } from '@/store/types';
@@ -8,12 +9,11 @@ export function refreshDayLists(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     dispatch(setNow(Date.now()));
     const { listCities, listEvents } = contentApi.endpoints;
-    const options = { subscribe: false, forceRefetch: true };
     const results = await Promise.all([
       ...selectLoadedDates(getState()).map((date) =>
-        dispatch(listEvents.initiate({ date }, options)),
+        dispatch(listEvents.initiate({ date }, FETCH_ONCE)),
       ),
-      dispatch(listCities.initiate(undefined, options)),
+      dispatch(listCities.initiate(undefined, FETCH_ONCE)),
     ]);
     return results.every((result) => result.isSuccess);
   };

@@ -1,7 +1,10 @@
 import { MAX_FAVOURITE_COUNT } from '@/constants/limits';
 import { contentApi } from '@/store/api/contentApi';
+import { FETCH_ONCE } from '@/store/api/requestOptions';
+import { selectSyncedDate, setSyncedDate } from '@/store/slices/changeFeed';
 import {
   addFavourite,
+  applyContentChanges,
   type Favourite,
   removeFavourite,
   selectFavourite,
@@ -9,23 +12,39 @@ import {
 } from '@/store/slices/favourites';
 import { showToast } from '@/store/slices/toast';
 import type { AppThunk } from '@/store/types';
-import { type Entry, getEntryKey, isEventDetail } from '@/utils/entries';
+import { addDays, getBerlinDate } from '@/utils/berlinTime';
+import { type Entry, getEntryKey } from '@/utils/entries';
 
-function isIncomplete(favourite: Favourite): boolean {
-  return favourite.itemType === 'event' && !isEventDetail(favourite.snapshot);
+function fetchFullRecord({ itemType, itemId }: Favourite): AppThunk {
+  return (dispatch) => {
+    const { getEvent, getArticle, getListing } = contentApi.endpoints;
+    const args = [{ id: itemId }, FETCH_ONCE] as const;
+    if (itemType === 'event') void dispatch(getEvent.initiate(...args));
+    if (itemType === 'news') void dispatch(getArticle.initiate(...args));
+    if (itemType === 'housing') void dispatch(getListing.initiate(...args));
+  };
 }
 
-/** Fetches the full record of each event that was saved from a list row. */
-export function completeFavourites(): AppThunk {
-  return (dispatch, getState) => {
-    for (const { itemId } of Object.values(selectFavourites(getState())).filter(isIncomplete)) {
-      void dispatch(
-        contentApi.endpoints.getEvent.initiate(
-          { id: itemId },
-          { subscribe: false, forceRefetch: true },
-        ),
+/** Completes favourites that were saved offline, and applies what changed on the server. */
+export function syncFavourites(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const today = getBerlinDate(Date.now());
+    const favourites = Object.values(selectFavourites(getState()));
+    favourites
+      .filter(({ isComplete }) => !isComplete)
+      .forEach((favourite) => dispatch(fetchFullRecord(favourite)));
+
+    if (favourites.length > 0) {
+      // One day of overlap covers a phone whose clock runs ahead of the server's.
+      const sinceDate = addDays(selectSyncedDate(getState()) ?? today, -1);
+      const { data, isSuccess } = await dispatch(
+        contentApi.endpoints.listContentChanges.initiate({ sinceDate }, FETCH_ONCE),
       );
+      if (!isSuccess) return false;
+      dispatch(applyContentChanges(data));
     }
+    dispatch(setSyncedDate(today));
+    return true;
   };
 }
 
@@ -41,10 +60,10 @@ function saveEntry(entry: Entry): AppThunk {
         showToast({ messageKey: 'saved.limitReached', values: { count: MAX_FAVOURITE_COUNT } }),
       );
     }
-    dispatch(
-      addFavourite({ ...entry, itemId: entry.snapshot.id, savedAt: new Date().toISOString() }),
-    );
-    dispatch(completeFavourites());
+    const savedAt = new Date().toISOString();
+    const favourite = { ...entry, itemId: entry.snapshot.id, savedAt, isComplete: false };
+    dispatch(addFavourite(favourite));
+    dispatch(fetchFullRecord(favourite));
   };
 }
 

@@ -41,6 +41,7 @@ export const common = {
   },
   dateFormat: {
     long: 'dddd, D. MMMM',
+    weekday: 'dd.',
     weekdayShort: 'dd., D. MMM',
     dayMonth: 'D. MMMM',
     short: 'D. MMM',

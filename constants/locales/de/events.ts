@@ -52,7 +52,12 @@ export const events = {
     website: 'Website',
     organiser: 'Seite des Veranstalters',
     ticketHint: 'Tickets beim Veranstalter',
-    freeHint: 'Eintritt frei',
+    calendar: 'Kalender',
+    calendarFailed: 'Der Kalender ließ sich nicht öffnen.',
+    shareCalendarFile: 'Als Termin senden',
+    calendarFileHint: 'Kalenderdatei (.ics)',
+    nearby: 'Gleich nebenan',
+    nearbyHint: 'am selben Tag',
     descriptionUnavailable: 'Beschreibung und Links konnten nicht geladen werden.',
   },
 };

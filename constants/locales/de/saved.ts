@@ -4,4 +4,27 @@ export const saved = {
   remove: 'Nicht mehr merken: %{title}',
   removed: 'Von der Merkliste entfernt',
   limitReached: 'Deine Merkliste fasst %{count} Einträge. Der älteste wurde entfernt.',
+  upcoming: 'Demnächst',
+  past: 'Vorbei',
+  articles: 'Artikel',
+  listings: 'Wohnen',
+  emptyTitle: 'Noch nichts gemerkt',
+  emptyMessage:
+    'Tipp aufs Herz bei Terminen, Artikeln und Wohnungen. Sie bleiben hier, auch ohne Netz.',
+  emptyAction: 'Termine entdecken',
+  change: {
+    cancelled: 'Abgesagt: %{title}',
+    archived: 'Nicht mehr verfügbar: %{title}',
+    reinstated: 'Findet doch statt: %{title}',
+    rescheduled: 'Neue Zeit: %{title}',
+    relocated: 'Neuer Ort: %{title}',
+    several: 'Bei %{count} gemerkten Terminen hat sich etwas geändert.',
+  },
+  reminders: {
+    title: 'Erinnerungen',
+    hint: 'Eine Stunde vor gemerkten Terminen',
+    denied: 'Erlaube Ringsum in den Geräteeinstellungen, dir Mitteilungen zu senden.',
+    openSettings: 'Öffnen',
+    failed: 'Die Erinnerungen ließen sich nicht einrichten.',
+  },
 };

@@ -43,6 +43,7 @@ export const common: typeof german = {
   },
   dateFormat: {
     long: 'dddd, D MMMM',
+    weekday: 'ddd',
     weekdayShort: 'ddd D MMM',
     dayMonth: 'D MMMM',
     short: 'D MMM',

@@ -54,7 +54,12 @@ export const events: typeof german = {
     website: 'Website',
     organiser: 'Organiser’s page',
     ticketHint: 'Tickets from the organiser',
-    freeHint: 'No entry fee',
+    calendar: 'Calendar',
+    calendarFailed: 'The calendar could not be opened.',
+    shareCalendarFile: 'Send as an invitation',
+    calendarFileHint: 'Calendar file (.ics)',
+    nearby: 'Close by',
+    nearbyHint: 'on the same day',
     descriptionUnavailable: 'The description and links could not be loaded.',
   },
 };

@@ -1,3 +1,13 @@
 import type { news as german } from '../de/news';
 
-export const news: typeof german = { title: 'News' };
+export const news: typeof german = {
+  title: 'News',
+  fromBavaria: 'From all over Bavaria',
+  fromCity: 'From %{city} and all of Bavaria',
+  stateWide: 'Bavaria',
+  emptyTitle: 'No articles yet',
+  emptyMessage: 'As soon as there is news, you will find it here.',
+  refresh: 'Refresh',
+  readMore: 'Read the full article',
+  source: 'Source: %{host}',
+};

@@ -1,0 +1,5 @@
+import { resolveShareUrl } from '@/utils/entries';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return resolveShareUrl(path);
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DetailPlaceholder } from '@/components/entries/DetailPlaceholder';
+import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
+import { LinkBar } from '@/components/entries/LinkBar';
+import { Notice } from '@/components/ui/Notice';
+import { Picture } from '@/components/ui/Picture';
+import { Text } from '@/components/ui/Text';
+import { useArticleLabels } from '@/hooks/useArticleLabels';
+import { useLocalSnapshot } from '@/hooks/useEntry';
+import { useTranslator } from '@/hooks/useTranslator';
+import { contentApi } from '@/store/api/contentApi';
+import type { NewsArticle } from '@/store/api/generated';
+import { getHttpsUrl } from '@/utils/links';
+
+function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
+  const { t } = useTranslator();
+  const { byline, withdrawal } = useArticleLabels(article);
+  const sourceUrl = getHttpsUrl(article.sourceUrl);
+  return (
+    <DetailScreen
+      entry={{ itemType: 'news', snapshot: article }}
+      title={article.title}
+      shareSummary={article.title}
+      hero={
+        <Picture
+          url={article.imageUrl}
+          previewUrl={article.thumbnailUrl}
+          coverIcon="newspaper-variant"
+          coverIconSize={72}
+          style={styles.hero}
+        />
+      }
+      footer={sourceUrl !== null && <LinkBar label={t('news.readMore')} url={sourceUrl} />}
+    >
+      {withdrawal !== null && <Notice color="danger" message={withdrawal} />}
+      <Text variant="captionStrong" color="accent">
+        {byline}
+      </Text>
+      <Text variant="title" accessibilityRole="header">
+        {article.title}
+      </Text>
+      <Text selectable>{article.teaser}</Text>
+      {sourceUrl !== null && (
+        <Text variant="caption" color="secondaryText">
+          {t('news.source', { host: new URL(sourceUrl).hostname })}
+        </Text>
+      )}
+    </DetailScreen>
+  );
+}
+
+export function ArticleScreen({ articleId }: { articleId: string }): ReactElement {
+  const { currentData, error, refetch } = contentApi.endpoints.getArticle.useQuery({
+    id: articleId,
+  });
+  const localArticle = useLocalSnapshot('news', articleId);
+  const article = currentData ?? localArticle;
+  return article ? (
+    <ArticleDetail article={article} />
+  ) : (
+    <DetailPlaceholder error={error} onRetry={refetch} />
+  );
+}
+
+const styles = StyleSheet.create({ hero: { height: HERO_HEIGHT } });

@@ -1,0 +1,12 @@
+import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
+import { fetchJson } from '../support/network';
+
+export async function getArticleRoute(): Promise<string> {
+  const { results } = await fetchJson<{ results: [{ id: string }] }>('/news');
+  return `/article/${results[0].id}`;
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', route: '/news', states: ALL_STATES },
+  { name: 'article', route: getArticleRoute, states: ALL_STATES },
+];

@@ -1,3 +1,0 @@
-export function useNewListingCount(): number {
-  return 0;
-}

@@ -1,0 +1,34 @@
+import { MAX_SUGGESTION_COUNT, SUGGESTION_RADIUS_METERS } from '@/constants/limits';
+import type { EventSummary } from '@/store/api/generated';
+
+import type { BerlinDate } from './berlinTime';
+import { getDayWindow } from './dayWindows';
+import { getDistanceMeters } from './distance';
+import { hasEnded, isInWindow, type ScheduledEvent } from './eventSchedule';
+
+export interface Suggestion {
+  event: EventSummary;
+  distanceMeters: number;
+}
+
+/** Returns the other events of `date` closest to `origin`, with long-running ones last. */
+export function findSuggestions(
+  origin: EventSummary,
+  dayEvents: ScheduledEvent[],
+  date: BerlinDate,
+  nowMs: number,
+): Suggestion[] {
+  const window = getDayWindow({ date }, nowMs);
+  const originKey = origin.seriesId ?? origin.id;
+  return dayEvents
+    .filter((scheduled) => isInWindow(scheduled, window) && !hasEnded(scheduled, nowMs))
+    .filter(({ event }) => (event.seriesId ?? event.id) !== originKey)
+    .map(({ event }) => ({ event, distanceMeters: getDistanceMeters(origin, event) }))
+    .filter(({ distanceMeters }) => distanceMeters <= SUGGESTION_RADIUS_METERS)
+    .sort(
+      (first, second) =>
+        Number(first.event.isLongRunning) - Number(second.event.isLongRunning) ||
+        first.distanceMeters - second.distanceMeters,
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
