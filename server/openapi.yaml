@@ -325,6 +325,11 @@ paths:
           minimum: 0
           exclusiveMaximum: true
       - in: query
+        name: publishedAfter
+        schema:
+          type: string
+          format: date-time
+      - in: query
         name: sort
         schema:
           enum:
@@ -1472,7 +1477,7 @@ components:
           minimum: -100000000
           exclusiveMaximum: true
           exclusiveMinimum: true
-          description: '`rentTotal` divided by `sizeSqm`.'
+          description: '`rentBase` divided by `sizeSqm`.'
         deposit:
           type: number
           format: double
