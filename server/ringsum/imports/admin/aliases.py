@@ -4,7 +4,6 @@ from django.contrib import admin
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
-from unfold.decorators import display
 
 from ringsum.imports.models import VenueAlias
 from ringsum.imports.services.review import synchronize_location
@@ -24,7 +23,7 @@ class VenueAliasAdmin(ModelAdmin):
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
 
-    def save_model(self, request: HttpRequest, obj: VenueAlias, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         obj.save()
         synchronize_location(obj.location_key)
 
@@ -32,6 +31,6 @@ class VenueAliasAdmin(ModelAdmin):
         obj.delete()
         synchronize_location(obj.location_key)
 
-    @display(description=_("venue"), ordering="venue__name")
+    @admin.display(description=_("venue"), ordering="venue__name")
     def get_venue(self, alias: VenueAlias) -> str:
         return str(alias.venue or _("Entries are skipped"))

@@ -47,10 +47,9 @@ def get_review_page(request: HttpRequest, items: QuerySet[ImportEntry, Any]) -> 
 
 def list_posted_entries(request: HttpRequest, state: EntryState) -> list[ImportEntry]:
     """Return the entries that the form names and that are still in `state`."""
+    entry_ids: list[str] = request.POST.getlist("entry")
     try:
-        entries = list(
-            ImportEntry.objects.filter(id__in=request.POST.getlist("entry"), state=state)
-        )
+        entries = list(ImportEntry.objects.filter(id__in=entry_ids, state=state))
     except ValidationError as error:
         raise BadRequest("The parameter 'entry' must be a UUID") from error
     if not entries:

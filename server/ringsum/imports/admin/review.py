@@ -1,3 +1,5 @@
+from collections.abc import Callable
+
 from django.contrib import admin
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -13,7 +15,7 @@ from ringsum.imports.selectors import get_review_counts
 @admin.register(ImportEntry)
 class ReviewQueueAdmin(ModelAdmin):
     def get_urls(self) -> list[URLPattern]:
-        routes = [
+        routes: list[tuple[str, Callable[..., HttpResponse], str]] = [
             ("", open_queue, "importentry_changelist"),
             ("locations/", review_locations.list_locations, "review_locations"),
             ("locations/<uuid:entry_id>/", review_locations.review_location, "importentry_change"),

@@ -3,10 +3,10 @@ from typing import Any
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest, HttpResponse
+from django.template.loader import render_to_string
 from django.utils.translation import gettext_lazy as _
 from django.utils.translation import ngettext
 from unfold.admin import ModelAdmin
-from unfold.decorators import display
 
 from ringsum.imports.admin.pages import render_admin_page
 from ringsum.imports.admin.report_display import build_report_context, list_counts
@@ -16,7 +16,6 @@ from ringsum.imports.reports import Report
 STATUS_VARIANTS: dict[str, str] = {
     RunStatus.PENDING: "info",
     RunStatus.SUCCEEDED: "success",
-    RunStatus.NOT_MODIFIED: "default",
     RunStatus.FAILED: "danger",
 }
 
@@ -48,11 +47,12 @@ class ImportRunAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: ImportRun | None = None) -> bool:
         return False
 
-    @display(description=_("status"), label=STATUS_VARIANTS, ordering="status")
-    def get_status(self, run: ImportRun) -> tuple[str, str]:
-        return run.status, run.get_status_display()
+    @admin.display(description=_("status"), ordering="status")
+    def get_status(self, run: ImportRun) -> str:
+        context = {"text": run.get_status_display(), "variant": STATUS_VARIANTS.get(run.status)}
+        return render_to_string("unfold/helpers/label.html", context)
 
-    @display(description=_("result"))
+    @admin.display(description=_("result"))
     def get_summary(self, run: ImportRun) -> str:
         return summarize_run(run)
 

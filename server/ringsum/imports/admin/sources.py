@@ -10,7 +10,6 @@ from django.urls import URLPattern
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_POST
 from unfold.admin import ModelAdmin, TabularInline
-from unfold.decorators import display
 
 from ringsum.imports.admin.forms import SourceForm
 from ringsum.imports.admin.pages import build_admin_path
@@ -38,7 +37,7 @@ class SourceAdmin(ModelAdmin):
     list_select_related = ["default_city"]
     autocomplete_fields = ["default_venue"]
     search_fields = ["name", "url"]
-    change_form_outer_before_template = "imports/partials/source_runs.html"
+    change_form_template = "imports/source_form.html"
     warn_unsaved_form = True
     fieldsets = [
         (None, {"fields": ["kind", "name", "url", "is_active", "poll_interval_minutes"]}),
@@ -93,7 +92,7 @@ class SourceAdmin(ModelAdmin):
         is_plain_save = "_save" in request.POST
         return redirect("admin:imports_source_change", obj.id) if is_plain_save else response
 
-    def save_model(self, request: HttpRequest, obj: Source, form: Any, change: bool) -> None:
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         # Changed defaults must reach the entries even if the upstream file is unchanged.
         obj.last_imported_at = None
         obj.save()
@@ -105,12 +104,12 @@ class SourceAdmin(ModelAdmin):
         names = [str(source) for source in objs]
         return names, {str(self.opts.verbose_name_plural): len(names)}, set(), []
 
-    @display(description=_("status"))
+    @admin.display(description=_("status"))
     def get_health(self, source: Source) -> str:
         context = {"source": source, "cause": get_failure_cause(source)}
         return render_to_string("imports/partials/source_health.html", context)
 
-    @display(description="")
+    @admin.display(description="")
     def get_button(self, source: Source) -> str:
         return render_to_string("imports/partials/fetch_button.html", {"source": source})
 

@@ -30,9 +30,7 @@ def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleReco
     check_record_count(content.count(b"</item>") + content.count(b"</entry>"))
     try:
         # A stream, because feedparser tries to open a bytes argument as a path.
-        feed = parse_document(  # type: ignore[no-untyped-call]
-            BytesIO(content), response_headers={"content-location": base_url}
-        )
+        feed = parse_document(BytesIO(content), response_headers={"content-location": base_url})
     except (ValueError, OverflowError) as error:
         raise ImportRefusedError(
             gettext_noop("The feed is damaged (%(detail)s)."), detail=describe_error(error)
