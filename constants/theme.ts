@@ -13,7 +13,7 @@ const lightColors = {
   favourite: '#E5304F',
   success: '#0B7345',
   warning: '#8A5200',
-  danger: '#C62828',
+  danger: '#BE2222',
   concert: '#6D35D6',
   cinema: '#C2243F',
   exhibition: '#0B6F82',

@@ -13,4 +13,9 @@ export const sharingService: SharingService = {
     const file = await File.downloadFileAsync(url, destination, { idempotent: true });
     await shareAsync(file.uri, { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' });
   },
+  async shareJsonFile(fileName, json) {
+    const file = new File(Paths.cache, fileName);
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
 };

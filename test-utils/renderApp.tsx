@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
+import type { EventDetail } from '@/store/api/generated';
 
 import { NOW } from './factories';
-import type { TestPhone } from './testPhone';
+import { createTestPhone, type TestPhone } from './testPhone';
 
 /** Advances the fake clock and lets requests, storage and rendering finish. */
 export async function advanceTime(durationMs = 100) {
@@ -23,6 +24,17 @@ export async function renderApp(phone: TestPhone, { url = '/', now = NOW } = {})
   await advanceTime();
   await advanceTime();
   return app;
+}
+
+/** Launches the app on a new phone whose server has `events`. */
+export async function renderWithEvents(
+  events: EventDetail[],
+  options: { url?: string; now?: string } = {},
+) {
+  const phone = createTestPhone();
+  phone.server.events = events;
+  await renderApp(phone, options);
+  return phone;
 }
 
 /** Ends the app and launches it again with the same storage. */
@@ -51,4 +63,10 @@ export async function returnToForeground(now: string) {
   act(() => activeCalls.forEach(([, listener]) => listener('active')));
   await advanceTime();
   await advanceTime();
+}
+
+/** Picks the ISO `date` in the open date picker. */
+export async function pickDate(date: string) {
+  await pressControl(date);
+  if (Platform.OS === 'ios') await pressControl('Apply');
 }

@@ -26,6 +26,7 @@ export function createTestPhone() {
     openUrl: jest.fn().mockResolvedValue(true),
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
+      shareJsonFile: jest.fn().mockResolvedValue(undefined),
       shareCalendarFile: jest.fn().mockResolvedValue(undefined),
     },
     calendar: { addEntry: jest.fn().mockResolvedValue(undefined) },

@@ -8,6 +8,10 @@ export const fakeSharing: SharingService = {
   async shareCalendarFile(url) {
     await openURL(url);
   },
+  async shareJsonFile(fileName, json) {
+    const href = URL.createObjectURL(new Blob([json]));
+    Object.assign(document.createElement('a'), { download: fileName, href }).click();
+  },
 };
 
 export const fakeCalendar: CalendarService = {

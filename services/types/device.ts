@@ -19,6 +19,7 @@ export interface SharingService {
   shareText: (content: { title: string; message: string }) => Promise<void>;
   /** Downloads the iCalendar file at `url` and opens the share sheet with it. */
   shareCalendarFile: (url: string) => Promise<void>;
+  shareJsonFile: (fileName: string, json: string) => Promise<void>;
 }
 
 export interface CalendarService {

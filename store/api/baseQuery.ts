@@ -9,6 +9,7 @@ import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import type { Services } from '@/services/types';
 import { setServerReachable } from '@/store/slices/connectivity';
 import { expireSession, selectToken, type SessionState } from '@/store/slices/session';
+import { selectLanguage, type Settings } from '@/store/slices/settings';
 
 import type { ApiError } from './generated';
 import type { RequestError } from './requestError';
@@ -35,14 +36,14 @@ export const baseQuery: BaseQueryFn<
   EndpointOptions
 > = async (args, api, options?: EndpointOptions) => {
   const services = api.extra as Services;
-  const token = options?.sendsToken
-    ? selectToken(api.getState() as { session: SessionState })
-    : null;
+  const getState = api.getState as () => { session: SessionState; settings: Settings };
+  const token = options?.sendsToken ? selectToken(getState()) : null;
   const sendRequest = fetchBaseQuery({
     baseUrl: services.apiUrl,
     fetchFn: (request) => services.fetch(request as Request),
     timeout: REQUEST_TIMEOUT_MS,
     prepareHeaders: (headers) => {
+      headers.set('Accept-Language', selectLanguage(getState()));
       if (token) headers.set('Authorization', `Bearer ${token}`);
     },
   });
@@ -50,6 +51,8 @@ export const baseQuery: BaseQueryFn<
   const result = await sendRequest(args, api, {});
   const error = result.error && toRequestError(result.error);
   if (!api.signal.aborted) api.dispatch(setServerReachable(error?.kind !== 'unreachable'));
-  if (token && result.error?.status === 401) api.dispatch(expireSession());
+  // A late 401 for a replaced token must not end the new session.
+  const isCurrentToken = token !== null && token === selectToken(getState());
+  if (isCurrentToken && result.error?.status === 401) api.dispatch(expireSession());
   return error ? { error } : { data: result.data };
 };

@@ -1,5 +1,3 @@
-import { isFulfilled } from '@reduxjs/toolkit';
-
 import { SECOND_MS } from '@/constants/time';
 import type { StorageService } from '@/services/types/device';
 import { showToast } from '@/store/slices/toast';
@@ -54,7 +52,7 @@ export function persistState(startListening: StartListening, options: PersistOpt
   });
 
   startListening({
-    matcher: isFulfilled,
+    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
     effect: async (_action, { cancelActiveListeners, delay, getState }) => {
       cancelActiveListeners();
       await delay(CACHE_WRITE_DELAY_MS);
