@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+interface TextLinkProps {
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextLink(props: TextLinkProps): ReactElement {
+  const { label, accessibilityLabel = label, onPress, style } = props;
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.link, style]}
+    >
+      <Text variant="captionStrong" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ link: { justifyContent: 'center' } });

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { Post } from '@/store/api/generated';
+import { membersApi } from '@/store/api/membersApi';
+import { selectBlockedAuthors } from '@/store/slices/blockedAuthors';
+import { selectIsOffline } from '@/store/slices/connectivity';
+import { selectUserId } from '@/store/slices/session';
+import { findMissedPosts } from '@/store/thunks/postCache';
+
+import type { PagedQuery } from './usePagedList';
+import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+interface PostList {
+  query: PagedQuery<Post>;
+  isVisible: (post: Post) => boolean;
+  /** The server has posts for this list that are not loaded. A refetch clears it. */
+  hasNewPosts: boolean;
+}
+
+/** Loads the posts of `cityId`. Newer posts are announced, and never inserted unasked. */
+export function usePostList(cityId: string | null): PostList {
+  const dispatch = useAppDispatch();
+  const { push } = useServices();
+  const userId = useAppSelector(selectUserId);
+  const isOffline = useAppSelector(selectIsOffline);
+  const blockedAuthors = useAppSelector(selectBlockedAuthors);
+  const arg = cityId === null ? {} : { cityId };
+  const query = membersApi.endpoints.listPosts.useInfiniteQuery(arg, { refetchOnReconnect: false });
+  const [announcedIds, setAnnouncedIds] = useState<string[]>([]);
+
+  function announcePost(id: string, authorId: string): void {
+    if (!(authorId in blockedAuthors)) setAnnouncedIds((ids) => [...ids, id]);
+  }
+  function withdrawPosts(postIds: string[]): void {
+    setAnnouncedIds((ids) => ids.filter((id) => !postIds.includes(id)));
+  }
+
+  const handleMessage = useEffectEvent<Parameters<typeof push.onMessage>[0]>((message) => {
+    if (message.type === 'postRemoved') withdrawPosts(message.ids);
+    if (message.type !== 'postCreated' || message.authorId === userId) return;
+    if (cityId === null || cityId === message.cityId) announcePost(message.id, message.authorId);
+  });
+  const checkMissedPosts = useEffectEvent(async () => {
+    if (!query.currentData) return void query.refetch();
+    const posts = await dispatch(findMissedPosts(arg));
+    posts.forEach((post) => announcePost(post.id, post.author.id));
+  });
+
+  useEffect(() => push.onMessage((message) => handleMessage(message)), [push]);
+  useEffect(() => push.onReconnect(() => void checkMissedPosts()), [push]);
+  const wasOffline = useRef(isOffline);
+  useEffect(() => {
+    if (wasOffline.current && !isOffline) void checkMissedPosts();
+    wasOffline.current = isOffline;
+  }, [isOffline]);
+
+  async function refetch(): Promise<{ isSuccess: boolean }> {
+    const result = await query.refetch();
+    if (result.isSuccess) withdrawPosts(announcedIds);
+    return result;
+  }
+
+  const firstPage = query.currentData?.pages[0]?.results;
+  return {
+    query: { ...query, refetch },
+    isVisible: useCallback((post) => !(post.author.id in blockedAuthors), [blockedAuthors]),
+    hasNewPosts:
+      firstPage !== undefined &&
+      announcedIds.some((id) => !firstPage.some((post) => post.id === id)),
+  };
+}

@@ -1,0 +1,22 @@
+import type { Post, Profile } from '@/store/api/generated';
+import { membersApi } from '@/store/api/membersApi';
+import type { RootState } from '@/store/rootReducer';
+
+const selectProfileQuery = membersApi.endpoints.getProfile.select();
+
+export function selectProfile(state: RootState): Profile | undefined {
+  return selectProfileQuery(state).data;
+}
+
+/** Returns the post with `postId` from any loaded list. */
+export function selectListedPost(state: RootState, postId: string): Post | undefined {
+  const { endpoints, util } = membersApi;
+  const listArgs = util.selectCachedArgsForQuery(state, 'listPosts');
+  return [
+    endpoints.listOwnPosts.select()(state),
+    ...listArgs.map((arg) => endpoints.listPosts.select(arg)(state)),
+  ]
+    .flatMap((query) => query.data?.pages ?? [])
+    .flatMap((page) => page.results)
+    .find((post) => post.id === postId);
+}

@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { UPLOAD_STALL_TIMEOUT_MS } from '@/constants/memberLimits';
+import type { UploadOptions } from '@/services/types/members';
+import type { ApiError } from '@/store/api/generated';
+import type { RequestError } from '@/store/api/requestError';
+import { parseStoredJson } from '@/store/persistence/parseStoredJson';
+import { expireSession, selectToken } from '@/store/slices/session';
+import type { AppThunk } from '@/store/types';
+
+const UNREACHABLE_ERROR: RequestError = { kind: 'unreachable' };
+
+/**
+ * Resolves to the photo's id, or rejects with a `RequestError`.
+ * It bypasses RTK Query, because `fetch` reports no upload progress.
+ */
+export function uploadPhoto(
+  fileName: string,
+  { signal, onProgress }: Pick<UploadOptions, 'signal' | 'onProgress'>,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { apiUrl, photos }) => {
+    const token = selectToken(getState());
+    const controller = new AbortController();
+    const abortUpload = (): void => controller.abort();
+    let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    signal.addEventListener('abort', abortUpload);
+
+    const { status, body } = await photos
+      .uploadPhoto(fileName, {
+        url: `${apiUrl}/media`,
+        headers: { Authorization: `Bearer ${token}` },
+        signal: controller.signal,
+        onProgress(fraction) {
+          clearTimeout(stallTimer);
+          stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+          onProgress(fraction);
+        },
+      })
+      .catch(() => Promise.reject(UNREACHABLE_ERROR))
+      .finally(() => {
+        clearTimeout(stallTimer);
+        signal.removeEventListener('abort', abortUpload);
+      });
+
+    if (status === 401 && token === selectToken(getState())) dispatch(expireSession());
+    if (status >= 400) {
+      const apiError = (parseStoredJson(v.unknown(), body) ?? null) as ApiError | null;
+      throw { kind: 'http', status, body: apiError } satisfies RequestError;
+    }
+    const photo = parseStoredJson(v.object({ id: v.string() }), body);
+    if (!photo) throw UNREACHABLE_ERROR;
+    return photo.id;
+  };
+}
