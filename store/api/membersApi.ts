@@ -9,6 +9,7 @@ export interface PostListArg {
 
 export const membersApi = generatedApi
   .enhanceEndpoints({
+    addTagTypes: ['Post', 'OwnPosts'],
     endpoints: {
       getProfile: WITH_TOKEN,
       updateProfile: WITH_TOKEN,
