@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 // The endpoints must exist before the offline cache restores their replies.
 import './api/housingApi';
+import './api/membersApi';
 import './api/newsApi';
 
 import { baseApi } from './api/baseApi';
