@@ -9,6 +9,7 @@ from ringsum.imports.selectors import list_duplicate_entries
 from ringsum.imports.services.review import resolve_duplicate
 from tests.factories.events import EventFactory
 from tests.imports.builders import (
+    EVENT_CELLS,
     LISTING_CELLS,
     build_csv,
     build_vevent,
@@ -43,6 +44,22 @@ def test_similar_event_at_the_same_venue_and_time_waits(
     existing_event, properties, expected_action
 ):
     assert import_calendar(build_vevent(**properties)).counts == {expected_action: 1}
+
+
+def test_row_with_a_corrected_title_and_no_id_waits(venue):
+    import_file("events", build_csv(EVENT_CELLS, {"Titel": "Frülingskonzert"}))
+
+    report = import_file("events", build_csv(EVENT_CELLS, {"Titel": "Frühlingskonzert"}))
+
+    assert report.counts == {"waiting": 1}
+
+
+def test_hourly_tours_in_one_file_are_separate_events(venue):
+    import_file("events", build_csv(EVENT_CELLS))
+
+    report = import_file("events", build_csv(EVENT_CELLS, {}, {"Beginn": "10.04.2027 20:00"}))
+
+    assert report.counts == {"unchanged": 1, "created": 1}
 
 
 def test_merge_fills_only_empty_fields(existing_event):

@@ -3,9 +3,11 @@ from decimal import Decimal
 from typing import Any
 
 from django.contrib import messages
+from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.db.models import Model
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
+from django.urls import reverse
 from django.utils import formats, timezone
 from django.utils.text import Truncator
 from django.utils.translation import gettext_lazy as _
@@ -65,7 +67,7 @@ def build_comparison(entry: ImportEntry) -> dict[str, Any]:
     ]
     return {
         "entry": entry,
-        "has_existing": existing is not None,
+        "existing_url": existing and reverse(admin_urlname(options, "change"), args=[existing.pk]),
         "date_count": list_series_duplicates(entry).count(),
         "rows": [row for row in rows if row[1] or row[2]],
     }

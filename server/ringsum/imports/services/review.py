@@ -73,8 +73,7 @@ def resolve_duplicate(entry: ImportEntry, decision: DuplicateDecision) -> int:
 
 
 def merge_into_existing(entries: list[ImportEntry]) -> None:
-    source = entries[0].source
-    adapter = ADAPTERS[source.kind](source, entries)
+    adapter = ADAPTERS[entries[0].source.kind](entries)
     by_duplicate_id = {entry.duplicate_id: entry for entry in entries if entry.duplicate_id}
     targets = adapter.load_targets(list(by_duplicate_id), lock=True)
     for target in targets.values():

@@ -12,7 +12,7 @@ from rapidfuzz import fuzz
 from ringsum.core.days import get_berlin_date
 from ringsum.events.models import Event, EventStatus
 from ringsum.housing.models import HousingListing, ListingStatus
-from ringsum.imports.models import ImportEntry, Source
+from ringsum.imports.models import ImportEntry
 from ringsum.imports.parsers.text import fold_text
 
 MIN_TITLE_SIMILARITY = 85
@@ -23,15 +23,18 @@ RENT_TOLERANCE = Decimal("0.03")
 
 
 class EventDuplicates:
-    """Same venue and day. Within one source, only an equal title and start count."""
+    """Same venue and day. Within one batch of `entries`, only an equal title and start count.
 
-    def __init__(self, source: Source, entries: Sequence[ImportEntry]) -> None:
+    A file that lists two similar events, such as hourly tours, means both.
+    """
+
+    def __init__(self, entries: Sequence[ImportEntry]) -> None:
         self._own_ids: dict[tuple[object, ...], UUID] = {}
         self._foreign_events: dict[tuple[UUID | None, date], list[Event]] = defaultdict(list)
         starts = [entry.dated_at for entry in entries if entry.dated_at and not entry.target_id]
         if not starts:
             return
-        own_ids = set(source.entries.values_list("target_id", flat=True)) if source.pk else set()
+        own_ids = {entry.target_id for entry in entries}
         margin = timedelta(days=1)
         events = (
             Event.objects.filter(starts_at__range=(min(starts) - margin, max(starts) + margin))

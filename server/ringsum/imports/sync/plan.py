@@ -51,7 +51,7 @@ def acquire_import_lock() -> None:
 
 def build_plan(source: Source, entries: Sequence[ImportEntry], *, lock: bool) -> Plan:
     """Update `entries` and their content in memory. `lock` locks the content for `write_plan`."""
-    adapter = ADAPTERS[source.kind](source, entries)
+    adapter = ADAPTERS[source.kind](entries)
     targets = adapter.load_targets(
         [item.target_id for item in entries if item.target_id], lock=lock
     )

@@ -16,7 +16,7 @@ from ringsum.events.models import Event, EventStatus, Venue
 from ringsum.events.services import save_venues
 from ringsum.housing.models import HousingListing, ListingPhoto
 from ringsum.housing.services import set_listing_photos
-from ringsum.imports.models import EntryState, ImportEntry, ImportKind, RemoteImage, Source
+from ringsum.imports.models import EntryState, ImportEntry, ImportKind, RemoteImage
 from ringsum.imports.sync.duplicates import EventDuplicates, ListingDuplicates
 from ringsum.imports.sync.values import PHOTO_IDS, Values, convert_to_json, is_edited
 from ringsum.imports.sync.venues import VenueResolver
@@ -26,12 +26,12 @@ ARTICLE_DETAILS = ("teaser", "source_url", "published_at")
 
 
 class TargetAdapter(ABC):
-    """Serves one batch of entries from one source."""
+    """Serves one batch of entries of one kind."""
 
     model: ClassVar[type[Model]]
     duplicates: EventDuplicates | ListingDuplicates | None = None
 
-    def __init__(self, source: Source, entries: Sequence[ImportEntry]) -> None:
+    def __init__(self, entries: Sequence[ImportEntry]) -> None:
         self.entries = entries
 
     @abstractmethod
@@ -78,9 +78,9 @@ class TargetAdapter(ABC):
 class EventAdapter(TargetAdapter):
     model = Event
 
-    def __init__(self, source: Source, entries: Sequence[ImportEntry]) -> None:
-        super().__init__(source, entries)
-        self.duplicates = EventDuplicates(source, entries)
+    def __init__(self, entries: Sequence[ImportEntry]) -> None:
+        super().__init__(entries)
+        self.duplicates = EventDuplicates(entries)
 
     def build_values(self, entry: ImportEntry) -> Values:
         values: Values = entry.upstream_values | self.build_image_values(entry)
@@ -124,8 +124,8 @@ def list_missing_details(entry: ImportEntry) -> list[str]:
 class ListingAdapter(TargetAdapter):
     model = HousingListing
 
-    def __init__(self, source: Source, entries: Sequence[ImportEntry]) -> None:
-        super().__init__(source, entries)
+    def __init__(self, entries: Sequence[ImportEntry]) -> None:
+        super().__init__(entries)
         self.duplicates = ListingDuplicates()
         self._stored_photo_ids: dict[UUID, list[str]] = {}
 
@@ -163,8 +163,8 @@ class ListingAdapter(TargetAdapter):
 class VenueAdapter(TargetAdapter):
     model = Venue
 
-    def __init__(self, source: Source, entries: Sequence[ImportEntry]) -> None:
-        super().__init__(source, entries)
+    def __init__(self, entries: Sequence[ImportEntry]) -> None:
+        super().__init__(entries)
         # A row for an existing venue adopts it. Values that differ count as an editor's.
         for entry in entries:
             if not entry.target_id and (venue_id := self.venues.find_venue_id(entry)):

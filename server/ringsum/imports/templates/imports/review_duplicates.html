@@ -17,7 +17,7 @@
         <thead>
           <tr>
             <td></td>
-            <th scope="col">{% translate "Already in Ringsum" %}</th>
+            <th scope="col">{% if comparison.existing_url %}<a class="imports-link" href="{{ comparison.existing_url }}">{% translate "Already in Ringsum" %}</a>{% endif %}</th>
             <th scope="col">{% blocktranslate with name=comparison.entry.source.name %}New from {{ name }}{% endblocktranslate %}</th>
           </tr>
         </thead>
@@ -30,7 +30,7 @@
         {% endfor %}
       </table>
       <div class="imports-actions">
-        {% if comparison.has_existing %}
+        {% if comparison.existing_url %}
           <button class="imports-button imports-button-primary" name="action" value="merged">{% translate "Merge" %}</button>
         {% endif %}
         <button class="imports-button" name="action" value="distinct">{% translate "Not a duplicate, publish" %}</button>
