@@ -1,14 +1,35 @@
 """django-unfold's configuration."""
 
+from functools import partial
 from typing import Any
+
+from django.http import HttpRequest
+from django.templatetags.static import static
+from django.utils.translation import gettext_lazy as _
+
+
+def get_static_url(path: str, request: HttpRequest) -> str:
+    return static(path)
+
+
+ICON_URL = partial(get_static_url, "share/icon.svg")
+STYLESHEETS = ["editorial/theme.css", "editorial/components.css", "editorial/pages.css"]
 
 UNFOLD: dict[str, Any] = {
     "SITE_TITLE": "Ringsum",
     "SITE_HEADER": "Ringsum",
-    "SITE_SYMBOL": "radar",
+    "SITE_SUBHEADER": _("Editorial desk"),
+    "SITE_ICON": ICON_URL,
+    "SITE_FAVICONS": [{"rel": "icon", "type": "image/svg+xml", "href": ICON_URL}],
     "SITE_URL": None,
     "SHOW_LANGUAGES": True,
-    "LOGIN": {"form": "ringsum.accounts.forms.EditorLoginForm"},
+    "LOGIN": {
+        "form": "ringsum.accounts.forms.EditorLoginForm",
+        "image": partial(get_static_url, "editorial/login.svg"),
+    },
+    "DASHBOARD_CALLBACK": "ringsum.editorial.dashboard.build_dashboard_context",
+    "SIDEBAR": {"navigation": "ringsum.editorial.navigation.build_navigation"},
+    "STYLES": [partial(get_static_url, path) for path in STYLESHEETS],
     "BORDER_RADIUS": "10px",
     "COLORS": {
         "primary": {

@@ -57,6 +57,8 @@ INSTALLED_APPS = [
     "ringsum.imports",
     "ringsum.live",
     "ringsum.share",
+    # Precedes unfold, whose templates and translations it overrides.
+    "ringsum.editorial",
     "unfold",
     "unfold.contrib.filters",
     "unfold.contrib.forms",

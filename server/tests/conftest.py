@@ -1,4 +1,5 @@
 import pytest
+from django.contrib.auth.models import Group
 from django.core.cache import caches
 from rest_framework.test import APIClient
 
@@ -22,6 +23,15 @@ def api_client(db):
 def admin_user(db):
     """Overrides pytest-django's fixture, which `admin_client` signs in."""
     return UserFactory(email="editor@example.org", is_staff=True, is_superuser=True)
+
+
+@pytest.fixture
+def editor_client(client, db):
+    """Signed in as a member of the Editors group."""
+    editor = UserFactory(is_staff=True)
+    editor.groups.add(Group.objects.get(name="Editors"))
+    client.force_login(editor)
+    return client
 
 
 @pytest.fixture

@@ -1,10 +1,12 @@
 import json
 
 from django.conf import settings
+from django.contrib.auth.models import Group
 from django.utils import timezone
 
 from dev.demo.records import Record, build_id
 from ringsum.accounts.models import User
+from ringsum.editorial.permissions import EDITORS_GROUP_NAME
 
 LOGINS_PATH = settings.BASE_DIR.parent / "dev" / "logins.json"
 
@@ -12,9 +14,8 @@ LOGINS_PATH = settings.BASE_DIR.parent / "dev" / "logins.json"
 def seed_accounts() -> list[User]:
     """Create the missing accounts of dev/logins.json and return the members, in its order."""
     logins = json.loads(LOGINS_PATH.read_bytes())
-    _get_or_create_user(
-        logins["editor"], display_name="Redaktion", is_staff=True, is_superuser=True
-    )
+    editor = _get_or_create_user(logins["editor"], display_name="Redaktion", is_staff=True)
+    editor.groups.add(Group.objects.get(name=EDITORS_GROUP_NAME))
     return [
         _get_or_create_user(login, display_name=login["displayName"]) for login in logins["members"]
     ]

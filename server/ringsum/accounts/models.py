@@ -69,6 +69,10 @@ class User(AbstractBaseUser, PermissionsMixin):
     def __str__(self) -> str:
         return self.display_name
 
+    def get_full_name(self) -> str:
+        """The admin shows this name in its sidebar and in the change history."""
+        return self.display_name
+
     def clean(self) -> None:
         super().clean()
         self.email = UserManager.normalize_email(self.email)

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 
 from django.db.backends.postgresql.psycopg_any import DateTimeTZRange
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from ringsum.core.days import get_day_end, get_day_start
 from ringsum.core.models import DRAFT
@@ -25,3 +25,8 @@ def select_listed_events(start: datetime | None, end: datetime | None) -> QueryS
 
 def select_day_events(day: date) -> QuerySet[Event]:
     return select_listed_events(get_day_start(day), get_day_end(day))
+
+
+def build_day_condition(day: date) -> Q:
+    """Match the events of any status that overlap `day`."""
+    return Q(starts_at__lt=get_day_end(day), listed_until__gt=get_day_start(day))

@@ -12,11 +12,11 @@ from ringsum.housing.models import LISTING_LIFETIME, HousingListing, ListingPhot
 
 def renew_listings(listings: QuerySet[HousingListing]) -> SaveResult:
     """Make the public `listings` active for LISTING_LIFETIME from now. Drafts are skipped."""
-    return update_entries(
-        listings.exclude(status=DRAFT),
-        status=ListingStatus.ACTIVE,
-        expires_at=timezone.now() + LISTING_LIFETIME,
-    )
+    return update_entries(listings.exclude(status=DRAFT), **build_renewal_values())
+
+
+def build_renewal_values() -> dict[str, object]:
+    return {"status": ListingStatus.ACTIVE, "expires_at": timezone.now() + LISTING_LIFETIME}
 
 
 @transaction.atomic

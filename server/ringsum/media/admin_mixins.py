@@ -11,7 +11,7 @@ IMAGE_FIELDSET: Any = (_("Image"), {"fields": ["show_preview", "image_upload", "
 
 def render_thumbnail(image: Image | None, *, height: int) -> str:
     if image is None:
-        return "–"
+        return format_html('<span class="ringsum-no-image" style="height: {}px"></span>', height)
     return format_html(
         '<img src="{}" alt="" loading="lazy" class="rounded-default"'
         ' style="height: {}px; aspect-ratio: 3 / 2; max-width: none; object-fit: cover">',
@@ -23,7 +23,7 @@ def render_thumbnail(image: Image | None, *, height: int) -> str:
 class ImagePreviewMixin:
     """Read-only admin columns for a model with an `image` attribute."""
 
-    @admin.display(description=_("image"))
+    @admin.display(description="")
     def show_thumbnail(self, instance: Any) -> str:
         return render_thumbnail(instance.image, height=40)
 

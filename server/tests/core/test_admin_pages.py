@@ -18,12 +18,12 @@ from tests.factories.news import NewsArticleFactory
         LegalPage.objects.first,
     ],
 )
-def test_list_add_and_change_pages_render(admin_client, create_instance):
+def test_list_add_and_change_pages_render(editor_client, create_instance):
     instance = create_instance()
     list_url = f"/admin/{instance._meta.app_label}/{instance._meta.model_name}/"
 
     responses = [
-        admin_client.get(list_url + path) for path in ("", "add/", f"{instance.pk}/change/")
+        editor_client.get(list_url + path) for path in ("", "add/", f"{instance.pk}/change/")
     ]
 
     assert [response.status_code for response in responses] == [200, 200, 200]

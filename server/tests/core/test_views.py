@@ -22,8 +22,7 @@ def test_city_added_in_the_admin_shows_on_the_next_request(api_client, admin_cli
     city = {
         "id": "hof",
         "name": "Hof",
-        "lat": 50.3,
-        "lon": 11.9,
+        "coordinates": "50.3, 11.9",
         "default_zoom": 12,
         "position": 99,
     }

@@ -1,4 +1,8 @@
+import pytest
+
+from ringsum.core.days import BERLIN
 from ringsum.events.models import Event, Venue
+from tests.admin_forms import open_form
 from tests.factories.events import EventFactory, VenueFactory
 from tests.factories.media import ImageFactory, build_image_file
 from tests.responses import get_admin_form_errors, get_result_values
@@ -110,10 +114,46 @@ def test_only_a_draft_can_be_deleted(admin_client):
 def test_venue_edit_updates_its_events(admin_client, api_client):
     admin_client.post(ADD_URL, build_form_data())
     api_client.get("/events?date=2027-05-08")
-    venue = {"name": "Innhalle", "address": "Kai 1", "city": "passau", "lat": 48.5, "lon": 13.4}
+    venue = {"name": "Innhalle", "address": "Kai 1", "city": "passau", "coordinates": "48.5, 13.4"}
 
     admin_client.post(f"/admin/events/venue/{Venue.objects.get().id}/change/", venue)
 
     response = api_client.get("/events?date=2027-05-08")
     assert get_result_values(response, "venueName") == ["Innhalle"]
     assert get_result_values(response, "cityId") == ["passau"]
+
+
+def test_all_day_event_ends_on_the_day_that_was_typed(admin_client):
+    form_data = build_form_data(is_all_day="on", starts_at_1="", ends_at_0="2027-05-10")
+
+    admin_client.post(ADD_URL, form_data)
+
+    event = Event.objects.get()
+    assert event.ends_at.astimezone(BERLIN).isoformat() == "2027-05-11T00:00:00+02:00"
+    assert open_form(admin_client, event)["ends_at_0"] == ["2027-05-10"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_end"),
+    [
+        ({"ends_at_1": "22.30"}, "2027-05-08T22:30:00+02:00"),
+        ({"ends_at_0": "31.10.2027", "ends_at_1": "2"}, "2027-10-31T02:00:00+02:00"),
+    ],
+)
+def test_german_form_reads_the_end_as_typed(admin_client, fields, expected_end):
+    admin_client.post(ADD_URL, build_form_data(**fields), headers={"Accept-Language": "de"})
+
+    assert Event.objects.get().ends_at.astimezone(BERLIN).isoformat() == expected_end
+
+
+@pytest.mark.parametrize("price", ["12,50", "12.50"])
+def test_german_form_reads_both_decimal_separators(admin_client, price):
+    admin_client.post(ADD_URL, build_form_data(price_min=price), headers={"Accept-Language": "de"})
+
+    assert Event.objects.get().price_min == 12.5
+
+
+def test_form_questions_an_implausible_year(admin_client):
+    response = admin_client.post(ADD_URL, build_form_data(starts_at_0="0027-05-08"))
+
+    assert get_admin_form_errors(response) == {"starts_at": ["Check the year."]}

@@ -1,19 +1,22 @@
 from typing import Any
 
 from django.contrib import admin
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextField
 from django.http import HttpRequest
-from unfold.admin import ModelAdmin
+from unfold.widgets import UnfoldAdminTextareaWidget
 
+from ringsum.core.admin.conflicts import MergingAdmin
+from ringsum.core.admin.coordinates import CoordinatesForm
 from ringsum.core.models import City, LegalPage
 from ringsum.core.version import record_content_change
 
 
 @admin.register(City)
-class CityAdmin(ModelAdmin):
+class CityAdmin(MergingAdmin):
+    form = CoordinatesForm
     list_display = ["name", "id", "position"]
     search_fields = ["name", "id"]
-    fields = ["name", "id", ("lat", "lon"), "default_zoom", "position"]
+    fields = ["name", "id", "coordinates", "is_position_confirmed", "default_zoom", "position"]
 
     def get_readonly_fields(self, request: HttpRequest, obj: City | None = None) -> list[str]:
         # Phones store the id as their default city.
@@ -33,7 +36,7 @@ class CityAdmin(ModelAdmin):
 
 
 @admin.register(LegalPage)
-class LegalPageAdmin(ModelAdmin):
+class LegalPageAdmin(MergingAdmin):
     list_display = ["title", "slug", "language", "updated_at"]
-    fields = [("slug", "language"), "title", "body"]
-    warn_unsaved_form = True
+    fields = ["slug", "language", "title", "body"]
+    formfield_overrides = {TextField: {"widget": UnfoldAdminTextareaWidget(attrs={"rows": 24})}}

@@ -1,0 +1,3 @@
+from ringsum.core.admin.reference_data import CityAdmin, LegalPageAdmin
+
+__all__ = ["CityAdmin", "LegalPageAdmin"]

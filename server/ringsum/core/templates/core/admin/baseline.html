@@ -1,0 +1,1 @@
+{{ adminform.form.baseline }}

@@ -1,0 +1,1 @@
+<input type="hidden" name="{{ spec.parameter_name }}" value="{{ spec.value }}">

@@ -1,0 +1,7 @@
+{% load i18n %}
+{% blocktranslate count count=following_count trimmed %}
+  {{ count }} more date follows.
+{% plural %}
+  {{ count }} more dates follow.
+{% endblocktranslate %}
+<a class="ringsum-link" href="{{ series_url }}">{% translate "Show all dates" %}</a>

@@ -1,0 +1,3 @@
+from ringsum.housing.admin.listings import HousingListingAdmin
+
+__all__ = ["HousingListingAdmin"]
