@@ -155,6 +155,7 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=90), "CHECK_REVOKE_TOKEN":
 LANGUAGE_CODE = "en"
 LANGUAGES = [("de", "Deutsch"), ("en", "English")]
 TIME_ZONE = "Europe/Berlin"
+FORMAT_MODULE_PATH = "ringsum.editorial.formats"
 
 # Files
 

@@ -30,7 +30,9 @@ class ListPage:
 
 EVENTS = ListPage(_("Events"), "event", "events.event")
 LISTINGS = ListPage(_("Housing"), "apartment", "housing.housinglisting")
-REVIEW_QUEUE = ListPage(_("Review queue"), "fact_check", "imports.importentry", count_review_entries)
+REVIEW_QUEUE = ListPage(
+    _("Review queue"), "fact_check", "imports.importentry", count_review_entries
+)
 SOURCES = ListPage(_("Sources"), "rss_feed", "imports.source", count_failing_sources)
 REPORTS = ListPage(_("Reports"), "flag", "moderation.reportcase", count_open_reports)
 

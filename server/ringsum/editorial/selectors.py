@@ -7,8 +7,8 @@ from ringsum.core.days import get_day_end, get_day_start
 from ringsum.core.models import City, LegalPage, LegalSlug
 from ringsum.events.models import Event, EventStatus
 from ringsum.events.selectors import build_day_condition, select_listed_events
-from ringsum.housing.models import HousingListing
 from ringsum.housing.expiry import build_expiring_condition
+from ringsum.housing.models import HousingListing
 from ringsum.imports.selectors import get_review_counts, list_failing_sources
 
 

@@ -57,7 +57,10 @@ def test_conflict_keeps_the_stored_and_the_typed_text(editor_client, create_inst
 def test_second_save_resolves_the_conflict_and_keeps_their_other_changes(editor_client):
     event = EventFactory()
     response = submit_outdated_form(
-        editor_client, event, theirs={"title": "Theirs", "category": "family"}, mine={"title": "Mine"}
+        editor_client,
+        event,
+        theirs={"title": "Theirs", "category": "family"},
+        mine={"title": "Mine"},
     )
 
     editor_client.post(get_admin_url(event), read_form_data(response))

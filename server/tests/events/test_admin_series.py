@@ -103,7 +103,7 @@ def test_repeating_a_series_adds_only_the_missing_days(editor_client, weekly_eve
 @pytest.mark.parametrize(
     ("end", "rule", "expected_message"),
     [
-        ("05-08", {"last_day": "2028-05-09"}, "no later than May 8, 2028."),
+        ("05-08", {"last_day": "2028-05-09"}, "no later than 8 May 2028."),
         ("05-08", {"last_day": "2027-05-10"}, "No date falls into this period."),
         ("05-08", {"frequency": "daily"}, "Choose at least one weekday."),
         ("08-31", {}, "The event would still be running when its next date begins."),
@@ -182,4 +182,8 @@ def test_duplicate_copies_the_content_but_not_the_series(editor_client, weekly_e
     editor_client.post(response.redirect_chain[0][0], form_data)
 
     copy = Event.objects.get(series_id=None, is_daily_series=False)
-    assert (copy.title, copy.image, list_starts()[-1]) == ("Jazz am Fluss", image, "Tue 01.06. 19:00")
+    assert (copy.title, copy.image, list_starts()[-1]) == (
+        "Jazz am Fluss",
+        image,
+        "Tue 01.06. 19:00",
+    )

@@ -12,8 +12,8 @@ from ringsum.core.admin.entries import ContentEntryAdmin, render_cell
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, Scope, ScopeFilter
 from ringsum.core.days import get_berlin_date
 from ringsum.housing.admin.forms import HousingListingForm
-from ringsum.housing.models import EnergyCertificate, HousingListing, ListingStatus
 from ringsum.housing.expiry import build_expiring_condition
+from ringsum.housing.models import EnergyCertificate, HousingListing, ListingStatus
 from ringsum.housing.services import build_renewal_values, renew_listings
 from ringsum.media.admin_mixins import render_thumbnail
 

@@ -69,3 +69,8 @@ form:has([name='is_all_day']:checked) .datetime > :has(> .vTimeField),
 #changelist-actions:not(:has([value='set_category']:checked)) :has(> [name='category']) {
   display: none;
 }
+
+/* The tabs and the footer replace the header's result count and its "Show all" link. */
+body:has(.ringsum-tabs) h1 > .text-subtle {
+  display: none;
+}
