@@ -1,5 +1,6 @@
 """Finds a bounded set of candidate documents in PostgreSQL and ranks them."""
 
+from enum import IntEnum
 from operator import itemgetter
 from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
@@ -23,16 +24,31 @@ RANKS = [
 ]
 
 
+class Strength(IntEnum):
+    NONE = 0
+    WEAK = 1
+    # A heading has every term at the start or end of a word.
+    STRONG = 2
+
+
+class Matches(NamedTuple):
+    ids: list[UUID]
+    strength: Strength
+
+
+NO_MATCHES = Matches(ids=[], strength=Strength.NONE)
+
+
 class RankedPattern(NamedTuple):
     rank: int
     field_name: str
     pattern: str
 
 
-def find_best_ids(
+def find_matches(
     documents: QuerySet[DocumentT], terms: list[Term], *, limit: int, group_field: str = "pk"
-) -> list[UUID]:
-    """Return the ids of the best `documents` that contain all `terms`.
+) -> Matches:
+    """Return the best `documents` that contain all `terms`.
 
     `documents` must be ordered by a date and the id, in the same direction. That order breaks
     ties, and selects the one document that represents those with the same non-null `group_field`.
@@ -40,7 +56,15 @@ def find_best_ids(
     date_order = str(documents.query.order_by[0])
     date_field = date_order.removeprefix("-")
     rows = documents.values(*{"pk", date_field, group_field, "title", "heading", "text"})
-    candidates = _fetch_candidates(rows, terms, limit)
+    text_matches = list(_select_matches(rows, terms, "text", MatchLevel.INFIX)[:limit])
+    if not text_matches:
+        return NO_MATCHES
+    # Taking only the first rows of each kind of match keeps frequent terms fast, while weak
+    # matches still cannot crowd out strong ones with a later date.
+    word_matches = _select_matches(rows, terms, "heading", MatchLevel.WHOLE_WORD)[:limit]
+    affix_matches = _select_matches(rows, terms, "heading", MatchLevel.PREFIX)[:limit]
+    heading_matches = list(word_matches.union(affix_matches, all=True))
+    candidates = text_matches + heading_matches
     candidates.sort(key=itemgetter(date_field, "pk"), reverse=date_order.startswith("-"))
 
     representatives: dict[UUID, Candidate] = {}
@@ -51,33 +75,20 @@ def find_best_ids(
         representatives.values(),
         key=lambda candidate: sum(_get_rank(candidate, patterns) for patterns in patterns_by_term),
     )
-    return [candidate["pk"] for candidate in ranked[:limit]]
+    ids = [candidate["pk"] for candidate in ranked[:limit]]
+    return Matches(ids, Strength.STRONG if heading_matches else Strength.WEAK)
 
 
-def _fetch_candidates(
-    rows: QuerySet[DocumentT, Candidate], terms: list[Term], limit: int
-) -> list[Candidate]:
-    """Return the first `limit` rows of each of three kinds of match.
-
-    A frequent term reads only a few rows this way, and weak matches cannot crowd out strong ones
-    with a later date.
-    """
-    any_matches = list(rows.filter(_build_condition(terms, "text", MatchLevel.INFIX))[:limit])
-    if not any_matches:
-        return []
-    word_matches = rows.filter(_build_condition(terms, "heading", MatchLevel.WHOLE_WORD))[:limit]
-    affix_matches = rows.filter(_build_condition(terms, "heading", MatchLevel.PREFIX))[:limit]
-    return [*any_matches, *word_matches.union(affix_matches, all=True)]
-
-
-def _build_condition(terms: list[Term], field_name: str, level: MatchLevel) -> Q:
+def _select_matches(
+    rows: QuerySet[DocumentT, Candidate], terms: list[Term], field_name: str, level: MatchLevel
+) -> QuerySet[DocumentT, Candidate]:
     condition = Q()
     for term in terms:
         alternatives = Q()
         for pattern in term.build_patterns(level):
             alternatives |= Q(**{f"{field_name}__contains": pattern})
         condition &= alternatives
-    return condition
+    return rows.filter(condition)
 
 
 def _build_ranked_patterns(term: Term) -> list[RankedPattern]:

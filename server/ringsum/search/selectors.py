@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from ringsum.core.days import get_berlin_today, get_day_end, get_day_start
 from ringsum.search.models import NOT_ENDED, ArticleDocument, EventDocument
-from ringsum.search.ranking import find_best_ids
+from ringsum.search.ranking import NO_MATCHES, Matches, Strength, find_matches
 from ringsum.search.spelling import suggest_queries
 from ringsum.search.terms import parse_terms
 
@@ -31,27 +31,39 @@ class SearchResult:
 
 
 def search_content(query: str, filters: SearchFilters) -> SearchResult:
-    """Search for `query` or, if nothing matches it, for its first correction with a match."""
-    event_ids, article_ids = _find_ids(query, filters)
-    if event_ids or article_ids:
-        return SearchResult(event_ids, article_ids)
-    for corrected_query in suggest_queries(query):
-        event_ids, article_ids = _find_ids(corrected_query, filters)
-        if event_ids or article_ids:
-            return SearchResult(event_ids, article_ids, corrected_query)
-    return SearchResult([], [])
+    """Search for `query`, and for its first correction that matches better.
+
+    A typo often occurs inside some longer word, so weak matches do not rule a correction out.
+    They follow the matches of the correction.
+    """
+    events, articles = _find_content(query, filters)
+    strength = max(events.strength, articles.strength)
+    suggestions = [] if strength == Strength.STRONG else suggest_queries(query)
+    for suggestion in suggestions:
+        more_events, more_articles = _find_content(suggestion, filters)
+        if max(more_events.strength, more_articles.strength) > strength:
+            return SearchResult(
+                event_ids=_merge_ids(more_events, events)[:MAX_EVENT_COUNT],
+                article_ids=_merge_ids(more_articles, articles)[:MAX_TOPIC_COUNT],
+                corrected_query=suggestion,
+            )
+    return SearchResult(events.ids, articles.ids)
 
 
-def _find_ids(query: str, filters: SearchFilters) -> tuple[list[UUID], list[UUID]]:
+def _find_content(query: str, filters: SearchFilters) -> tuple[Matches, Matches]:
     terms = parse_terms(query)
     if not terms:
-        return [], []
+        return NO_MATCHES, NO_MATCHES
     events = _select_event_documents(filters)
     articles = _select_article_documents(filters)
     return (
-        find_best_ids(events, terms, limit=MAX_EVENT_COUNT, group_field="series_id"),
-        find_best_ids(articles, terms, limit=MAX_TOPIC_COUNT),
+        find_matches(events, terms, limit=MAX_EVENT_COUNT, group_field="series_id"),
+        find_matches(articles, terms, limit=MAX_TOPIC_COUNT),
     )
+
+
+def _merge_ids(first: Matches, second: Matches) -> list[UUID]:
+    return list(dict.fromkeys(first.ids + second.ids))
 
 
 def _select_event_documents(filters: SearchFilters) -> QuerySet[EventDocument]:

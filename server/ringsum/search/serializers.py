@@ -35,5 +35,5 @@ class SearchResultsSerializer(ApiSerializer):
     events = EventSummarySerializer(many=True)
     topics = NewsArticleSerializer(many=True)
     corrected_query = serializers.CharField(
-        allow_null=True, help_text="The query that was used instead, if `query` had no match."
+        allow_null=True, help_text="The spelling correction of `query` that the results match."
     )

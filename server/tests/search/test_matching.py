@@ -167,6 +167,16 @@ def test_ambiguous_typo_is_corrected_to_the_more_frequent_word(search):
     assert search("konzext")["correctedQuery"] == "konzert"
 
 
+def test_typo_inside_a_longer_word_is_corrected_and_keeps_that_match(search):
+    create_event("Lesung", description="Unter der Lichtreklame")
+    create_event("Lichter")
+
+    results = search("lichtre")
+
+    assert [event["title"] for event in results["events"]] == ["Lichter", "Lesung"]
+    assert results["correctedQuery"] == "lichter"
+
+
 def test_correctly_spelled_word_is_not_replaced(search):
     create_event("Wein", venue__city__id="passau")
     create_event("Wien", venue__city__id="bamberg")

@@ -18,7 +18,7 @@ class Migration(migrations.Migration):
         # it takes rare words for frequent ones, and scans by date instead of the trigram index.
         migrations.RunSQL(
             [
-                f"ALTER TABLE {table} ALTER heading SET STATISTICS 1000, ALTER text SET STATISTICS 500"
+                f"ALTER TABLE {table} ALTER heading SET STATISTICS 500, ALTER text SET STATISTICS 200"
                 for table in ("search_eventdocument", "search_articledocument")
             ],
             migrations.RunSQL.noop,
