@@ -2,6 +2,7 @@
 
 import logging
 import math
+import sys
 from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
 from typing import Any
@@ -67,7 +68,7 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> HttpRespo
 def build_unavailable_response() -> HttpResponse:
     """Log the database error that is being handled and return a 503."""
     logger.exception("The database is unavailable")
-    return JsonResponse(_build_body("unavailable", "The database is unavailable."), status=503)
+    return _build_unavailable_json()
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
@@ -83,9 +84,18 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
+    """Answer an uncaught exception: 503 if the database is unavailable, otherwise 500."""
+    if isinstance(sys.exception(), DATABASE_ERRORS):
+        response = _build_unavailable_json()
+    else:
+        response = JsonResponse(_build_body("server_error", "Internal server error."), status=500)
     if _prefers_html(request):
-        return defaults.server_error(request)
-    return JsonResponse(_build_body("server_error", "Internal server error."), status=500)
+        return HttpResponse(defaults.server_error(request).content, status=response.status_code)
+    return response
+
+
+def _build_unavailable_json() -> HttpResponse:
+    return JsonResponse(_build_body("unavailable", "The database is unavailable."), status=503)
 
 
 def _prefers_html(request: HttpRequest) -> bool:

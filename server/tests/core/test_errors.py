@@ -78,3 +78,13 @@ def test_django_validation_error_keeps_its_code_under_a_camel_case_name():
     assert handle_api_exception(error, {}).data["fields"] == [
         {"name": "displayName", "code": "min_length", "message": "Too short."}
     ]
+
+
+def test_database_outage_gets_a_translated_503_page_in_a_browser(client, db):
+    client.raise_request_exception = False
+
+    with connection.execute_wrapper(fail_query):
+        response = client.get("/privacy", headers={"Accept": "text/html", "Accept-Language": "de"})
+
+    assert response.status_code == 503
+    assert "<h1>Ringsum ist gerade nicht erreichbar</h1>" in response.text

@@ -1,0 +1,10 @@
+{% extends "share/unavailable.html" %}
+{% load i18n %}
+
+{% block title %}{% translate "Ringsum isn’t available right now" %}{% endblock %}
+
+{% block content %}
+  {% translate "Ringsum isn’t available right now" as heading %}
+  {% translate "The problem is on our side. Please try again in a few minutes." as explanation %}
+  {{ block.super }}
+{% endblock %}
