@@ -7,6 +7,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+import redis
 from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
@@ -31,7 +32,8 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
 
 # The number of reverse proxies whose X-Forwarded-For and X-Forwarded-Proto are trusted.
-NUM_PROXIES: int = env.int("NUM_PROXIES", default=0)
+# The processes speak plain HTTP, so at least one proxy terminates TLS.
+NUM_PROXIES: int = env.int("NUM_PROXIES", default=1)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if NUM_PROXIES else None
 SECURE_SSL_REDIRECT = True
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
@@ -121,6 +123,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 # JIT compilation takes longer than any query of this server.
 DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
+DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 CACHES = {
@@ -220,9 +223,18 @@ REDIS_URL: str = env.str("REDIS_URL", default="redis://localhost:6379/0")
 
 CELERY_BROKER_URL = REDIS_URL
 # Publishing fails at once while Redis is down, instead of blocking a web worker.
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 2}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "max_retries": 0,
+    "socket_connect_timeout": 2,
+    "socket_timeout": 2,
+}
+# By default, the worker exits after 100 failed attempts to reconnect.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
+# Sign-in mail overtakes queued imports. With Redis, the default priority 0 is the highest.
+CELERY_TASK_ROUTES = {"ringsum.imports.tasks.*": {"priority": 6}}
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
     "poll-import-sources": {
@@ -263,8 +275,16 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2}],
-            "prefix": "ringsum",
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 2,
+                    # Replaces an idle connection that a restart of Redis has closed.
+                    "retry_on_error": [redis.ConnectionError],
+                }
+            ],
+            # Pub/sub ignores the database index, so the prefix separates deployments.
+            "prefix": PUBLIC_URL,
         },
     },
 }
@@ -273,7 +293,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["ringsum.core.parsers.StrictJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "ringsum.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "ringsum.core.schema.ApiSchema",
@@ -313,11 +333,23 @@ SPECTACULAR_SETTINGS = {
     },
 }
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "default": {
+            "class": "config.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    # Each entry removes the library's own handlers. Lower levels would log request data.
+    "loggers": {
+        # Reports each task's outcome, retries included, without its arguments.
+        "celery.app.trace": {"level": "INFO"},
+        "django": {"level": "ERROR"},
+        "gunicorn": {"level": "ERROR"},
+        "uvicorn": {"level": "WARNING", "propagate": True},
+    },
 }

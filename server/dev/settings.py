@@ -7,10 +7,11 @@ from pathlib import Path
 
 os.environ.setdefault("SECRET_KEY", "insecure-key-for-development-and-tests-only")
 os.environ.setdefault("DATABASE_URL", "postgres:///ringsum")
+os.environ.setdefault("NUM_PROXIES", "0")
 os.environ.setdefault("PUBLIC_URL", "http://localhost:8000")
 
 from config.settings import *
-from config.settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, STORAGES, env
+from config.settings import DATABASES, INSTALLED_APPS, LOGGING, MIDDLEWARE, STORAGES, env
 
 DEBUG = True
 # A phone reaches the server by the computer's address on the local network.
@@ -19,6 +20,8 @@ SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
+# Shows the messages of all exceptions.
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
