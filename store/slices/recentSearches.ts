@@ -1,10 +1,36 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-export const recentSearchesSchema = v.object({});
+import { MAX_RECENT_SEARCH_COUNT } from '@/constants/search';
+
+export const recentSearchesSchema = v.object({
+  /** Newest first. An invalid record is dropped and leaves the others intact. */
+  queries: v.pipe(
+    v.fallback(v.array(v.fallback(v.string(), '')), []),
+    v.filterItems((query) => query !== ''),
+  ),
+});
+
+const initialState: v.InferOutput<typeof recentSearchesSchema> = { queries: [] };
+
+function removeQuery(queries: string[], query: string): string[] {
+  return queries.filter((other) => other.toLowerCase() !== query.toLowerCase());
+}
 
 export const recentSearchesSlice = createSlice({
   name: 'recentSearches',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    addRecentSearch(state, { payload: query }: PayloadAction<string>) {
+      const queries = [query, ...removeQuery(state.queries, query)];
+      state.queries = queries.slice(0, MAX_RECENT_SEARCH_COUNT);
+    },
+    removeRecentSearch(state, { payload: query }: PayloadAction<string>) {
+      state.queries = removeQuery(state.queries, query);
+    },
+  },
+  selectors: { selectRecentSearches: (state) => state.queries },
 });
+
+export const { addRecentSearch, removeRecentSearch } = recentSearchesSlice.actions;
+export const { selectRecentSearches } = recentSearchesSlice.selectors;

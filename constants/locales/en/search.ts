@@ -1,3 +1,35 @@
 import type { search as german } from '../de/search';
 
-export const search: typeof german = { title: 'Search' };
+export const search: typeof german = {
+  title: 'Search',
+  inputLabel: 'Search term',
+  placeholder: 'Events and topics',
+  clear: 'Clear the text',
+  tooShort: 'Type at least %{count} characters.',
+  recent: 'Recent searches',
+  recentHint: 'on this device only',
+  searchFor: 'Search for “%{query}”',
+  removeRecent: 'Remove “%{query}” from recent searches',
+  ideas: 'What do you feel like?',
+  filter: { cityId: 'City', dates: 'Dates', category: 'Category' },
+  datePreset: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    weekend: 'Weekend (Fri–Sun)',
+    next7Days: 'Next 7 days',
+    next30Days: 'Next 30 days',
+  },
+  customDates: 'Choose dates',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  events: 'Events',
+  topics: 'Topics',
+  bestMatches: 'the best %{count}',
+  showAllEvents: 'Show all %{count} events',
+  corrected: 'Results for “%{correctedQuery}” instead of “%{query}”',
+  offline: 'Without a connection, only the titles of the days already loaded are searched.',
+  emptyTitle: 'Nothing for “%{query}”',
+  emptyMessage: 'No matches. Try another word or city.',
+  allCities: 'Search all cities',
+  startOver: 'New search',
+};
