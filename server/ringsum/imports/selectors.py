@@ -3,7 +3,6 @@ from datetime import timedelta
 from typing import Any
 
 from django.db.models import Count, Min, Q, QuerySet
-from django.http import HttpRequest
 from django.utils import timezone
 from rapidfuzz import fuzz, process
 
@@ -93,11 +92,6 @@ def get_review_counts() -> ReviewCounts:
         duplicate_count=list_duplicate_entries().count(),
         article_count=list_incomplete_articles().count(),
     )
-
-
-def get_review_badge(request: HttpRequest) -> int | str:
-    """The badge callback for django-unfold's sidebar."""
-    return get_review_counts().total_count or ""
 
 
 def list_similar_venues(entry: ImportEntry) -> list[Venue]:

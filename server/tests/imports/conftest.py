@@ -8,7 +8,6 @@ import pytest
 import trustme
 
 from ringsum.imports import downloads
-from tests.factories.accounts import UserFactory
 from tests.factories.core import CityFactory
 from tests.factories.events import VenueFactory
 
@@ -59,12 +58,6 @@ def cities(db):
 @pytest.fixture
 def venue(cities):
     return VenueFactory(name="Isarhalle", address="Uferweg 3, 80469 München")
-
-
-@pytest.fixture
-def staff_client(client, cities):
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
-    return client
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from pytest_django.asserts import assertContains, assertNotContains
 
 from ringsum.events.models import Event, Venue
+from ringsum.housing.models import HousingListing
 from ringsum.imports.models import ImportRun, Source, Upload
 from ringsum.imports.selectors import list_waiting_entries
 from ringsum.news.models import NewsArticle
@@ -19,6 +20,8 @@ from tests.imports.builders import (
     import_file,
 )
 
+pytestmark = pytest.mark.usefixtures("cities")
+
 REVIEW_URL = "/admin/imports/importentry/"
 SOURCE_FIELDS = {
     "kind": "calendar",
@@ -30,14 +33,14 @@ VENUE_FIELDS = {"action": "create", "name": "Hof", "address": "Hofweg 1", "city"
 
 
 @pytest.fixture
-def post_form(staff_client, django_capture_on_commit_callbacks):
+def post_form(editor_client, django_capture_on_commit_callbacks):
     def post_and_follow(url, data=None, language="en"):
         headers = {"Accept-Language": language}
         with django_capture_on_commit_callbacks(execute=True):
-            response = staff_client.post(url, data, headers=headers)
+            response = editor_client.post(url, data, headers=headers)
         is_redirect = response.status_code == 302
         return (
-            staff_client.get(response.url, headers=headers, follow=True)
+            editor_client.get(response.url, headers=headers, follow=True)
             if is_redirect
             else response
         )
@@ -118,10 +121,10 @@ def test_deleting_a_source_keeps_its_events(post_form, venue):
     assert (Source.objects.count(), Event.objects.count()) == (0, 1)
 
 
-def test_geo_prefills_the_new_venue(staff_client):
+def test_geo_prefills_the_new_venue(editor_client):
     import_calendar(build_vevent(location="Hof\\, Weg 1\\, 86150 Augsburg", geo="48.37;10.89"))
 
-    assert staff_client.get(get_location_url()).context["new_form"].initial == {
+    assert editor_client.get(get_location_url()).context["new_form"].initial == {
         "name": "Hof",
         "address": "Weg 1, 86150 Augsburg",
         "city": "augsburg",
@@ -129,10 +132,10 @@ def test_geo_prefills_the_new_venue(staff_client):
     }
 
 
-def test_similar_venue_is_suggested(staff_client, venue):
+def test_similar_venue_is_suggested(editor_client, venue):
     import_calendar(build_vevent(location="Isarhalle am Fluss"))
 
-    assert staff_client.get(get_location_url()).context["suggestions"] == [venue]
+    assert editor_client.get(get_location_url()).context["suggestions"] == [venue]
 
 
 def test_creating_a_venue_publishes_the_event(post_form):
@@ -146,7 +149,7 @@ def test_creating_a_venue_publishes_the_event(post_form):
 @pytest.mark.parametrize(("confirmation", "expected_count"), [("", 0), ("on", 1)])
 def test_position_outside_bavaria_needs_confirmation(post_form, confirmation, expected_count):
     import_calendar(build_vevent())
-    fields = {"coordinates": "11.575, 48.137", "is_outside_bavaria": confirmation}
+    fields = {"coordinates": "11.575, 48.137", "is_position_confirmed": confirmation}
 
     post_form(get_location_url(), VENUE_FIELDS | fields)
 
@@ -161,11 +164,22 @@ def test_second_editor_learns_that_the_location_is_assigned(post_form, venue):
     assertContains(post_form(url, {"action": "ignore"}), "reviewed in the meantime")
 
 
-def test_duplicate_listing_is_compared_with_the_existing_one(staff_client):
+def test_duplicate_listing_is_compared_with_the_existing_one(editor_client):
     content = build_csv(LISTING_CELLS, {}, {"Link": "https://example.org/b", "Nebenkosten": "160"})
     import_file("housing", content)
 
-    assertContains(staff_client.get(REVIEW_URL, follow=True), "<mark>160</mark>")
+    assertContains(editor_client.get(REVIEW_URL, follow=True), "<mark>160</mark>")
+
+
+def test_merging_a_listing_adds_its_deposit(post_form):
+    rows = [{"Kaution": ""}, {"Kaution": "2.700", "Link": "https://example.org/b"}]
+    import_file("housing", build_csv(LISTING_CELLS, *rows))
+
+    post_form(
+        f"{REVIEW_URL}duplicates/", {"entry": list_waiting_entries().get().id, "action": "merged"}
+    )
+
+    assert HousingListing.objects.get().deposit == 2700
 
 
 def test_teaser_publishes_the_article(post_form):

@@ -166,9 +166,9 @@ def test_unusable_file_is_refused(content, cause):
 
 @pytest.mark.parametrize("language", ["de", "en"])
 @pytest.mark.parametrize("kind", ["events", "housing", "venues"])
-def test_every_template_column_is_recognised(staff_client, kind, language):
+def test_every_template_column_is_recognised(editor_client, kind, language):
     url = f"/admin/imports/upload/template/{kind}/"
-    content = staff_client.get(url, headers={"Accept-Language": language}).content
+    content = editor_client.get(url, headers={"Accept-Language": language}).content
 
     assert openpyxl.load_workbook(BytesIO(content)).active.max_column >= 5
     assert parse_file(kind, content).ignored_columns == []

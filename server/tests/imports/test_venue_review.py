@@ -87,12 +87,12 @@ def test_event_that_moves_to_an_unknown_location_follows_the_assignment():
     assert Event.objects.get().venue.name == "Rathaus"
 
 
-def test_correcting_a_remembered_location_moves_its_events(venue, staff_client):
+def test_correcting_a_remembered_location_moves_its_events(venue, editor_client):
     import_calendar(UNKNOWN)
     assign_venue(list_waiting_entries().get(), venue)
     url = f"/admin/imports/venuealias/{VenueAlias.objects.get().id}/change/"
 
-    staff_client.post(url, {"venue": VenueFactory(name="Rathaus").id})
+    editor_client.post(url, {"venue": VenueFactory(name="Rathaus").id})
 
     assert Event.objects.get().venue.name == "Rathaus"
 

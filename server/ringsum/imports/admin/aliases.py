@@ -3,14 +3,14 @@ from typing import Any
 from django.contrib import admin
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
-from unfold.admin import ModelAdmin
 
+from ringsum.core.admin.conflicts import MergingAdmin
 from ringsum.imports.models import VenueAlias
 from ringsum.imports.services.review import synchronize_location
 
 
 @admin.register(VenueAlias)
-class VenueAliasAdmin(ModelAdmin):
+class VenueAliasAdmin(MergingAdmin):
     actions = None
     autocomplete_fields = ["venue"]
     fields = ["location_text", "city", "venue"]

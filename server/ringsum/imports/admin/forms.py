@@ -5,7 +5,7 @@ from django.core.validators import URLValidator
 from django.utils.translation import gettext_lazy as _
 from unfold import widgets
 
-from ringsum.core.coordinates import is_in_bavaria
+from ringsum.core.admin.coordinates import CoordinatesForm
 from ringsum.events.models import Venue
 from ringsum.imports.downloads import parse_https_url
 from ringsum.imports.limits import (
@@ -15,7 +15,6 @@ from ringsum.imports.limits import (
     MAX_URL_LENGTH,
 )
 from ringsum.imports.models import POLLED_KINDS, ImportKind, Source, Upload
-from ringsum.imports.parsers.sheets.venues import parse_coordinate_pair
 from ringsum.imports.problems import ProblemError, check_file_size
 
 
@@ -107,18 +106,7 @@ class ExistingVenueForm(forms.Form):
     )
 
 
-class NewVenueForm(forms.ModelForm[Venue]):
-    coordinates = forms.CharField(
-        label=_("Coordinates"),
-        help_text=_("Copy them from a map, such as 48.137, 11.575."),
-        widget=widgets.UnfoldAdminTextInputWidget,
-    )
-    is_outside_bavaria = forms.BooleanField(
-        label=_("The venue really is outside Bavaria"),
-        required=False,
-        widget=widgets.UnfoldBooleanWidget,
-    )
-
+class NewVenueForm(CoordinatesForm):
     class Meta:
         model = Venue
         fields = ["name", "address", "city"]
@@ -127,25 +115,6 @@ class NewVenueForm(forms.ModelForm[Venue]):
             "address": widgets.UnfoldAdminTextInputWidget,
             "city": widgets.UnfoldAdminSelectWidget,
         }
-
-    @property
-    def asks_about_position(self) -> bool:
-        return self.has_error("coordinates", "outside_bavaria") or bool(
-            self["is_outside_bavaria"].value()
-        )
-
-    def clean_coordinates(self) -> tuple[float, float]:
-        try:
-            lat, lon = parse_coordinate_pair(self.cleaned_data["coordinates"])
-        except ProblemError as error:
-            raise forms.ValidationError(error.problem.cause) from error
-        if not is_in_bavaria(lat, lon) and not self["is_outside_bavaria"].value():
-            raise forms.ValidationError(
-                _("This position is outside Bavaria. Are the two numbers swapped?"),
-                code="outside_bavaria",
-            )
-        self.instance.lat, self.instance.lon = lat, lon
-        return lat, lon
 
 
 class ArticleDetailsForm(forms.Form):

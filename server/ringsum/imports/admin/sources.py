@@ -9,8 +9,9 @@ from django.template.loader import render_to_string
 from django.urls import URLPattern
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_POST
-from unfold.admin import ModelAdmin, TabularInline
+from unfold.admin import TabularInline
 
+from ringsum.core.admin.conflicts import MergingAdmin, MergingForm
 from ringsum.imports.admin.forms import SourceForm
 from ringsum.imports.admin.pages import build_admin_path
 from ringsum.imports.admin.runs import STATUS_VARIANTS, summarize_run
@@ -25,11 +26,12 @@ IS_FEED = f"kind == '{ImportKind.FEED}'"
 
 class CategoryMappingInline(TabularInline):
     model = CategoryMapping
+    form = MergingForm
     extra = 0
 
 
 @admin.register(Source)
-class SourceAdmin(ModelAdmin):
+class SourceAdmin(MergingAdmin):
     form = SourceForm
     inlines = [CategoryMappingInline]
     list_display = ["name", "kind", "default_city", "get_health", "last_polled_at", "get_button"]
@@ -38,7 +40,6 @@ class SourceAdmin(ModelAdmin):
     autocomplete_fields = ["default_venue"]
     search_fields = ["name", "url"]
     change_form_template = "imports/source_form.html"
-    warn_unsaved_form = True
     fieldsets = [
         (None, {"fields": ["kind", "name", "url", "is_active", "poll_interval_minutes"]}),
         (

@@ -52,7 +52,7 @@
       {% include "unfold/helpers/field.html" with field=new_form.address %}
       {% include "unfold/helpers/field.html" with field=new_form.city %}
       {% include "unfold/helpers/field.html" with field=new_form.coordinates %}
-      {% if new_form.asks_about_position %}{% include "unfold/helpers/field.html" with field=new_form.is_outside_bavaria %}{% endif %}
+      <div class="form-row">{% include "unfold/helpers/field.html" with field=new_form.is_position_confirmed %}</div>
       <button class="imports-button imports-button-primary" name="action" value="create">{% translate "Create and assign" %}</button>
     </form>
   </div>
