@@ -121,8 +121,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Caps the pool's exponential backoff, so that it reconnects soon after a long outage.
     "reconnect_timeout": 5,
 }
-# JIT compilation takes longer than any query of this server.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
+# JIT compilation takes longer than any query of this server, and the default random_page_cost
+# assumes spinning disks.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c random_page_cost=1.1")
 DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -67,14 +67,18 @@ def _merge_ids(first: Matches, second: Matches) -> list[UUID]:
 
 
 def _select_event_documents(filters: SearchFilters) -> QuerySet[EventDocument]:
-    documents = EventDocument.objects.order_by("starts_at", "pk")
-    if filters.date_from is None or filters.date_from >= get_berlin_today():
-        documents = documents.filter(NOT_ENDED)
-    start = timezone.now()
-    if filters.date_from and filters.date_from != get_berlin_today():
-        start = get_day_start(filters.date_from)
+    today = get_berlin_today()
+    date_from = filters.date_from or today
+    start = timezone.now() if date_from == today else get_day_start(date_from)
+    is_listed = Q(listed_until__gt=start)
+    if date_from >= today:
+        # The OR never changes the result. Without it, the planner takes the two conditions for
+        # independent, expects too few rows, and stops reading frequent words in date order.
+        is_listed = NOT_ENDED & (is_listed | Q(has_ended=True))
     is_first_of_series = Q(previous_listed_until=None) | Q(previous_listed_until__lte=start)
-    documents = documents.filter(is_first_of_series, listed_until__gt=start)
+    documents = EventDocument.objects.filter(is_listed, is_first_of_series).order_by(
+        "starts_at", "pk"
+    )
     if filters.date_to:
         documents = documents.filter(starts_at__lt=get_day_end(filters.date_to))
     if filters.city_id:
