@@ -27,7 +27,7 @@ IS_FEED = f"kind == '{ImportKind.FEED}'"
 class CategoryMappingInline(TabularInline):
     model = CategoryMapping
     form = MergingForm
-    fields = ["label", "category"]
+    fields = ["label", "category", "baseline"]
     extra = 0
 
 
