@@ -23,10 +23,19 @@ export function useRadarMap(position: Coordinates | null): RadarMap {
   const city = useAppSelector((state) =>
     position ? undefined : selectCity(state, selectCityId(state)),
   );
-  const [selectedIds, selectEvents] = useState<string[]>([]);
-  const selectedEvents = events.filter((event) => selectedIds.includes(event.id));
+  const isNearby = position !== null;
+  const [selection, setSelection] = useState({ eventIds: [] as string[], isNearby });
+
+  function selectEvents(eventIds: string[]): void {
+    setSelection({ eventIds, isNearby });
+  }
+
+  // A nearby selection ends with Near me, because its card would then request the event's image.
+  const selectedEvents = events.filter(
+    (event) => selection.isNearby === isNearby && selection.eventIds.includes(event.id),
+  );
   // A selection that a filter has hidden must not reopen when the filter is removed.
-  if (selectedIds.length > 0 && selectedEvents.length === 0) selectEvents([]);
+  if (selection.eventIds.length > 0 && selectedEvents.length === 0) selectEvents([]);
 
   return {
     events,

@@ -35,6 +35,7 @@ export function SelectionSheet(props: SelectionSheetProps): ReactElement | null 
     const isOneVenue = events.every(({ venueName }) => venueName === event.venueName);
     return (
       <EventListSheet
+        key={event.id}
         {...props}
         title={isOneVenue ? event.venueName : t('radar.sharedLocation')}
         subtitle={joinParts([

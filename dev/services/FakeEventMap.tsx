@@ -31,7 +31,7 @@ export function FakeEventMap(props: EventMapProps): ReactElement {
   const camera = moved?.viewport === viewport ? moved.camera : fittedCamera;
 
   const clusterIndex = useMemo(() => buildClusterIndex(pins), [pins]);
-  const clusterZoom = Math.floor(camera.zoom);
+  const clusterZoom = Math.round(camera.zoom);
   const groups = useMemo(
     () => getPinGroups(clusterIndex, clusterZoom),
     [clusterIndex, clusterZoom],

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 
 const MUNICH = { latitude: 48.1435, longitude: 11.568 };
-const BAVARIAN_FOREST = { latitude: 49.05, longitude: 13.1 };
+const LAKE_STARNBERG = { latitude: 47.95, longitude: 11.38 };
 const CLUSTER_LABEL = /^\d+ (Termine|events)$/;
 
 async function selectMunich(page: Page): Promise<void> {
@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
   },
   createNearMeScenario('near-me', MUNICH),
   createNearMeScenario('near-me-approximate', { ...MUNICH, accuracy: 2000 }),
-  createNearMeScenario('near-me-nothing', BAVARIAN_FOREST),
+  createNearMeScenario('near-me-nothing', LAKE_STARNBERG),
   {
     name: 'near-me-denied',
     route: '/radar',

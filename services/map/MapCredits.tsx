@@ -13,7 +13,7 @@ interface MapCreditsProps extends Pick<
   credits: MapCredit[];
 }
 
-/** The tile provider's attribution. It sits below the controls, where no sheet covers it. */
+/** The tile provider's attribution. It sits below the controls, clear of the sheets. */
 export function MapCredits(props: MapCreditsProps): ReactElement {
   const { colors } = props.theme;
   return (

@@ -161,6 +161,16 @@ describe('privacy', () => {
     expect(getServerImageUrls()).toEqual([`${API_URL}/media/jazz.jpg`]);
   });
 
+  test('a nearby pin card closes when the position is lost', async () => {
+    const phone = createLocatedPhone(events);
+    await turnOnNearMe(phone);
+    await pressControl('Jazz · Isarbühne');
+    phone.services.location.getLocation.mockResolvedValue({ failure: 'blocked' });
+    await returnToForeground(LATER);
+    expect(getServerImageUrls()).toEqual([]);
+    expect(screen.getByText('Location is blocked')).toBeOnTheScreen();
+  });
+
   test('the position stays out of storage', async () => {
     const phone = createLocatedPhone(events, { lat: 48.14987, lon: 11.56789 });
     await turnOnNearMe(phone);

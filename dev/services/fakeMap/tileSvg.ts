@@ -159,6 +159,7 @@ export function drawTileSvg(tile: Camera, isDark: boolean): string {
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${TILE_SIZE} ${TILE_SIZE}">`,
     `<rect width="${TILE_SIZE}" height="${TILE_SIZE}" fill="${palette.outside}"/>`,
     drawFills([border], palette.land),
+    `<clipPath id="land"><path d="${border}"/></clipPath><g clip-path="url(#land)">`,
     drawFills(buildOutlines(FORESTS), palette.park),
     drawFills(
       towns.map((town) => buildRing(town, 1.15, tile)),
@@ -169,6 +170,7 @@ export function drawTileSvg(tile: Camera, isDark: boolean): string {
       : [drawLines(buildCurves(MOTORWAYS), palette.road, roadWidth)]),
     drawFills(buildOutlines(LAKES), palette.water),
     drawLines(buildCurves(RIVERS), palette.water, hasStreets ? roadWidth * 2 : roadWidth),
+    '</g>',
     drawLines([border], palette.border, 1.5),
     '</svg>',
   ].join('');
