@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 
 from django.db.models import Count
 
@@ -31,7 +32,7 @@ def list_city_coverage(days: list[date]) -> list[CityCoverage]:
         .values("city_id")
         .annotate(**{aliases[day]: Count("id", filter=build_day_condition(day)) for day in days})
     )
-    rows_by_city_id = {row["city_id"]: row for row in rows}
+    rows_by_city_id: dict[str, Any] = {row["city_id"]: row for row in rows}
     return [
         CityCoverage(
             city, {day: rows_by_city_id.get(city.id, {}).get(aliases[day], 0) for day in days}

@@ -114,7 +114,7 @@ class MergingForm(forms.ModelForm[Any]):
         baseline[name] = self.initial["baseline"][name]
         data: Any = self.data
         self.data = data.copy()
-        self.data[self.add_prefix("baseline")] = json.dumps(baseline)  # type: ignore[index]
+        self.data[self.add_prefix("baseline")] = json.dumps(baseline)
 
     def _format_stored_value(self, name: str) -> str:
         value = self._get_stored_object(name)
@@ -132,11 +132,11 @@ class MergingForm(forms.ModelForm[Any]):
 class MergingAdmin(ModelAdmin):
     """The base class of every admin with a change form that editors use."""
 
-    change_form_after_template = "core/admin/baseline.html"
+    change_form_after_template: Any = "core/admin/baseline.html"
     warn_unsaved_form = True
 
     def get_form(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
-        form_class = super().get_form(request, *args, **kwargs)
+        form_class: Any = super().get_form(request, *args, **kwargs)
         return type(form_class.__name__, (MergingForm, form_class), {"Meta": form_class.Meta})
 
     @transaction.atomic

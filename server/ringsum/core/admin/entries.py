@@ -50,7 +50,7 @@ class ContentEntryAdmin(MergingAdmin):
     share_url_name: str
 
     form = ContentEntryForm
-    formfield_overrides = {
+    formfield_overrides: Any = {  # type: ignore[misc]
         models.DateTimeField: {"form_class": BerlinDateTimeField, "widget": MinuteDateTimeWidget},
         # An English browser drops the comma of "12,50" from a number input.
         models.DecimalField: {
@@ -60,7 +60,7 @@ class ContentEntryAdmin(MergingAdmin):
         models.TextField: {"widget": UnfoldAdminTextareaWidget(attrs={"rows": 5})},
         models.URLField: {"assume_scheme": "https", "validators": [validate_https]},
     }
-    list_before_template = "core/admin/list_header.html"
+    list_before_template: Any = "core/admin/list_header.html"
     list_filter_submit = True
     list_per_page = 50
     show_facets = admin.ShowFacets.NEVER
@@ -69,8 +69,8 @@ class ContentEntryAdmin(MergingAdmin):
     def get_publishable_condition(self) -> Q:
         return Q(status=DRAFT)
 
-    def view_on_site(self, entry: ContentEntry) -> str:  # type: ignore[override]
-        return "" if entry.status == DRAFT else reverse(self.share_url_name, args=[entry.id])
+    def view_on_site(self, entry: ContentEntry) -> str | None:
+        return None if entry.status == DRAFT else reverse(self.share_url_name, args=[entry.id])
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
         response = super().changelist_view(request, extra_context)

@@ -1,7 +1,8 @@
 from typing import Any
 
+from django import forms
 from django.contrib import admin
-from django.db.models import QuerySet, TextField
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.widgets import UnfoldAdminTextareaWidget
 
@@ -35,8 +36,13 @@ class CityAdmin(MergingAdmin):
         record_content_change()
 
 
+class LegalPageForm(forms.ModelForm[LegalPage]):
+    class Meta:
+        widgets = {"body": UnfoldAdminTextareaWidget(attrs={"rows": 24})}
+
+
 @admin.register(LegalPage)
 class LegalPageAdmin(MergingAdmin):
     list_display = ["title", "slug", "language", "updated_at"]
     fields = ["slug", "language", "title", "body"]
-    formfield_overrides = {TextField: {"widget": UnfoldAdminTextareaWidget(attrs={"rows": 24})}}
+    form = LegalPageForm

@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from typing import Any
 
 from django.contrib import admin
@@ -10,12 +11,12 @@ from django.urls import reverse
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from django.utils.translation import ngettext
+from unfold import decorators
 from unfold.contrib.filters.admin import (
     BooleanRadioFilter,
     ChoicesDropdownFilter,
     RelatedDropdownFilter,
 )
-from unfold.decorators import action
 
 from ringsum.core.admin.bulk import log_changes
 from ringsum.core.admin.entries import ContentEntryAdmin
@@ -28,6 +29,9 @@ from ringsum.events.models import Event, EventStatus
 from ringsum.events.series import save_with_following_events, select_following_events
 from ringsum.media.admin_mixins import IMAGE_FIELDSET, ImagePreviewMixin
 
+# The annotations of unfold's decorator reject lazy strings and its own use as a decorator.
+row_action: Callable[..., Callable[[Any], Any]] = decorators.action  # type: ignore[assignment]
+
 COPY_PARAMETER = "copy"
 SERIES_FIELDSET: Any = (_("Series"), {"fields": ["show_series", "extent", "is_daily_series"]})
 
@@ -37,7 +41,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
     publish_requirement = _("Only drafts that have a venue and are not over can be published.")
     share_url_name = "share:event"
 
-    action_form = EventActionForm
+    action_form: Any = EventActionForm
     actions = [
         "publish_selected",
         bulk_actions.set_highlight,
@@ -48,7 +52,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
         "archive_selected",
         "restore_selected",
     ]
-    actions_row = ["duplicate_event", "repeat_event", "cancel_event"]
+    actions_row: Any = ["duplicate_event", "repeat_event", "cancel_event"]
     list_display = ["show_thumbnail", "show_title", "show_period", "show_category", "show_status"]
     list_display_links = ["show_title"]
     list_filter = [
@@ -64,7 +68,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
     search_help_text = _("Title or venue")
 
     form = EventForm
-    change_form_outer_before_template = "events/admin/toolbar.html"
+    change_form_outer_before_template: Any = "events/admin/toolbar.html"
     autocomplete_fields = ["venue"]
     readonly_fields = ["show_preview", "show_series"]
     fieldsets = [
@@ -74,9 +78,9 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
         IMAGE_FIELDSET,
     ]
 
-    def get_ordering(self, request: HttpRequest) -> list[str]:
+    def get_ordering(self, request: HttpRequest) -> tuple[str, str]:
         is_past = request.GET.get("scope") == PAST_SCOPE
-        return ["-starts_at", "-id"] if is_past else ["starts_at", "id"]
+        return ("-starts_at", "-id") if is_past else ("starts_at", "id")
 
     def get_publishable_condition(self) -> Q:
         return Q(status=EventStatus.DRAFT, venue__isnull=False, listed_until__gt=timezone.now())
@@ -108,7 +112,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
         )
         self.message_user(request, message % {"count": len(ids)}, "success")
 
-    @action(
+    @row_action(
         description=_("Make a copy"),
         permissions=["events.add_event"],
         icon="content_copy",
@@ -118,7 +122,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
         self.message_user(request, _("This is a copy. Change the date, then save it."))
         return redirect(reverse("admin:events_event_add", query={COPY_PARAMETER: object_id}))
 
-    @action(
+    @row_action(
         description=_("Repeat"),
         permissions=["events.add_event", "events.change_event"],
         icon="event_repeat",
@@ -127,7 +131,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
     def repeat_event(self, request: HttpRequest, object_id: str) -> HttpResponse:
         return handle_repeat_page(request, self._get_event(request, object_id))
 
-    @action(
+    @row_action(
         description=_("Call off"),
         permissions=["events.change_event"],
         icon="event_busy",

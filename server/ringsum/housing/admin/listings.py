@@ -17,7 +17,7 @@ from ringsum.housing.models import EnergyCertificate, HousingListing, ListingSta
 from ringsum.housing.services import build_renewal_values, renew_listings
 from ringsum.media.admin_mixins import render_thumbnail
 
-ENERGY_FIELDS = [field.name for field in EnergyCertificate._meta.fields]
+ENERGY_FIELDS = tuple(field.name for field in EnergyCertificate._meta.fields)
 
 
 class ListingScopeFilter(ScopeFilter):

@@ -55,17 +55,27 @@
   height: 34px;
 }
 
-#result_list .field-show_thumbnail,
-#result_list .column-show_thumbnail {
-  width: 72px;
-  padding-right: 0;
+@media (width >= 1024px) {
+  #result_list :is(.field-show_thumbnail, .column-show_thumbnail) {
+    width: 72px;
+    padding-right: 0;
+  }
+}
+
+/* Below this width, each row is a card of labelled values. */
+@media (width < 1024px) {
+  #result_list tbody :is(th, td) {
+    height: auto;
+    min-height: 45px;
+    text-align: right;
+  }
 }
 
 /* Inputs that matter only in one state of their form. */
 .form-row:has([data-shown-on-demand]),
 form:has(.ringsum-no-image) .form-row:has([name='remove_image']),
 form:has(.ringsum-no-image) .form-row:has(.ringsum-no-image),
-form:has([name='is_all_day']:checked) .datetime > :has(> .vTimeField),
+form:has([name='is_all_day']:checked) :has(> .vTimeField),
 #changelist-actions:not(:has([value='set_category']:checked)) :has(> [name='category']) {
   display: none;
 }

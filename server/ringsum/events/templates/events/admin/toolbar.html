@@ -21,4 +21,6 @@
       {% endif %}
     </div>
   </header>
+{% elif not original %}
+  <header class="ringsum-page-header"><h2>{% translate "New event" %}</h2></header>
 {% endif %}
