@@ -51,3 +51,9 @@ def test_create_editor_rejects_a_weak_password(monkeypatch):
 
     with pytest.raises(CommandError, match="too short"):
         call_command("create_editor", "resi@example.org", "Resi")
+
+
+def test_system_checks_need_no_tables(django_assert_num_queries):
+    # `migrate` runs the checks before it creates the first table.
+    with django_assert_num_queries(0):
+        call_command("check")

@@ -15,6 +15,7 @@ from django import forms
 from django.contrib.admin.utils import unquote
 from django.db import transaction
 from django.db.models import Model
+from django.forms.models import InlineForeignKeyField
 from django.http import HttpRequest
 from django.utils.formats import localize
 from django.utils.translation import gettext as _
@@ -95,7 +96,7 @@ class MergingForm(forms.ModelForm[Any]):
         self.changed_data = [other for other in self.changed_data if other != name]
 
     def _get_stored_object(self, name: str) -> Any:
-        if isinstance(self.fields[name], forms.ModelChoiceField):
+        if isinstance(self.fields[name], forms.ModelChoiceField | InlineForeignKeyField):
             return getattr(self.instance, name)
         return self._stored_values[name]
 

@@ -114,7 +114,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
 
     @row_action(
         description=_("Make a copy"),
-        permissions=["events.add_event"],
+        permissions=["add"],
         icon="content_copy",
         url_path="duplicate",
     )
@@ -124,7 +124,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
 
     @row_action(
         description=_("Repeat"),
-        permissions=["events.add_event", "events.change_event"],
+        permissions=["add", "change"],
         icon="event_repeat",
         url_path="repeat",
     )
@@ -133,7 +133,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
 
     @row_action(
         description=_("Call off"),
-        permissions=["events.change_event"],
+        permissions=["change"],
         icon="event_busy",
         url_path="cancel",
     )
