@@ -155,7 +155,9 @@ class Event(ContentEntry):
             GistIndex(
                 LISTED_PERIOD, name="event_listed_period", condition=Q(status=EventStatus.PUBLISHED)
             ),
-            models.Index(name="event_start", fields=["starts_at", "id"]),
+            # With listed_until, a list of upcoming events skips history without reading its rows.
+            models.Index(name="event_start", fields=["starts_at", "id", "listed_until"]),
+            models.Index(name="event_end", fields=["listed_until"]),
             models.Index(
                 name="event_series",
                 fields=["series_id", "starts_at"],

@@ -53,7 +53,7 @@ class NewsArticle(ContentEntry):
                 name="article_status_is_known", condition=Q(status__in=ArticleStatus.values)
             ),
         ]
-        indexes = [models.Index(name="article_newest", fields=["status", "published_at", "id"])]
+        indexes = [models.Index(name="article_newest", fields=["published_at", "id"])]
         verbose_name = _("article")
         verbose_name_plural = _("articles")
 
