@@ -34,6 +34,14 @@ function getVariant(): Variant {
   return variant as Variant;
 }
 
+function getBuildNumber(): number {
+  const value = process.env.BUILD_NUMBER ?? '1';
+  if (!/^[1-9]\d*$/.test(value)) {
+    throw new Error(`BUILD_NUMBER must be a positive integer, received "${value}".`);
+  }
+  return Number(value);
+}
+
 /** Returns the API's host name. Only development may lack an https address, and then has no host. */
 function getAppLinkHost(variant: Variant): string | undefined {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -112,6 +120,7 @@ export default function createConfig(): ExpoConfig {
   const variant = getVariant();
   const { name, applicationId } = VARIANTS[variant];
   const host = getAppLinkHost(variant);
+  const buildNumber = getBuildNumber();
   const allowsCleartext = variant === 'development';
 
   return {
@@ -127,6 +136,7 @@ export default function createConfig(): ExpoConfig {
     locales: { en: './assets/locales/en.json', de: './assets/locales/de.json' },
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: `${buildNumber}`,
       associatedDomains: host ? [`applinks:${host}`] : [],
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -139,6 +149,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: applicationId,
+      versionCode: buildNumber,
       allowBackup: false,
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
