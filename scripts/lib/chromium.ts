@@ -14,7 +14,7 @@ const MACOS_PATHS = [
 /** Returns `CHROMIUM_PATH`, or else the first Chromium or Chrome that is installed. */
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const searchPaths = PATH.split(path.delimiter).flatMap((directory) =>
+  const searchPaths = PATH.split(path.delimiter).flatMap((directory: string) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
   );
   const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...searchPaths, ...MACOS_PATHS];

@@ -6,15 +6,22 @@ import { text } from 'node:stream/consumers';
 import { ROOT_DIRECTORY } from './paths';
 import { ScriptError } from './ScriptError';
 
+export type Environment = Record<string, string>;
+
+export interface ProcessOptions extends Pick<SpawnOptions, 'cwd' | 'stdio'> {
+  /** Extends the current environment. */
+  env?: Environment;
+}
+
 const STOP_TIMEOUT_MS = 5_000;
 
 const runningProcesses = new Set<ChildProcess>();
 
-/** Starts a child that shares the terminal. `options.env` extends the current environment. */
+/** Starts a child that shares the terminal. */
 export function startProcess(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): ChildProcess {
   const child = spawn(command, args, {
     cwd: ROOT_DIRECTORY,

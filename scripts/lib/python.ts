@@ -1,12 +1,12 @@
-import type { ChildProcess, SpawnOptions } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from './paths';
-import { startProcess, waitForSuccess } from './processes';
+import { startProcess, waitForSuccess, type ProcessOptions } from './processes';
 import { ScriptError } from './ScriptError';
 
 /** Starts the server's Python interpreter in server/ with the development settings. */
-export function startPython(args: string[], options: SpawnOptions = {}): ChildProcess {
+export function startPython(args: string[], options: ProcessOptions = {}): ChildProcess {
   if (!existsSync(PYTHON_PATH)) {
     throw new ScriptError(
       'The server\'s packages are missing. Install Poetry 2, then run "poetry -C server install".',
@@ -19,6 +19,6 @@ export function startPython(args: string[], options: SpawnOptions = {}): ChildPr
   });
 }
 
-export function runManagementCommand(args: string[], options?: SpawnOptions): Promise<void> {
+export function runManagementCommand(args: string[], options?: ProcessOptions): Promise<void> {
   return waitForSuccess(startPython(['manage.py', ...args], options));
 }

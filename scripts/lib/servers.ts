@@ -1,12 +1,12 @@
-import type { ChildProcess, SpawnOptions } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 
 import { EXPO_CLI_PATH } from './paths';
 import type { Ports } from './ports';
-import { startProcess, waitForSuccess } from './processes';
+import { startProcess, waitForSuccess, type Environment, type ProcessOptions } from './processes';
 import { runManagementCommand, startPython } from './python';
 
 interface DatabaseOptions {
-  env?: NodeJS.ProcessEnv;
+  env?: Environment;
   dropExisting?: boolean;
 }
 
@@ -19,11 +19,7 @@ export async function prepareDatabase({ env, dropExisting }: DatabaseOptions = {
 }
 
 /** Serves HTTP and /live from one ASGI process. */
-export function startApiServer(
-  port: number,
-  args: string[],
-  env?: NodeJS.ProcessEnv,
-): ChildProcess {
+export function startApiServer(port: number, args: string[], env?: Environment): ChildProcess {
   const serverArgs = ['config.asgi:application', '--port', `${port}`, '--log-level', 'warning'];
   return startPython(['-m', 'uvicorn', ...serverArgs, ...args], {
     env: { PUBLIC_URL: process.env.PUBLIC_URL ?? `http://localhost:${port}`, ...env },
@@ -31,7 +27,7 @@ export function startApiServer(
 }
 
 /** Starts the Expo CLI without its network requests, unless `EXPO_OFFLINE` is set to 0. */
-export function startExpo(args: string[], options: SpawnOptions = {}): ChildProcess {
+export function startExpo(args: string[], options: ProcessOptions = {}): ChildProcess {
   return startProcess(process.execPath, [EXPO_CLI_PATH, ...args], {
     ...options,
     env: {
@@ -43,7 +39,7 @@ export function startExpo(args: string[], options: SpawnOptions = {}): ChildProc
 }
 
 /** Serves the development entry point, which calls the API on `apiPort`. */
-export function startBundler({ apiPort, appPort }: Ports, options: SpawnOptions): ChildProcess {
+export function startBundler({ apiPort, appPort }: Ports, options: ProcessOptions): ChildProcess {
   return startExpo(['start', 'dev', '--go', '--port', `${appPort}`], {
     ...options,
     env: { EXPO_PUBLIC_API_PORT: `${apiPort}`, ...options.env },

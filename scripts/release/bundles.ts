@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { waitForSuccess } from '../lib/processes';
+import { waitForSuccess, type Environment } from '../lib/processes';
 import { startExpo } from '../lib/servers';
 
 const NON_PRODUCTION_SOURCE_PATTERN = /^\/(dev|e2e|scripts|test-utils)\//;
@@ -19,7 +19,7 @@ async function readJson<Content>(filePath: string): Promise<Content> {
 }
 
 /** Exports the iOS and Android bundles, and asserts that they hold only production code. */
-export async function checkBundles(outputDirectory: string, env: NodeJS.ProcessEnv): Promise<void> {
+export async function checkBundles(outputDirectory: string, env: Environment): Promise<void> {
   const args = ['export', '--source-maps', '--output-dir', outputDirectory];
   if (!CAN_COMPILE_BYTECODE) args.push('--no-bytecode');
   await waitForSuccess(startExpo(args, { env, stdio: ['ignore', 'ignore', 'inherit'] }));

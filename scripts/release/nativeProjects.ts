@@ -5,7 +5,7 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { ROOT_DIRECTORY } from '../lib/paths';
-import { waitForSuccess } from '../lib/processes';
+import { waitForSuccess, type Environment } from '../lib/processes';
 import { startExpo } from '../lib/servers';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
@@ -47,7 +47,7 @@ async function checkInfoPlist(projectDirectory: string): Promise<void> {
 /** Runs `expo prebuild` in `projectDirectory`, and asserts the permissions that it declares. */
 export async function checkNativeProjects(
   projectDirectory: string,
-  env: NodeJS.ProcessEnv,
+  env: Environment,
 ): Promise<void> {
   for (const name of PREBUILD_INPUTS) {
     const destinationPath = path.join(projectDirectory, name);
