@@ -83,6 +83,12 @@ def test_html_description_becomes_plain_text():
     assert record.description == "Grüße\naus Au\n\nEnde"
 
 
+def test_conditional_markup_from_word_is_dropped():
+    description = "<p><![if !supportLists]>1.<![endif]> Teil<![x]></p>"
+
+    assert parse_vevents(build_vevent(description=description)).records[0].description == "1. Teil"
+
+
 def test_angle_brackets_in_plain_text_are_kept():
     [record] = parse_vevents(build_vevent(summary="Kurs <Anfänger> & mehr")).records
 

@@ -4,23 +4,51 @@ import hashlib
 import html
 import re
 import unicodedata
+from functools import lru_cache
+from html.parser import HTMLParser
 
 import charset_normalizer
-from bs4 import BeautifulSoup
 from django.utils.text import Truncator
 from django.utils.translation import gettext_noop
 
 from ringsum.imports.limits import MAX_URL_LENGTH
 from ringsum.imports.problems import ImportRefusedError
 
-BLOCK_TAGS = ["p", "div", "blockquote", "ul", "ol", "table", "h1", "h2", "h3", "h4", "h5", "h6"]
-LINE_TAGS = ["br", "li", "tr"]
+BLOCK_TAGS = ("p", "div", "blockquote", "ul", "ol", "table", "h1", "h2", "h3", "h4", "h5", "h6")
+SEPARATORS = dict.fromkeys(BLOCK_TAGS, "\n\n") | {
+    "br": "\n",
+    "li": "\n",
+    "tr": "\n",
+    "td": " ",
+    "th": " ",
+}
+HIDDEN_TAGS = {"script", "style", "title"}
 # A closing tag or a void element. "<KEIN ORT>" and "a < b" are plain text.
 HTML_MARKUP = re.compile(r"</[a-z][a-z0-9]*>|<(br|hr|img|p)(\s[^<>]*)?/?>", re.IGNORECASE)
 HTML_ENTITY = re.compile(r"&(#\d{1,7}|#x[0-9a-f]{1,6}|[a-z][a-z0-9]{1,30});", re.IGNORECASE)
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ud800-\udfff\ufeff]"
 )
+
+
+class TextExtractor(HTMLParser):
+    def __init__(self) -> None:
+        super().__init__()
+        self.parts: list[str] = []
+        self._is_hidden = False
+
+    def handle_starttag(self, tag: str, attrs: list[tuple[str, str | None]]) -> None:
+        self._is_hidden = tag in HIDDEN_TAGS
+        self.parts.append(SEPARATORS.get(tag, ""))
+
+    def handle_endtag(self, tag: str) -> None:
+        self._is_hidden = False
+        if tag in BLOCK_TAGS:
+            self.parts.append(SEPARATORS[tag])
+
+    def handle_data(self, data: str) -> None:
+        if not self._is_hidden:
+            self.parts.append(data)
 
 
 def decode_text(content: bytes) -> str:
@@ -50,23 +78,18 @@ def convert_to_plain_text(text: str) -> str:
     """Return the visible text of `text`, which may be HTML or already plain."""
     if not HTML_MARKUP.search(text):
         return clean_paragraphs(HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text))
-    document = BeautifulSoup(text, "html.parser")
-    for element in document.find_all(["script", "style", "head"]):
-        element.extract()
-    for element in document.find_all(BLOCK_TAGS):
-        element.insert(0, "\n\n")
-        element.append("\n\n")
-    for element in document.find_all(LINE_TAGS):
-        element.insert(0, "\n")
-    for element in document.find_all(["td", "th"]):
-        element.append(" ")
-    return clean_paragraphs(document.get_text())
+    extractor = TextExtractor()
+    # HTMLParser raises AssertionError on an unknown marked section such as "<![x".
+    extractor.feed(text.replace("<![", "<!"))
+    extractor.close()
+    return clean_paragraphs("".join(extractor.parts))
 
 
 def truncate_text(text: str, max_length: int) -> str:
     return text if len(text) <= max_length else Truncator(text).chars(max_length)
 
 
+@lru_cache(maxsize=4096)
 def fold_text(text: str) -> str:
     """Return lower-case words without accents or punctuation: "Nürnberg!" and "nuernberg" agree."""
     decomposed = unicodedata.normalize("NFKD", text.casefold())
