@@ -22,7 +22,7 @@ const lightColors = {
   nightlife: '#B01F8A',
   other: '#4A5568',
   onImage: '#FFFFFF',
-  scrim: '#0A0C18A3',
+  scrim: '#0A0C18B8',
 };
 
 export type ColorName = keyof typeof lightColors;

@@ -14,7 +14,6 @@ import { connectivitySlice } from './slices/connectivity';
 import { draftSlice } from './slices/draft';
 import { favouritesSlice } from './slices/favourites';
 import { housingFiltersSlice } from './slices/housingFilters';
-import { openedEntriesSlice } from './slices/openedEntries';
 import { recentSearchesSlice } from './slices/recentSearches';
 import { savedSearchesSlice } from './slices/savedSearches';
 import { sessionSlice } from './slices/session';
@@ -31,7 +30,6 @@ export const rootReducer = combineSlices(
   draftSlice,
   favouritesSlice,
   housingFiltersSlice,
-  openedEntriesSlice,
   recentSearchesSlice,
   savedSearchesSlice,
   sessionSlice,

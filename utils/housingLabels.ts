@@ -28,10 +28,8 @@ export function formatEnergyDetails(
     certificate;
   const issueDate = issuedOn && formatDate(issuedOn, 'shortWithYear', translator);
   const lines = [
-    joinParts([
-      t(`housing.energy.type.${type}`),
-      issueDate && t('housing.energy.issuedOn', { date: issueDate }),
-    ]),
+    t(`housing.energy.type.${type}`),
+    issueDate && t('housing.energy.issuedOn', { date: issueDate }),
     finalEnergy !== null && t('housing.energy.finalEnergy', { value: formatNumber(finalEnergy) }),
     primaryEnergy !== null &&
       t('housing.energy.primaryEnergy', { value: formatNumber(primaryEnergy) }),

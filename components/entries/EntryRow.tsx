@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
-import { useOpenEntry } from '@/hooks/useEntry';
 import type { Entry } from '@/utils/entries';
+import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
 import { SaveButton } from './SaveButton';
@@ -41,7 +41,6 @@ export function EntryRow({
   summary,
   isPast,
 }: EntryRowProps): ReactElement {
-  const openEntry = useOpenEntry();
   return (
     <Card>
       <Touchable

@@ -6,7 +6,7 @@ import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
 import { ReportLink } from '@/components/entries/ReportLink';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useLocalSnapshot } from '@/hooks/useEntry';
+import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import { isEventDetail } from '@/utils/entries';

@@ -28,7 +28,7 @@ export function NearbySuggestions({ event }: { event: EventSummary }): ReactElem
       <SectionHeader
         title={t('events.detail.nearby')}
         hint={t('events.detail.nearbyHint')}
-        style={{ paddingBottom: 0 }}
+        hasGapBelow={false}
       />
       {suggestions.map((suggestion) => (
         <EventRow key={suggestion.event.id} {...suggestion} listDate={date} />

@@ -9,6 +9,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radius, spacing } from '@/constants/theme';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { HousingListing } from '@/store/api/generated';
@@ -71,6 +72,7 @@ function NoListings({ onRefresh }: { onRefresh: () => void }): ReactElement {
 export function HousingScreen(): ReactElement {
   const args = useAppSelector(selectHousingQueryArgs);
   const query = housingApi.endpoints.listHousing.useInfiniteQuery(args);
+  useForegroundEffect(query.refetch);
   return (
     <Screen>
       <HousingHeader totalCount={query.currentData?.pages[0]?.totalCount} />

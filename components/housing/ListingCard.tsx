@@ -7,10 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
-import { useOpenEntry } from '@/hooks/useEntry';
 import { useListingLabels } from '@/hooks/useListingLabels';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { HousingListing } from '@/store/api/generated';
+import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
 import { ListingPicture } from './ListingPicture';
@@ -22,7 +22,6 @@ export const ListingCard = memo(function ListingCard({
   listing: HousingListing;
 }): ReactElement {
   const { t, formatEuro } = useTranslator();
-  const openEntry = useOpenEntry();
   const { title, type, rent, size, location, availability } = useListingLabels(listing);
   const entry = { itemType: 'housing', snapshot: listing } as const;
   return (

@@ -11,7 +11,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useLocalSnapshot } from '@/hooks/useEntry';
+import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
 import { useListingLabels } from '@/hooks/useListingLabels';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
 import { useArticleLabels } from '@/hooks/useArticleLabels';
-import { useOpenEntry } from '@/hooks/useEntry';
 import type { NewsArticle } from '@/store/api/generated';
+import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
 interface ArticleRowProps {
@@ -23,7 +23,6 @@ export const ArticleRow = memo(function ArticleRow({
   article,
   isLead,
 }: ArticleRowProps): ReactElement {
-  const openEntry = useOpenEntry();
   const { byline, withdrawal } = useArticleLabels(article);
   const entry = { itemType: 'news', snapshot: article } as const;
   return (

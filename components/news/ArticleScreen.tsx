@@ -8,11 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useArticleLabels } from '@/hooks/useArticleLabels';
-import { useLocalSnapshot } from '@/hooks/useEntry';
+import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import type { NewsArticle } from '@/store/api/generated';
 import { getHttpsUrl } from '@/utils/links';
+
+import { MoreArticles } from './MoreArticles';
 
 function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
   const { t } = useTranslator();
@@ -47,6 +49,7 @@ function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
           {t('news.source', { host: new URL(sourceUrl).hostname })}
         </Text>
       )}
+      <MoreArticles articleId={article.id} />
     </DetailScreen>
   );
 }

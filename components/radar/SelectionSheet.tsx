@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
-import { useOpenEntry } from '@/hooks/useEntry';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { EventSummary } from '@/store/api/generated';
 import type { Coordinates } from '@/utils/distance';
+import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
 import { EventListSheet, type SheetLayout } from './EventListSheet';
@@ -27,7 +27,6 @@ export function SelectionSheet(props: SelectionSheetProps): ReactElement | null 
   const { layout, events, position, onClose } = props;
   const { t } = useTranslator();
   const { openRoute } = useDeviceActions();
-  const openEntry = useOpenEntry();
   const [event] = events;
   if (!event) return null;
 

@@ -29,7 +29,7 @@ function SavedRow({ section, favourite }: Omit<SavedListItem, 'key'>): ReactElem
     case 'housing':
       return <ListingRow listing={favourite.snapshot} />;
     case undefined:
-      return <SectionHeader title={t(`saved.${section}`)} style={styles.sectionHeader} />;
+      return <SectionHeader title={t(`saved.${section}`)} hasGapBelow={false} />;
   }
 }
 
@@ -71,5 +71,4 @@ export function SavedList(): ReactElement {
 
 const styles = StyleSheet.create({
   reminders: { marginVertical: spacing.xs },
-  sectionHeader: { paddingTop: spacing.sm, paddingBottom: 0 },
 });

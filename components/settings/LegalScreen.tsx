@@ -22,7 +22,7 @@ function LegalText({ page }: { page: LegalPage }): ReactElement {
     <>
       {page.body.split(HEADING_PATTERN).map((part, index) => {
         if (index % 2 === 1)
-          return <SectionHeader key={index} title={part.trim()} style={{ paddingBottom: 0 }} />;
+          return <SectionHeader key={index} title={part.trim()} hasGapBelow={false} />;
         return part.trim() === '' ? null : (
           <Text key={index} selectable>
             {part.trim()}

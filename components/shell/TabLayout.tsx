@@ -1,14 +1,16 @@
 import { selectionAsync } from 'expo-haptics';
-import { Tabs } from 'expo-router/js-tabs';
+import { type BottomTabBarButtonProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { fonts, typography } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectNewListingCount } from '@/store/slices/savedSearches';
+import { joinParts } from '@/utils/text';
 
 const TAB_BAR_HEIGHT = 64;
 
@@ -35,6 +37,20 @@ const TABS = [
   { name: 'housing', titleKey: 'housing.title', icon: 'key-outline', activeIcon: 'key' },
 ] as const;
 
+function TabButton(props: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={props.role}
+      accessibilityLabel={props['aria-label'] ?? ''}
+      aria-selected={props['aria-selected']}
+      onPress={props.onPress}
+      style={props.style}
+    >
+      {props.children}
+    </Touchable>
+  );
+}
+
 export function TabLayout(): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
@@ -45,6 +61,7 @@ export function TabLayout(): ReactElement {
       screenListeners={{ tabPress: () => void selectionAsync() }}
       screenOptions={{
         headerShown: false,
+        tabBarButton: TabButton,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
@@ -64,7 +81,12 @@ export function TabLayout(): ReactElement {
           name={name}
           options={{
             title: t(titleKey),
-            tabBarAccessibilityLabel: t(titleKey),
+            tabBarAccessibilityLabel: joinParts([
+              t(titleKey),
+              badgeCounts[name]
+                ? t('housing.searches.newCount', { count: badgeCounts[name] })
+                : null,
+            ]),
             tabBarBadge: badgeCounts[name] || undefined,
             tabBarIcon: ({ focused }) => (
               <Icon

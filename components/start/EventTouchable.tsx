@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenEntry } from '@/hooks/useEntry';
 import type { EventSummary } from '@/store/api/generated';
+import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
 interface EventTouchableProps {
@@ -21,7 +21,6 @@ export function EventTouchable({
   style,
   children,
 }: EventTouchableProps): ReactElement {
-  const openEntry = useOpenEntry();
   return (
     <Touchable
       accessibilityLabel={joinParts([event.title, ...details])}

@@ -50,7 +50,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.xxl,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: colors.border,
+    borderColor: `${colors.secondaryText}40`,
     borderRadius: radius.sheet,
   },
   texts: { gap: spacing.xs, alignSelf: 'stretch' },

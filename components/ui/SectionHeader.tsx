@@ -8,12 +8,19 @@ import { Text } from './Text';
 interface SectionHeaderProps {
   title: string;
   hint?: string;
+  /** Pass false where the parent already spaces its children. */
+  hasGapBelow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, hint, style }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  hint,
+  hasGapBelow = true,
+  style,
+}: SectionHeaderProps): ReactElement {
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, hasGapBelow && styles.gapBelow, style]}>
       <Text variant="heading" accessibilityRole="header">
         {title}
       </Text>
@@ -33,6 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
     paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
   },
+  gapBelow: { paddingBottom: spacing.sm },
 });

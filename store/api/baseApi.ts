@@ -4,6 +4,7 @@ import { baseQuery } from './baseQuery';
 
 export const baseApi = createApi({
   baseQuery,
+  tagTypes: ['Post', 'OwnPosts'],
   // Data restored from the offline cache shows at once and is revalidated behind it.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

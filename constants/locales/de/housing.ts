@@ -75,7 +75,7 @@ export const housing = {
       none: 'Liegt nicht vor',
       exempt: 'Nicht erforderlich',
     },
-    issuedOn: 'ausgestellt am %{date}',
+    issuedOn: 'Ausgestellt am %{date}',
     finalEnergy: 'Endenergie %{value} kWh/(m²·a)',
     primaryEnergy: 'Primärenergie %{value} kWh/(m²·a)',
     constructionYear: 'Baujahr %{year}',

@@ -8,4 +8,5 @@ export const news = {
   refresh: 'Aktualisieren',
   readMore: 'Ganzen Artikel lesen',
   source: 'Quelle: %{host}',
+  moreNews: 'Weitere News',
 };

@@ -74,7 +74,7 @@ export const housing: typeof german = {
       none: 'Not available',
       exempt: 'Not required',
     },
-    issuedOn: 'issued on %{date}',
+    issuedOn: 'Issued on %{date}',
     finalEnergy: 'Final energy %{value} kWh/(m²·a)',
     primaryEnergy: 'Primary energy %{value} kWh/(m²·a)',
     constructionYear: 'built in %{year}',

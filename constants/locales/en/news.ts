@@ -10,4 +10,5 @@ export const news: typeof german = {
   refresh: 'Refresh',
   readMore: 'Read the full article',
   source: 'Source: %{host}',
+  moreNews: 'More news',
 };
