@@ -24,4 +24,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// @gluestack-ui/toast renders React Native's deprecated SafeAreaView, whose getter warns once.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+  return {
+    __esModule: true,
+    default: (key: string, message: string) =>
+      key !== 'safe-area-view-deprecated' && warnOnce(key, message),
+  };
+});
+
 afterEach(() => jest.restoreAllMocks());

@@ -44,6 +44,19 @@ test('acceptance check 3: free filter and price display', async () => {
   expect(screen.queryByText('Kinonacht')).toBeNull();
 });
 
+test('acceptance check 4: saving as a guest', async () => {
+  const phone = createTestPhone();
+  phone.server.events = [buildEvent({ id: 'jazz', title: 'Jazznacht' })];
+  await renderApp(phone, { url: '/event/jazz' });
+  await pressControl('Save: Jazznacht');
+
+  await relaunchApp(phone);
+  await pressControl('Feed');
+  await pressControl('Saved list');
+
+  expect(screen.getByTestId('saved-list')).toHaveTextContent(/Jazznacht/);
+});
+
 test('acceptance check 7: route', async () => {
   const phone = createTestPhone();
   phone.server.events = [buildEvent({ id: 'jazz', venueName: 'Isarbühne', lat: 48.1, lon: 11.5 })];

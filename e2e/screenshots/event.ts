@@ -3,7 +3,7 @@ import { getBerlinDate } from '../support/clock';
 import { fetchJson } from '../support/network';
 import { scrollDown } from '../support/scroll';
 
-export async function getHighlightRoute(): Promise<string> {
+async function getHighlightRoute(): Promise<string> {
   const { results } = await fetchJson<{ results: { id: string; isHighlight: boolean }[] }>(
     `/events?date=${getBerlinDate(2)}`,
   );

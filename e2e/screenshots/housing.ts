@@ -4,7 +4,7 @@ import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 import { scrollDown } from '../support/scroll';
 import { fetchJson } from '../support/network';
 
-export async function getListingRoute(): Promise<string> {
+async function getListingRoute(): Promise<string> {
   const { results } = await fetchJson<{ results: [{ id: string }] }>('/housing?type=flat');
   return `/listing/${results[0].id}`;
 }

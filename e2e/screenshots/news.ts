@@ -1,7 +1,7 @@
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 import { fetchJson } from '../support/network';
 
-export async function getArticleRoute(): Promise<string> {
+async function getArticleRoute(): Promise<string> {
   const { results } = await fetchJson<{ results: [{ id: string }] }>('/news');
   return `/article/${results[0].id}`;
 }

@@ -1,0 +1,273 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildArticle,
+  buildEvent,
+  buildListing,
+  NOW,
+  toEventSummary,
+} from '@/test-utils/factories';
+import {
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  renderWithEvents,
+} from '@/test-utils/renderApp';
+import { listStoredFavouriteIds, storeFavourite, storeSettings } from '@/test-utils/storedData';
+import { createTestPhone } from '@/test-utils/testPhone';
+
+const jazz = buildEvent({ id: 'jazz', title: 'Jazznacht' });
+
+function createPhoneWithSavedEvent(event = jazz) {
+  const phone = createTestPhone();
+  storeFavourite(phone, { itemType: 'event', snapshot: event });
+  return phone;
+}
+
+function changeEvent(phone, overrides) {
+  const event = toEventSummary({ ...jazz, ...overrides });
+  phone.server.contentChanges = [
+    { itemType: 'event', itemId: event.id, status: event.status, event, changedAt: NOW },
+  ];
+}
+
+async function openSavedList(phone) {
+  await renderApp(phone, { url: '/feed' });
+  await pressControl('Saved list');
+}
+
+describe('saving', () => {
+  test('an event saved from its row opens offline with its description', async () => {
+    const phone = await renderWithEvents([jazz]);
+    await pressControl('Save: Jazznacht');
+    phone.server.isReachable = false;
+
+    await relaunchApp(phone, { url: '/event/jazz' });
+
+    expect(screen.getByText('Drei junge Bands spielen unter freiem Himmel.')).toBeOnTheScreen();
+  });
+
+  test('an event saved offline gets its description when the phone is next online', async () => {
+    const phone = await renderWithEvents([jazz]);
+    phone.server.isReachable = false;
+    await pressControl('Save: Jazznacht');
+
+    act(() => phone.setConnected(true));
+    await advanceTime();
+    await advanceTime();
+
+    expect(phone.services.storage.values.get('favourite:v1:event:jazz')).toContain(
+      'Drei junge Bands',
+    );
+  });
+
+  test('the 501st favourite removes the oldest and shows a warning', async () => {
+    const phone = createTestPhone();
+    phone.server.events = [jazz];
+    for (let index = 0; index < 499; index += 1)
+      storeFavourite(phone, { itemType: 'news', snapshot: buildArticle() });
+    storeFavourite(
+      phone,
+      { itemType: 'news', snapshot: buildArticle({ id: 'oldest' }) },
+      '2026-01-01T00:00:00.000Z',
+    );
+    await renderApp(phone);
+
+    await pressControl('Save: Jazznacht');
+
+    expect(listStoredFavouriteIds(phone)).toHaveLength(500);
+    expect(listStoredFavouriteIds(phone)).not.toContain('oldest');
+    expect(
+      screen.getByText('Your saved list holds 500 entries. The oldest one was removed.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Undo restores a removed favourite', async () => {
+    const phone = createPhoneWithSavedEvent();
+    await openSavedList(phone);
+    await pressControl('Remove from saved: Jazznacht');
+
+    await pressControl('Undo');
+
+    expect(listStoredFavouriteIds(phone)).toEqual(['jazz']);
+  });
+});
+
+describe('the Saved list', () => {
+  test('groups its entries, with past events last, without a connection', async () => {
+    const phone = createPhoneWithSavedEvent(buildEvent({ startsAt: '2027-05-08T19:00:00+02:00' }));
+    storeFavourite(phone, { itemType: 'news', snapshot: buildArticle() });
+    storeFavourite(phone, { itemType: 'housing', snapshot: buildListing() });
+    storeFavourite(phone, { itemType: 'event', snapshot: jazz });
+    phone.server.isReachable = false;
+
+    await openSavedList(phone);
+
+    expect(screen.getAllByRole('header').map((header) => header.props.children)).toEqual([
+      'Feed',
+      'Coming up',
+      'Housing',
+      'Articles',
+      'Past',
+    ]);
+  });
+
+  test('keeps a cancelled event with a badge', async () => {
+    const phone = createPhoneWithSavedEvent();
+    changeEvent(phone, { status: 'cancelled' });
+
+    await openSavedList(phone);
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('marks a listing that has been let', async () => {
+    const phone = createTestPhone();
+    storeFavourite(phone, { itemType: 'housing', snapshot: buildListing({ id: 'flat' }) });
+    phone.server.contentChanges = [
+      { itemType: 'housing', itemId: 'flat', status: 'let', event: null, changedAt: NOW },
+    ];
+
+    await openSavedList(phone);
+
+    expect(screen.getByText('Let')).toBeOnTheScreen();
+  });
+});
+
+describe('changes', () => {
+  test.each([
+    [{}, { status: 'cancelled' }, 'Cancelled: Jazznacht'],
+    [{}, { status: 'archived' }, 'No longer available: Jazznacht'],
+    [{ status: 'cancelled' }, {}, 'Back on: Jazznacht'],
+    [{}, { startsAt: '2027-05-12T22:00:00+02:00' }, 'New time: Jazznacht'],
+    [{}, { venueName: 'Stadthalle' }, 'New venue: Jazznacht'],
+  ])('from %j to %j is announced as "%s"', async (before, after, expectedMessage) => {
+    const phone = createPhoneWithSavedEvent({ ...jazz, ...before });
+    changeEvent(phone, after);
+
+    await renderApp(phone);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('a change is announced only once', async () => {
+    const phone = createPhoneWithSavedEvent();
+    changeEvent(phone, { status: 'cancelled' });
+    await renderApp(phone);
+
+    await relaunchApp(phone);
+
+    expect(screen.queryByText('Cancelled: Jazznacht')).toBeNull();
+  });
+
+  test('after a month away the app asks for changes since its last sync', async () => {
+    const phone = createPhoneWithSavedEvent();
+    await renderApp(phone);
+
+    await relaunchApp(phone, { now: '2027-06-12T12:00:00+02:00' });
+
+    expect(
+      phone.server.requests.filter((request) => request.includes('content-changes')).at(-1),
+    ).toBe('GET /content-changes?sinceDate=2027-05-11');
+  });
+
+  test('a live message updates the saved event', async () => {
+    const phone = createPhoneWithSavedEvent();
+    await renderApp(phone);
+    changeEvent(phone, { status: 'cancelled' });
+
+    act(() => phone.services.push.emit({ type: 'eventChanged', ids: ['jazz'] }));
+    await advanceTime(3100);
+
+    expect(screen.getByText('Cancelled: Jazznacht')).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  function createPhoneWithReminders() {
+    const phone = createPhoneWithSavedEvent();
+    storeSettings(phone, { remindersEnabled: true });
+    return phone;
+  }
+
+  function listTriggers(phone) {
+    return phone.services.reminders.pending.map(({ triggerMs }) =>
+      new Date(triggerMs).toISOString(),
+    );
+  }
+
+  async function switchReminders(isOn: boolean) {
+    fireEvent(screen.getByLabelText('Reminders'), 'valueChange', isOn);
+    await advanceTime();
+  }
+
+  test('are off by default', async () => {
+    const phone = createPhoneWithSavedEvent();
+
+    await renderApp(phone);
+
+    expect(listTriggers(phone)).toEqual([]);
+  });
+
+  test('fire an hour before the start once they are turned on', async () => {
+    const phone = createPhoneWithSavedEvent();
+    await openSavedList(phone);
+
+    await switchReminders(true);
+
+    expect(listTriggers(phone)).toEqual(['2027-05-12T18:00:00.000Z']);
+  });
+
+  test('are removed when they are turned off', async () => {
+    const phone = createPhoneWithReminders();
+    await openSavedList(phone);
+
+    await switchReminders(false);
+
+    expect(listTriggers(phone)).toEqual([]);
+  });
+
+  test('stay off with a hint when the permission is denied', async () => {
+    const phone = createPhoneWithSavedEvent();
+    phone.services.reminders.isPermissionGranted = false;
+    await openSavedList(phone);
+
+    await switchReminders(true);
+
+    expect(screen.getByLabelText('Reminders')).not.toBeChecked();
+    expect(screen.getByText(/in your device settings/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ startsAt: '2027-05-13T20:00:00+02:00' }, ['2027-05-13T17:00:00.000Z']],
+    [{ status: 'cancelled' }, []],
+  ])('follow the change %j', async (change, expectedTriggers) => {
+    const phone = createPhoneWithReminders();
+    await renderApp(phone);
+    changeEvent(phone, change);
+
+    await relaunchApp(phone);
+
+    expect(listTriggers(phone)).toEqual(expectedTriggers);
+  });
+
+  test('are removed with the favourite', async () => {
+    const phone = createPhoneWithReminders();
+    await openSavedList(phone);
+
+    await pressControl('Remove from saved: Jazznacht');
+
+    expect(listTriggers(phone)).toEqual([]);
+  });
+
+  test('open their event when tapped', async () => {
+    const phone = createPhoneWithReminders();
+    await renderApp(phone);
+
+    act(() => phone.services.reminders.open('jazz'));
+    await advanceTime();
+
+    expect(screen.getByText('Uferweg 12, München')).toBeOnTheScreen();
+  });
+});
