@@ -21,7 +21,8 @@ async function addDraft(page) {
 
 async function repeatWeekly(page, { lastDay, skippedDay }) {
   await page.getByRole('link', { name: 'Wiederholen' }).click();
-  await page.locator('[type=date][name=last_day]').fill(lastDay);
+  await page.getByLabel('Bis einschließlich').fill(lastDay);
+  await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'Termine anlegen (3)' }).waitFor();
   await page.locator(`[name=days][value="${skippedDay}"]`).uncheck();
   await page.getByRole('button', { name: 'Termine anlegen (2)' }).click();

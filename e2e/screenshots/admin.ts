@@ -20,8 +20,8 @@ async function getEventRoute(action: string, { isSeries = false } = {}): Promise
   const { results } = await fetchJson<{ results: EventSummary[] }>(
     `/events?date=${getBerlinDate(1)}`,
   );
-  const event = results.find(({ seriesId, isLongRunning }) =>
-    !isLongRunning && (!isSeries || seriesId !== null),
+  const event = results.find(
+    ({ seriesId, isLongRunning }) => !isLongRunning && (!isSeries || seriesId !== null),
   );
   return `${EVENTS}${event?.id}/${action}/`;
 }

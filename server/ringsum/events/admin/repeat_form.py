@@ -6,7 +6,7 @@ from django.utils.dates import WEEKDAYS, WEEKDAYS_ABBR
 from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
-from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminTextInputWidget
+from unfold.widgets import UnfoldAdminDateWidget, UnfoldAdminRadioSelectWidget
 
 from ringsum.core.days import get_berlin_date
 from ringsum.events.models import LONG_RUNNING_THRESHOLD, Event
@@ -35,7 +35,7 @@ class RepeatForm(forms.Form):
     )
     last_day = forms.DateField(
         label=gettext_lazy("Up to and including"),
-        widget=UnfoldAdminTextInputWidget(attrs={"type": "date"}),
+        widget=UnfoldAdminDateWidget,
     )
 
     def __init__(self, data: Any, *, event: Event) -> None:

@@ -84,7 +84,7 @@ def _build_default_rule(event: Event) -> dict[str, Any]:
     return {
         "frequency": Frequency.WEEKLY,
         "weekdays": list(range(7)),
-        "last_day": (get_berlin_date(event.starts_at) + DEFAULT_SERIES_SPAN).isoformat(),
+        "last_day": get_berlin_date(event.starts_at) + DEFAULT_SERIES_SPAN,
     }
 
 

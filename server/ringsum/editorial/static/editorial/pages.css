@@ -126,6 +126,12 @@ body.login [style*='background-image'] {
     flex: 100 1 400px;
   }
 
+  /* An outdated preview must not be submitted. */
+  & > .htmx-request + * {
+    opacity: 0.5;
+    pointer-events: none;
+  }
+
   & .ringsum-buttons {
     position: sticky;
     bottom: 0;

@@ -55,6 +55,11 @@
   height: 34px;
 }
 
+/* The icon's name would widen the table until the icon font has loaded. */
+.field-actions_holder .material-symbols-outlined {
+  overflow: hidden;
+}
+
 @media (width >= 1024px) {
   #result_list :is(.field-show_thumbnail, .column-show_thumbnail) {
     width: 72px;

@@ -1,9 +1,16 @@
 {% extends "events/admin/series_page.html" %}
 {% load i18n unfold %}
 
+{% block extrahead %}
+  {{ block.super }}
+  <script src="{% url 'admin:jsi18n' %}"></script>
+  {{ form.media }}
+{% endblock %}
+
 {% block page %}
   <div class="ringsum-repeat">
-    <form class="ringsum-card" hx-get="{{ request.path }}" hx-trigger="change, submit" hx-sync="this:replace" hx-target="#preview" hx-select="#preview" hx-swap="outerHTML">
+    {# Django's calendar fires no change event, but it focuses the input after a pick. #}
+    <form class="ringsum-card" hx-get="{{ request.path }}" hx-trigger="change, submit, focus from:#id_last_day" hx-sync="this:replace" hx-target="#preview" hx-select="#preview" hx-swap="outerHTML">
       {% include "unfold/helpers/field.html" with field=form.frequency %}
       <fieldset class="ringsum-weekdays">
         <legend>{{ form.weekdays.label }}</legend>
