@@ -5,8 +5,9 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from ringsum.core.days import BERLIN, get_berlin_date
+from ringsum.events.formatting import format_price
 from ringsum.events.models import Event, EventStatus, Venue
-from ringsum.share.formatting import format_price, format_schedule, get_last_day
+from ringsum.share.formatting import format_schedule, get_last_day
 from ringsum.share.page import Fact, Link, SharePage, build_share_url, filter_https_links
 
 

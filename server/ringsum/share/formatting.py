@@ -1,9 +1,7 @@
-"""Dates, times and amounts in the active language. Times are Berlin time."""
+"""Dates and times in the active language. Times are Berlin time."""
 
 from datetime import date, datetime, timedelta
-from decimal import Decimal
 
-from django.template.defaultfilters import floatformat
 from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 
@@ -14,22 +12,6 @@ from ringsum.events.models import Event
 def format_day(day: date) -> str:
     # Translators: a Django date format, such as "Fri, 14 May 2027".
     return date_format(day, _("D, j F Y"))
-
-
-def format_number(value: Decimal) -> str:
-    return floatformat(value, "-1g")
-
-
-def format_euros(amount: Decimal) -> str:
-    return _("€%(amount)s") % {"amount": floatformat(amount, "-2g")}
-
-
-def format_price(event: Event) -> str:
-    if event.is_free:
-        return _("Free")
-    if event.price_min is None:
-        return _("Price unknown")
-    return _("from %(price)s") % {"price": format_euros(event.price_min)}
 
 
 def format_schedule(event: Event) -> tuple[str, str]:

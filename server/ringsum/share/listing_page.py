@@ -4,8 +4,9 @@ from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
 from ringsum.core.days import get_berlin_today
+from ringsum.core.formatting import format_euros, format_number
 from ringsum.housing.models import HousingListing, HousingType
-from ringsum.share.formatting import format_day, format_euros, format_number
+from ringsum.share.formatting import format_day
 from ringsum.share.page import Fact, Link, SharePage, build_share_url, filter_https_links
 
 

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from django.contrib import admin
-from django.template.defaultfilters import floatformat
 from django.template.loader import render_to_string
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -10,6 +9,7 @@ from ringsum.core.admin.entries import render_cell
 from ringsum.core.clock_time import get_berlin_time
 from ringsum.core.days import get_berlin_date
 from ringsum.events.admin.forms import get_displayed_end
+from ringsum.events.formatting import format_price
 from ringsum.events.models import Event, EventStatus
 
 ONE_DAY = timedelta(days=1)
@@ -32,7 +32,7 @@ class EventColumnsMixin:
 
     @admin.display(description=_("category"), ordering="category")
     def show_category(self, event: Event) -> str:
-        return render_cell(event.get_category_display(), describe_price(event))
+        return render_cell(event.get_category_display(), format_price(event))
 
 
 def get_draft_problem(event: Event) -> str:
@@ -42,11 +42,3 @@ def get_draft_problem(event: Event) -> str:
     if event.listed_until <= timezone.now():
         return str(_("The date has passed"))
     return "" if event.venue_id else str(_("The venue is missing"))
-
-
-def describe_price(event: Event) -> str:
-    if event.is_free:
-        return str(_("Free"))
-    if event.price_min is None:
-        return str(_("Price unknown"))
-    return _("from €%(amount)s") % {"amount": floatformat(event.price_min, "-2g")}

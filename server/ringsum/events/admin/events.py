@@ -41,7 +41,7 @@ class EventAdmin(EventColumnsMixin, ImagePreviewMixin, ContentEntryAdmin):  # ty
     publish_requirement = _("Only drafts that have a venue and are not over can be published.")
     share_url_name = "share:event"
 
-    action_form: Any = EventActionForm
+    action_form = EventActionForm  # type: ignore[assignment]
     actions = [
         "publish_selected",
         bulk_actions.set_highlight,

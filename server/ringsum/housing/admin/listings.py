@@ -3,7 +3,6 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
-from django.template.defaultfilters import floatformat
 from django.utils.formats import date_format
 from django.utils.translation import gettext_lazy as _
 from unfold.contrib.filters.admin import ChoicesDropdownFilter, RelatedDropdownFilter
@@ -11,6 +10,7 @@ from unfold.contrib.filters.admin import ChoicesDropdownFilter, RelatedDropdownF
 from ringsum.core.admin.entries import ContentEntryAdmin, render_cell
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, Scope, ScopeFilter
 from ringsum.core.days import get_berlin_date
+from ringsum.core.formatting import format_euros, format_number
 from ringsum.housing.admin.forms import HousingListingForm
 from ringsum.housing.expiry import build_expiring_condition
 from ringsum.housing.models import EnergyCertificate, HousingListing, ListingStatus
@@ -90,12 +90,12 @@ class HousingListingAdmin(ContentEntryAdmin):
 
     @admin.display(description=_("size"), ordering="size_sqm")
     def show_size(self, listing: HousingListing) -> str:
-        rooms = _("Rooms: %(count)s") % {"count": floatformat(listing.rooms, -1)}
-        return render_cell(f"{floatformat(listing.size_sqm, -1)} m²", rooms)
+        rooms = _("Rooms: %(count)s") % {"count": format_number(listing.rooms)}
+        return render_cell(f"{format_number(listing.size_sqm)} m²", rooms)
 
     @admin.display(description=_("total rent"), ordering="rent_total")
     def show_rent(self, listing: HousingListing) -> str:
-        return _("€%(amount)s") % {"amount": floatformat(listing.rent_total, "-2g")}
+        return format_euros(listing.rent_total)
 
     @admin.display(description=_("expires"), ordering="expires_at")
     def show_expiry(self, listing: HousingListing) -> str | None:
