@@ -33,11 +33,21 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
   }, []);
+
+  // The modal also reports the end of its exit animation, when another sheet may already be open.
+  function handleDismiss(): void {
+    if (isMounted.current) onClose();
+  }
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -50,7 +60,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       topInset={insets.top + spacing.xl}
       stackBehavior="push"
       keyboardBlurBehavior="restore"

@@ -1,4 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { type UnknownAction, weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { baseApi } from '@/store/api/baseApi';
@@ -31,6 +31,7 @@ const cachedValueSchemas: Record<string, v.GenericSchema> = {
   getLegalPage: v.looseObject({}),
 };
 const CACHED_ENDPOINT_NAMES = Object.keys(cachedValueSchemas);
+const MAX_REPLY_COUNT_PER_ENDPOINT = 5;
 
 const cacheEntrySchema = v.object({
   endpointName: v.picklist(CACHED_ENDPOINT_NAMES),
@@ -45,30 +46,43 @@ function validateEntry(entry: CacheEntry): CacheEntry | null {
   return result.success ? { ...entry, value: result.output } : null;
 }
 
-function getListDate({ endpointName, arg }: CacheEntry): BerlinDate | null {
-  return endpointName === 'listEvents' ? (arg as ListEventsApiArg).date : null;
+/** Memoized on the reply, so that a write serializes only the lists that changed. */
+const serializeEntry = weakMapMemoize((value: unknown, endpointName: string, arg: unknown) => {
+  const entry = validateEntry({ endpointName, arg, value });
+  return entry && JSON.stringify(entry);
+});
+
+type NamedQuery = [name: string, query: NonNullable<RootState['api']['queries'][string]>];
+
+/** Returns the day lists from today onward, and of any other endpoint its latest replies. */
+function selectQueriesToKeep(state: RootState, endpointName: string): NamedQuery[] {
+  const queries = Object.entries(state.api.queries).filter(
+    (pair): pair is NamedQuery =>
+      pair[1]?.endpointName === endpointName && pair[1].data !== undefined,
+  );
+  if (endpointName === 'listEvents') {
+    const getDate = ([, query]: NamedQuery): BerlinDate =>
+      (query.originalArgs as ListEventsApiArg).date;
+    return queries
+      .filter((query) => getDate(query) >= selectToday(state))
+      .sort((first, second) => getDate(first).localeCompare(getDate(second)));
+  }
+  const getLoadTime = ([, query]: NamedQuery): number => query.fulfilledTimeStamp ?? 0;
+  return queries
+    .sort((first, second) => getLoadTime(second) - getLoadTime(first))
+    .slice(0, MAX_REPLY_COUNT_PER_ENDPOINT);
 }
 
-function compareByPriority(first: CacheEntry, second: CacheEntry): number {
-  const getRank = (entry: CacheEntry): number => CACHED_ENDPOINT_NAMES.indexOf(entry.endpointName);
-  const dateOrder = (getListDate(first) ?? '').localeCompare(getListDate(second) ?? '');
-  return getRank(first) - getRank(second) || dateOrder;
-}
-
-/** Serializes the cached endpoints' replies by priority, without the lists of past days. */
+/** Serializes the replies to keep for offline use, in order of priority. */
 export function serializeCache(state: RootState): Map<string, string> {
-  const today = selectToday(state);
-  const namedEntries = Object.entries(state.api.queries).flatMap(([name, query]) => {
-    if (query?.data === undefined) return [];
-    const entry = validateEntry({
-      endpointName: query.endpointName,
-      arg: query.originalArgs,
-      value: query.data,
-    });
-    return entry && (getListDate(entry) ?? today) >= today ? [{ name, entry }] : [];
-  });
-  namedEntries.sort((first, second) => compareByPriority(first.entry, second.entry));
-  return new Map(namedEntries.map(({ name, entry }) => [name, JSON.stringify(entry)]));
+  const textsByName = new Map<string, string>();
+  for (const endpointName of CACHED_ENDPOINT_NAMES) {
+    for (const [name, query] of selectQueriesToKeep(state, endpointName)) {
+      const text = serializeEntry(query.data, endpointName, query.originalArgs);
+      if (text !== null) textsByName.set(name, text);
+    }
+  }
+  return textsByName;
 }
 
 /** Returns the action that puts the valid entries among `texts` into the query cache. */
