@@ -177,6 +177,8 @@ STORAGES: dict[str, dict[str, Any]] = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 if S3_BUCKET := env.str("S3_BUCKET", default=""):
+    from botocore.config import Config
+
     # boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY from the environment.
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
@@ -187,6 +189,10 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
             "custom_domain": env.str("S3_CUSTOM_DOMAIN", default="") or None,
             # Signed URLs would expire inside cached responses and saved favourites.
             "querystring_auth": False,
+            # With the defaults, an unresponsive store blocks a web thread for minutes.
+            "client_config": Config(
+                connect_timeout=2, read_timeout=4, retries={"total_max_attempts": 2}
+            ),
             "object_parameters": {"CacheControl": MEDIA_CACHE_CONTROL},
         },
     }

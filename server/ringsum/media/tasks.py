@@ -1,12 +1,22 @@
 from datetime import timedelta
 
 from celery import shared_task
+from django.core.files.storage import default_storage
 from django.db.models import Exists, ManyToOneRel, OuterRef
 from django.utils import timezone
 
 from ringsum.media.models import Image
 
 UNUSED_IMAGE_RETENTION = timedelta(days=1)
+
+
+# Storage backends share no exception class. The retries span about a day.
+@shared_task(autoretry_for=(Exception,), max_retries=100, retry_backoff=5, retry_backoff_max=1800)
+def delete_image_files(image_id: str, file_names: list[str]) -> None:
+    """Delete the files of a deleted image, unless `image_id` has been stored again."""
+    if not Image.objects.filter(id=image_id).exists():
+        for name in file_names:
+            default_storage.delete(name)
 
 
 @shared_task

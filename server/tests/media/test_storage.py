@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from ringsum.media.models import Image
 from ringsum.media.selectors import get_file_url_prefix
-from ringsum.media.tasks import delete_unused_images
+from ringsum.media.tasks import delete_image_files, delete_unused_images
 from tests.factories.events import EventFactory
 from tests.factories.media import ImageFactory
 
@@ -28,6 +28,30 @@ def test_files_are_deleted_only_when_the_deletion_commits(django_capture_on_comm
         assert len(default_storage.listdir("images")[1]) == 2
 
     assert default_storage.listdir("images") == ([], [])
+
+
+def test_file_deletion_is_retried_after_a_storage_error(
+    monkeypatch, django_capture_on_commit_callbacks
+):
+    image = ImageFactory()
+
+    def fail_once(name):
+        monkeypatch.undo()
+        raise OSError("The storage is unavailable")
+
+    monkeypatch.setattr(default_storage, "delete", fail_once)
+    with django_capture_on_commit_callbacks(execute=True):
+        image.delete()
+
+    assert default_storage.listdir("images") == ([], [])
+
+
+def test_late_file_deletion_keeps_an_image_that_was_stored_again():
+    image = ImageFactory()
+
+    delete_image_files(str(image.id), [image.file.name])
+
+    assert default_storage.exists(image.file.name)
 
 
 def test_storing_an_id_again_keeps_its_url():
