@@ -23,10 +23,10 @@ def reserve_closed_port():
 
 
 @contextmanager
-def use_broker(url, queue_name="celery"):
+def use_broker(url):
     """Publish tasks to `url` instead of running them eagerly."""
     options = settings.CELERY_BROKER_TRANSPORT_OPTIONS
-    with Celery(broker=url, broker_transport_options=options, task_default_queue=queue_name):
+    with Celery(broker=url, broker_transport_options=options):
         try:
             yield
         finally:

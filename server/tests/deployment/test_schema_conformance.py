@@ -15,6 +15,7 @@ from schemathesis.specs.openapi.checks import (
 
 from tests.deployment.actions import create_post
 from tests.deployment.network import PUBLIC_URL
+from tests.members import PASSWORD
 
 SEED = 20270111
 EXAMPLE_COUNT = 15
@@ -28,6 +29,7 @@ TABLE_NAMES = {
     "/events/{id}": "events_event",
     "/news/{id}": "news_newsarticle",
     "/housing/{id}": "housing_housinglisting",
+    "/posts/{id}": "feed_post",
 }
 
 SCHEMA = schemathesis.openapi.from_path(django_settings.BASE_DIR / "openapi.yaml")
@@ -51,7 +53,9 @@ def check_operation(deployment, client, operation, existing_id):
         "cityId": "muenchen",
         "homeCityId": "muenchen",
         "targetId": deployment.get_entry_id("events_event"),
+        "targetType": "event",
         "photoIds": [],
+        "currentPassword": PASSWORD,
     }
     cases = st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode])
 
@@ -71,6 +75,7 @@ def check_operation(deployment, client, operation, existing_id):
                     {key: existing_values[key] for key in values.keys() & existing_values}
                 )
         deployment.reset_rate_limits()
+        # A generated token would replace that of `client`.
         case.headers.pop("Authorization", None)
         case.call_and_validate(base_url=PUBLIC_URL, session=client, checks=CHECKS)
 
