@@ -26,13 +26,24 @@ class EditorLoginForm(AuthenticationForm):
 
 
 class UserAdminForm(UserChangeForm):
-    """Replaces django-unfold's help text for the password, which has no German translation."""
-
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
+        # django-unfold's own help text has no German translation.
         self.fields["password"].help_text = format_html(
             '<a href="../password/" class="text-link">{}</a>', _("Set a new password")
         )
+
+    def clean_is_staff(self) -> bool:
+        is_staff: bool = self.cleaned_data["is_staff"]
+        if is_staff and not self.instance.is_staff and self.instance.has_unproven_email:
+            raise forms.ValidationError(
+                _(
+                    "Anyone could have registered this address. Ask its owner to sign in to the "
+                    "app with a link first."
+                ),
+                code="unproven_email",
+            )
+        return is_staff
 
 
 class DeletionRequestForm(forms.Form):

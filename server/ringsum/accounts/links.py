@@ -12,7 +12,7 @@ from kombu.exceptions import OperationalError as BrokerError
 
 from ringsum.accounts.errors import InvalidLinkError
 from ringsum.accounts.models import EmailLink, LinkPurpose, MemberSession, User
-from ringsum.accounts.rate_limits import MAILS_PER_EMAIL, MAILS_PER_NETWORK
+from ringsum.accounts.rate_limits import consume_mail_limits
 from ringsum.accounts.services import delete_account, replace_password
 from ringsum.accounts.tasks import send_email_link
 from ringsum.accounts.tokens import select_valid_links
@@ -32,11 +32,8 @@ def request_link(*, email: str, purpose: LinkPurpose, network_address: str) -> N
 
     The worker looks up the account, so neither the reply nor its timing reveals whether one exists.
     """
-    # One transaction, so that a refusal by the second limit does not count against the first.
-    with transaction.atomic():
-        MAILS_PER_NETWORK.consume(network_address)
-        MAILS_PER_EMAIL.consume(email)
-        link = EmailLink.objects.create(email=email, purpose=purpose, language=str(get_language()))
+    consume_mail_limits(email=email, network_address=network_address)
+    link = EmailLink.objects.create(email=email, purpose=purpose, language=str(get_language()))
     try:
         send_email_link.apply_async((link.id,), retry=False)
     except BrokerError:

@@ -82,6 +82,11 @@ class User(AbstractBaseUser, PermissionsMixin):
         return self.suspended_at is not None
 
     @property
+    def has_unproven_email(self) -> bool:
+        """True after a sign-up in the app, until the first sign-in by link."""
+        return self.terms_accepted_at is not None and self.email_verified_at is None
+
+    @property
     def accepts_email_links(self) -> bool:
         """Access to a mailbox must not grant access to an editor's or a deactivated account."""
         return self.is_active and not self.is_staff and not self.is_superuser

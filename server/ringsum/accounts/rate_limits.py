@@ -1,8 +1,8 @@
 """Sliding-window rate limits, counted in PostgreSQL so that they are exact across processes."""
 
 import ipaddress
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Iterator, Mapping
+from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import cast
@@ -15,7 +15,7 @@ from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from ringsum.accounts.errors import RateLimitError
-from ringsum.accounts.models import RateLimitHit
+from ringsum.accounts.models import RateLimitHit, UserManager
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
@@ -46,20 +46,51 @@ class RateLimit:
             return RateLimitHit.objects.create(key=key, expires_at=now + self.window)
 
 
+# Anyone can use up a limit on someone else's e-mail address. So the strict limit counts each
+# network separately, and no single network can reach the limit that all networks share.
 FAILED_LOGINS_PER_NETWORK = RateLimit("login.network", 30, timedelta(minutes=15))
-FAILED_LOGINS_PER_EMAIL = RateLimit("login.email", 10, timedelta(minutes=15))
-SIGN_UPS_PER_NETWORK = RateLimit("sign-up.network", 20, timedelta(hours=1))
+FAILED_LOGINS_PER_EMAIL_AND_NETWORK = RateLimit("login.email.network", 10, timedelta(minutes=15))
+FAILED_LOGINS_PER_EMAIL = RateLimit("login.email", 100, timedelta(minutes=15))
 MAILS_PER_NETWORK = RateLimit("mail.network", 20, timedelta(hours=1))
-MAILS_PER_EMAIL = RateLimit("mail.email", 5, timedelta(hours=1))
+MAILS_PER_EMAIL_AND_NETWORK = RateLimit("mail.email.network", 5, timedelta(hours=1))
+MAILS_PER_EMAIL = RateLimit("mail.email", 20, timedelta(hours=1))
+FAILED_PASSWORD_CHECKS_PER_MEMBER = RateLimit("password.member", 10, timedelta(minutes=15))
+SIGN_UPS_PER_NETWORK = RateLimit("sign-up.network", 20, timedelta(hours=1))
+
+
+@transaction.atomic
+def consume_all(subjects: Mapping[RateLimit, object]) -> list[RateLimitHit]:
+    """Count one hit in every limit of `subjects`, or in none if one of them is full."""
+    return [rate_limit.consume(subject) for rate_limit, subject in subjects.items()]
 
 
 @contextmanager
-def limit_failed_logins(*, email: str, network_address: str) -> Iterator[None]:
-    """Count a password check before it runs, and refund it unless the block raises."""
-    network_hit = FAILED_LOGINS_PER_NETWORK.consume(network_address)
-    email_hit = FAILED_LOGINS_PER_EMAIL.consume(email.lower())
+def limit_failures(subjects: Mapping[RateLimit, object]) -> Iterator[None]:
+    """Count an attempt before the block runs, and refund it unless the block raises."""
+    hits = consume_all(subjects)
     yield
-    RateLimitHit.objects.filter(pk__in=[network_hit.pk, email_hit.pk]).delete()
+    RateLimitHit.objects.filter(pk__in=[hit.pk for hit in hits]).delete()
+
+
+def limit_failed_logins(*, email: str, network_address: str) -> AbstractContextManager[None]:
+    email = UserManager.normalize_email(email)
+    return limit_failures(
+        {
+            FAILED_LOGINS_PER_NETWORK: network_address,
+            FAILED_LOGINS_PER_EMAIL_AND_NETWORK: (email, network_address),
+            FAILED_LOGINS_PER_EMAIL: email,
+        }
+    )
+
+
+def consume_mail_limits(*, email: str, network_address: str) -> None:
+    consume_all(
+        {
+            MAILS_PER_NETWORK: network_address,
+            MAILS_PER_EMAIL_AND_NETWORK: (email, network_address),
+            MAILS_PER_EMAIL: email,
+        }
+    )
 
 
 def get_network_address(request: HttpRequest) -> str:

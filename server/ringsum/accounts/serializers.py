@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from django.utils.translation import gettext as _
@@ -7,6 +8,12 @@ from ringsum.accounts.authentication import encode_session_token
 from ringsum.accounts.models import MemberSession, UserManager
 from ringsum.core.models import City
 from ringsum.core.serializers import ApiSerializer
+
+# Control characters other than NUL (which has its own error), zero-width spaces and bidirectional
+# controls. The joiners U+200C and U+200D stay, since emoji and some scripts need them.
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    r"[\x01-\x08\x0e-\x1b\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+)
 
 
 class EmailAddressField(serializers.EmailField):
@@ -23,13 +30,14 @@ class PasswordField(serializers.CharField):
 
 
 class DisplayNameField(serializers.CharField):
-    """Collapses line breaks and repeated spaces."""
+    """Drops invisible characters, and collapses line breaks and repeated spaces."""
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_length=2, max_length=40, **kwargs)
 
     def to_internal_value(self, data: str) -> str:
-        return " ".join(super().to_internal_value(data).split())
+        display_name = INVISIBLE_CHARACTER_PATTERN.sub("", super().to_internal_value(data))
+        return " ".join(display_name.split())
 
 
 class CityField(serializers.PrimaryKeyRelatedField[City]):

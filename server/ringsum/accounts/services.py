@@ -10,7 +10,12 @@ from django.utils.translation import gettext as _
 
 from ringsum.accounts.errors import SessionExpiredError
 from ringsum.accounts.models import EmailLink, MemberSession, User
-from ringsum.accounts.rate_limits import SIGN_UPS_PER_NETWORK, limit_failed_logins
+from ringsum.accounts.rate_limits import (
+    FAILED_PASSWORD_CHECKS_PER_MEMBER,
+    SIGN_UPS_PER_NETWORK,
+    limit_failed_logins,
+    limit_failures,
+)
 from ringsum.core.errors import ApiError
 
 
@@ -39,11 +44,11 @@ def log_in(*, email: str, password: str, network_address: str) -> MemberSession:
 
 
 def change_password(
-    session: MemberSession, *, new_password: str, current_password: str | None, network_address: str
+    session: MemberSession, *, new_password: str, current_password: str | None
 ) -> MemberSession:
     """Set the password, revoke every session of the user, and return a new session."""
     if session.requires_current_password:
-        _verify_current_password(session.user, current_password, network_address)
+        _verify_current_password(session.user, current_password)
     _validate_password(new_password, session.user, field_name="new_password")
     with transaction.atomic():
         user = lock_user(session.user)
@@ -87,11 +92,11 @@ def ensure_not_suspended(user: User) -> None:
         raise ApiError(_("Your account is suspended."), code="account_suspended", status_code=403)
 
 
-def _verify_current_password(user: User, password: str | None, network_address: str) -> None:
+def _verify_current_password(user: User, password: str | None) -> None:
     if not password:
         error = ValidationError(_("Enter your current password."), code="required")
         raise ValidationError({"current_password": error})
-    with limit_failed_logins(email=user.email, network_address=network_address):
+    with limit_failures({FAILED_PASSWORD_CHECKS_PER_MEMBER: user.id}):
         if not user.check_password(password):
             error = ValidationError(_("The password is wrong."), code="wrong_password")
             raise ValidationError({"current_password": error})

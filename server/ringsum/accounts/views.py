@@ -113,9 +113,7 @@ class PasswordView(MemberView):
     def put(self, request: Request) -> Response:
         """Set the password. Every token is revoked, and the reply carries a new one."""
         session = services.change_password(
-            self.session,
-            **parse_body(request, PasswordChangeSerializer),
-            network_address=get_network_address(request),
+            self.session, **parse_body(request, PasswordChangeSerializer)
         )
         return Response(SessionSerializer(session).data)
 

@@ -36,6 +36,23 @@ def test_superuser_adds_editor(admin_client):
     assert User.objects.get(email="resi@example.org").is_staff is True
 
 
+@pytest.mark.parametrize(
+    ("email_verified_at", "expected_is_staff"),
+    [(None, False), (datetime(2027, 1, 2, tzinfo=UTC), True)],
+)
+def test_member_becomes_editor_only_with_proven_address(
+    admin_client, email_verified_at, expected_is_staff
+):
+    user = UserFactory(
+        terms_accepted_at=datetime(2027, 1, 1, tzinfo=UTC), email_verified_at=email_verified_at
+    )
+
+    admin_client.post(f"{USERS_URL}{user.id}/change/", {"display_name": "Resi", "is_staff": "on"})
+
+    user.refresh_from_db()
+    assert user.is_staff is expected_is_staff
+
+
 def test_editor_cannot_grant_access_rights(editor_client):
     user = UserFactory()
     fields = {"display_name": "Resi", "is_staff": "on", "is_superuser": "on"}

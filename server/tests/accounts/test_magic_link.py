@@ -125,10 +125,7 @@ def test_first_proof_of_address_stops_password_change_in_progress():
 
     with pytest.raises(SessionExpiredError):
         change_password(
-            authenticated_session,
-            new_password="obazda-und-radi",
-            current_password=PASSWORD,
-            network_address="127.0.0.1",
+            authenticated_session, new_password="obazda-und-radi", current_password=PASSWORD
         )
 
 

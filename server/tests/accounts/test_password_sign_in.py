@@ -49,6 +49,7 @@ def test_sign_up_stores_argon2_hash():
         ({"password": "x" * 257}, {"password": "max_length"}),
         ({"email": "resi"}, {"email": "invalid"}),
         ({"displayName": " R "}, {"displayName": "min_length"}),
+        ({"displayName": "\u200b\u200b"}, {"displayName": "min_length"}),
         ({"displayName": "R" * 41}, {"displayName": "max_length"}),
         ({"displayName": "Re\0si"}, {"displayName": "null_characters_not_allowed"}),
         ({"acceptsTerms": False}, {"acceptsTerms": "terms_required"}),
@@ -71,6 +72,10 @@ def test_concurrent_sign_ups_create_one_account():
 
 def test_sign_up_collapses_whitespace_in_display_name():
     assert sign_up(displayName="Resi\n  Huber").json()["profile"]["displayName"] == "Resi Huber"
+
+
+def test_sign_up_drops_text_direction_override_from_display_name():
+    assert sign_up(displayName="\u202eResi").json()["profile"]["displayName"] == "Resi"
 
 
 def test_log_in_ignores_case_and_spaces_in_address():

@@ -11,7 +11,7 @@ from tests.factories.accounts import UserFactory
 @pytest.mark.parametrize(
     ("age", "expected_counts"),
     [
-        (timedelta(minutes=10), (2, 1, 1)),
+        (timedelta(minutes=10), (3, 1, 1)),
         (timedelta(hours=3), (0, 0, 1)),
         (timedelta(days=91), (0, 0, 0)),
     ],
