@@ -4,7 +4,6 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from django.utils.translation import gettext as _
 from drf_spectacular.utils import OpenApiParameter, extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.parsers import MultiPartParser
@@ -27,7 +26,7 @@ from ringsum.feed.serializers import (
     PostQuerySerializer,
     PostSerializer,
 )
-from ringsum.media.encoding import MAX_FILE_BYTES, MAX_FILE_MEGABYTES
+from ringsum.media.encoding import validate_file_size
 from ringsum.media.serializers import PhotoSerializer
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
@@ -121,10 +120,5 @@ class OwnPostListView(MemberView, ListAPIView[Post]):
 def _check_content_length(request: Request) -> None:
     """Refuse an oversized upload before its body is read."""
     content_length = request.headers.get("Content-Length", "")
-    if content_length.isdecimal() and (
-        int(content_length) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-    ):
-        raise ValidationError(
-            _("The image is larger than %(limit)d MB.") % {"limit": MAX_FILE_MEGABYTES},
-            code="file_too_large",
-        )
+    if content_length.isdecimal():
+        validate_file_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)

@@ -8,7 +8,7 @@ from typing import IO
 
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
@@ -35,11 +35,7 @@ def encode_image(source: IO[bytes], *, formats: Sequence[str] = PHOTO_FORMATS) -
     Raises ValidationError with the code file_too_large, too_many_pixels or invalid_image.
     """
     content = source.read(MAX_FILE_BYTES + 1)
-    if len(content) > MAX_FILE_BYTES:
-        raise ValidationError(
-            _("The image is larger than %(limit)d MB.") % {"limit": MAX_FILE_MEGABYTES},
-            code="file_too_large",
-        )
+    validate_file_size(len(content))
     try:
         full = _decode_image(content, formats)
     except Image.DecompressionBombError:
@@ -57,19 +53,37 @@ def encode_image(source: IO[bytes], *, formats: Sequence[str] = PHOTO_FORMATS) -
     return EncodedImage(_encode_jpeg(full), _encode_jpeg(thumbnail), full.width, full.height)
 
 
+def validate_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
+        raise ValidationError(
+            _("The image is larger than %(limit)d MB.") % {"limit": MAX_FILE_MEGABYTES},
+            code="file_too_large",
+        )
+
+
 def _decode_image(content: bytes, formats: Sequence[str]) -> Image.Image:
     with Image.open(BytesIO(content), formats=list(formats)) as original:
         if original.width * original.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size {original.size} exceeds MAX_MEGAPIXELS")
         # Lets the JPEG decoder downscale, which bounds memory for large photos.
         original.draft(None, FULL_SIZE)
-        ImageOps.exif_transpose(original, in_place=True)
+        orientation = _read_orientation(original)
         picture = _convert_to_rgba(original)
     picture.thumbnail(FULL_SIZE)
     # A new canvas has no metadata, and turns transparent pixels white.
     canvas = Image.new("RGB", picture.size, "white")
     canvas.paste(picture, mask=picture)
+    # Transposing `original` would rewrite all its EXIF tags, which raises on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     return canvas
+
+
+def _read_orientation(picture: Image.Image) -> object:
+    try:
+        return picture.getexif().get(ExifTags.Base.Orientation)
+    except IndexError:  # Pillow raises it if the tag's value lies outside the EXIF block.
+        return None
 
 
 def _convert_to_rgba(picture: Image.Image) -> Image.Image:

@@ -145,7 +145,7 @@ def test_eleventh_post_within_24_hours_is_refused_with_next_time(author, time_ma
 
     assert get_error(response) == (429, "post_limit")
     assert response.json()["retryAt"] == "2027-01-10T16:30:00+01:00"
-    assert "Jan. 10, 2027, 4:30 p.m." in response.json()["message"]
+    assert "10 January 2027, 16:30" in response.json()["message"]
 
 
 def test_post_older_than_24_hours_does_not_count(author):

@@ -23,6 +23,7 @@ from tests.responses import get_field_error_codes
 
 pytestmark = pytest.mark.django_db
 
+MAKE_TAG = 0x010F
 ORIENTATION_TAG = 0x0112
 GPS_TAG = 0x8825
 
@@ -51,6 +52,30 @@ def test_upload_is_rotated_upright_and_loses_metadata():
     image = download_image(upload(build_image_file((80, 60), exif=exif)).json()["url"])
 
     assert (image.size, dict(image.getexif())) == ((60, 80), {})
+
+
+def test_upload_with_malformed_exif_tag_is_rotated_upright():
+    exif = PIL.Image.Exif()
+    exif[ORIENTATION_TAG] = 6
+    exif[MAKE_TAG] = "Camera"
+    # Renumbers the text tag Make to XResolution, which must be a rational number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    photo = upload(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
+
+    assert (photo["width"], photo["height"]) == (60, 80)
+
+
+@pytest.mark.filterwarnings("ignore:.*tag 274:UserWarning:PIL.TiffImagePlugin")
+def test_upload_with_unreadable_orientation_is_not_rotated():
+    exif = PIL.Image.Exif()
+    exif[ORIENTATION_TAG] = 6
+    # Changes the tag's type from SHORT to RATIONAL, whose value would lie outside the block.
+    malformed_exif = exif.tobytes().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
+
+    photo = upload(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
+
+    assert (photo["width"], photo["height"]) == (80, 60)
 
 
 @pytest.mark.parametrize(
