@@ -19,6 +19,7 @@ def seed_posts(images: ImageRegistry, members: Sequence[User]) -> None:
                 "city_id": record["city"],
                 "text": record["text"],
                 "status": PostStatus.VISIBLE,
+                "review_reason": "",
                 "created_at": timezone.now() - timedelta(hours=record["hours_ago"]),
             },
         )

@@ -1,13 +1,27 @@
 from datetime import timedelta
+from uuid import UUID
 
 from celery import shared_task
 from django.db import transaction
 from django.utils import timezone
 
+from ringsum.accounts.models import User
 from ringsum.feed.models import Post, PostPhoto, PostStatus
 from ringsum.feed.services import POST_LIMIT_WINDOW
+from ringsum.media.services import rename_image_files
 
 UNATTACHED_PHOTO_RETENTION = timedelta(hours=24)
+
+
+@shared_task
+@transaction.atomic
+def revoke_photo_urls(post_id: UUID) -> None:
+    """Give the post's photos new URLs. Files are served to anyone who knows their URL."""
+    # Every deletion of a photo holds one of these two locks, so it sees the current file names.
+    User.objects.filter(posts=post_id).select_for_update(of=["self"], no_key=True).first()
+    if post := Post.objects.select_for_update(no_key=True).filter(id=post_id).first():
+        for image in post.images:
+            rename_image_files(image)
 
 
 @shared_task

@@ -1,12 +1,17 @@
+import logging
 from collections.abc import Sequence
 from typing import IO
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
+from django.db import transaction
 
 from ringsum.media.encoding import PHOTO_FORMATS, EncodedImage, encode_image
 from ringsum.media.models import Image
+from ringsum.media.tasks import delete_image_files
+
+logger = logging.getLogger(__name__)
 
 
 def create_image(
@@ -19,11 +24,10 @@ def create_image(
 def store_image(encoded: EncodedImage, *, image_id: UUID | None = None) -> Image:
     """Write the files and the row. An existing `image_id` is overwritten."""
     image_id = image_id or uuid4()
-    image, _ = Image.objects.update_or_create(
+    image, _is_created = Image.objects.update_or_create(
         id=image_id,
         defaults={
-            "file": _write_file(f"images/{image_id}.jpg", encoded.full_jpeg),
-            "thumbnail": _write_file(f"images/{image_id}-small.jpg", encoded.thumbnail_jpeg),
+            **_write_files(image_id, encoded.full_jpeg, encoded.thumbnail_jpeg),
             "width": encoded.width,
             "height": encoded.height,
         },
@@ -31,5 +35,33 @@ def store_image(encoded: EncodedImage, *, image_id: UUID | None = None) -> Image
     return image
 
 
-def _write_file(name: str, content: bytes) -> str:
-    return default_storage.save(name, ContentFile(content))
+@transaction.atomic
+def rename_image_files(image: Image) -> None:
+    """Move the files of `image` to new random names, which invalidates its known URLs."""
+    with image.file.open() as file, image.thumbnail.open() as thumbnail:
+        names = _write_files(uuid4(), file.read(), thumbnail.read())
+    Image.objects.filter(id=image.id).update(**names)
+    delete_files_on_commit(image)
+
+
+def delete_files_on_commit(image: Image) -> None:
+    """Delete the files that `image` names. After a storage error, a Celery task retries."""
+    image_id = str(image.id)
+    file_names = [str(image.file), str(image.thumbnail)]
+
+    def delete_or_enqueue() -> None:
+        try:
+            delete_image_files(image_id, file_names)
+        except Exception:
+            logger.exception("Cannot delete the files of Image %s; enqueuing a retry", image_id)
+            delete_image_files.delay(image_id, file_names)
+
+    transaction.on_commit(delete_or_enqueue, robust=True)
+
+
+def _write_files(stem: UUID, full_jpeg: bytes, thumbnail_jpeg: bytes) -> dict[str, str]:
+    """Return the stored names by field of Image."""
+    return {
+        "file": default_storage.save(f"images/{stem}.jpg", ContentFile(full_jpeg)),
+        "thumbnail": default_storage.save(f"images/{stem}-small.jpg", ContentFile(thumbnail_jpeg)),
+    }

@@ -13,8 +13,8 @@ UNUSED_IMAGE_RETENTION = timedelta(days=1)
 # Storage backends share no exception class. The retries span about a day.
 @shared_task(autoretry_for=(Exception,), max_retries=100, retry_backoff=5, retry_backoff_max=1800)
 def delete_image_files(image_id: str, file_names: list[str]) -> None:
-    """Delete the files of a deleted image, unless `image_id` has been stored again."""
-    if not Image.objects.filter(id=image_id).exists():
+    """Delete `file_names`, unless `image_id` has been stored under these names again."""
+    if not Image.objects.filter(id=image_id, file__in=file_names).exists():
         for name in file_names:
             default_storage.delete(name)
 

@@ -9,8 +9,9 @@ from django.utils import timezone
 
 from ringsum.accounts.models import User
 from ringsum.feed.models import Post, PostStatus
-from ringsum.feed.selectors import select_posts, select_public_posts
+from ringsum.feed.selectors import select_posts
 from ringsum.feed.services import announce_removed_posts
+from ringsum.moderation.hiding import withdraw_hidden_posts
 from ringsum.moderation.models import CaseStatus, ReportCase
 
 
@@ -49,9 +50,10 @@ def close_cases(cases: QuerySet[ReportCase], *, status: CaseStatus, editor: User
 @transaction.atomic
 def suspend_member(user: User) -> None:
     """Hide the member's posts, and refuse their posts, uploads and reports until it is lifted."""
-    post_ids = list(select_public_posts().filter(author=user).values_list("id", flat=True))
-    User.objects.filter(id=user.id, suspended_at=None).update(suspended_at=timezone.now())
-    announce_removed_posts(post_ids)
+    # The update waits for the author's lock, so the query below includes a post in progress.
+    if User.objects.filter(id=user.id, suspended_at=None).update(suspended_at=timezone.now()):
+        visible_posts = user.posts.filter(status=PostStatus.VISIBLE)
+        withdraw_hidden_posts(list(visible_posts.values_list("id", flat=True)))
 
 
 def lift_suspension(user: User) -> None:

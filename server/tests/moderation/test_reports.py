@@ -7,7 +7,7 @@ from rest_framework.test import APIClient
 
 from ringsum.feed.models import Post
 from ringsum.moderation.models import CrashReport, Report, ReportCase
-from ringsum.moderation.reporting import REPORTS_PER_MEMBER
+from ringsum.moderation.reporting import MEMBER_REPORTS_PER_NETWORK, REPORTS_PER_MEMBER
 from ringsum.moderation.selectors import count_open_reports
 from ringsum.moderation.tasks import purge_expired_records
 from tests.factories.accounts import UserFactory
@@ -139,6 +139,13 @@ def test_member_gets_thirty_reports_a_day():
         REPORTS_PER_MEMBER.consume(member.id)
 
     assert [report_as_member(PostFactory(), member).status_code for _ in range(2)] == [204, 429]
+
+
+def test_members_of_one_network_share_thirty_reports_a_day():
+    for _ in range(29):
+        MEMBER_REPORTS_PER_NETWORK.consume("127.0.0.1")
+
+    assert [report_as_member(PostFactory()).status_code for _ in range(2)] == [204, 429]
 
 
 def test_crash_report_is_stored():

@@ -16,7 +16,7 @@
       {% endcomponent %}
     </div>
     <p class="mt-4 text-subtle">
-      {% translate "Reports can’t hide a kept text again. A removal deletes the photos permanently. A suspension hides all posts of the author until you lift it under Users." %}
+      {% translate "Reports can’t hide a kept text again. A removal deletes the photos permanently. A suspension hides all posts of the author until a superuser lifts it under Accounts." %}
     </p>
   {% else %}
     {% component "unfold/components/button.html" with submit=1 %}{% translate "Mark as done" %}{% endcomponent %}
