@@ -1,5 +1,7 @@
+from decimal import Decimal
 from typing import Any
 
+from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
@@ -65,12 +67,24 @@ def _build_energy_fact(listing: HousingListing) -> Fact:
     if listing.energy_class:
         details.append(_("Class %(name)s") % {"name": listing.energy_class})
     if listing.final_energy is not None:
-        details.append(f"{format_number(listing.final_energy)} kWh/(m²·a)")
+        details.append(
+            _("final energy %(value)s") % {"value": _format_energy(listing.final_energy)}
+        )
+    if listing.primary_energy is not None:
+        details.append(
+            _("primary energy %(value)s") % {"value": _format_energy(listing.primary_energy)}
+        )
     if listing.heating_source:
         details.append(listing.heating_source)
     if listing.construction_year:
         details.append(_("built in %(year)d") % {"year": listing.construction_year})
+    if listing.energy_issued_on:
+        details.append(_("issued on %(day)s") % {"day": date_format(listing.energy_issued_on)})
     return Fact(_("Energy"), listing.get_energy_certificate_type_display(), " · ".join(details))
+
+
+def _format_energy(value: Decimal) -> str:
+    return f"{format_number(value)} kWh/(m²·a)"
 
 
 def _build_schema(listing: HousingListing) -> dict[str, Any]:

@@ -87,11 +87,7 @@ def show_legal_page(request: HttpRequest, slug: str) -> HttpResponse:
 
 @require_safe
 def show_not_found(request: HttpRequest) -> HttpResponse:
-    context = {
-        "heading": _("We can’t find this page"),
-        "explanation": _("Check that the link is complete, or look around in the app."),
-    }
-    return _render_page(request, "share/unavailable.html", context, HTTPStatus.NOT_FOUND)
+    return _render_page(request, "404.html", {}, HTTPStatus.NOT_FOUND)
 
 
 def _render_withdrawn(request: HttpRequest, heading: str) -> HttpResponse:

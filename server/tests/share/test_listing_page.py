@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -35,12 +36,18 @@ def test_listing_page_shows_term(fetch_document, min_months, max_months, expecte
 
 def test_listing_page_shows_energy_data(fetch_document):
     listing = HousingListingFactory(
-        energy_certificate_type="demand", energy_class="C", final_energy=92, construction_year=1998
+        energy_certificate_type="demand",
+        energy_class="C",
+        final_energy=92,
+        primary_energy=110,
+        construction_year=1998,
+        energy_issued_on=date(2024, 5, 14),
     )
 
-    assert get_facts(fetch_document(f"/share/housing/{listing.id}"))["Energy"] == [
-        "Demand certificate",
-        "Class C · 92 kWh/(m²·a) · built in 1998",
+    assert get_facts(fetch_document(f"/share/housing/{listing.id}", language="de"))["Energie"] == [
+        "Bedarfsausweis",
+        "Klasse C · Endenergie 92 kWh/(m²·a) · Primärenergie 110 kWh/(m²·a) · Baujahr 1998"
+        " · ausgestellt am 14. Mai 2024",
     ]
 
 

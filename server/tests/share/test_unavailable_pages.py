@@ -12,6 +12,13 @@ def test_unknown_or_truncated_link_gets_not_found_page(fetch_document, path):
     assert fetch_document(path, expected_status=404).h1.text == "We can’t find this page"
 
 
+def test_browser_gets_not_found_page_for_any_unknown_path(client, db):
+    response = client.get("/", headers={"Accept": "text/html", "Accept-Language": "de"})
+
+    assert response.status_code == 404
+    assert "In Ringsum öffnen" in response.text
+
+
 @pytest.mark.parametrize(
     ("factory", "path"),
     [
