@@ -101,6 +101,13 @@ def test_line_folded_inside_an_umlaut_is_read():
     assert parse_file("calendar", content).records[0].title == "Bühne"
 
 
+@pytest.mark.parametrize("line_break", [b"\r\n", b"\n", b"\r"])
+def test_space_before_a_fold_is_kept(line_break):
+    content = build_calendar(build_vevent(summary="Offene \r\n Bühne")).replace(b"\r\n", line_break)
+
+    assert parse_file("calendar", content).records[0].title == "Offene Bühne"
+
+
 def test_image_property_gives_the_image():
     [record] = parse_vevents(build_vevent("IMAGE;VALUE=URI:https://example.org/a.jpg")).records
 

@@ -3,7 +3,6 @@ from decimal import Decimal
 from typing import Any
 
 from django.contrib import messages
-from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.db.models import Model
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -58,6 +57,7 @@ def build_comparison(entry: ImportEntry) -> dict[str, Any]:
     if isinstance(incoming, Event) and isinstance(existing, Event):
         incoming.venue = existing.venue
     options: Any = model._meta
+    url_name = f"admin:{options.app_label}_{options.model_name}_change"
     rows = [
         (
             options.get_field(name).verbose_name,
@@ -67,7 +67,7 @@ def build_comparison(entry: ImportEntry) -> dict[str, Any]:
     ]
     return {
         "entry": entry,
-        "existing_url": existing and reverse(admin_urlname(options, "change"), args=[existing.pk]),
+        "existing_url": existing and reverse(url_name, args=[existing.pk]),
         "date_count": list_series_duplicates(entry).count(),
         "rows": [row for row in rows if row[1] or row[2]],
     }
@@ -78,6 +78,8 @@ def format_value(content: Any, name: str) -> str:
         return ""
     if name == "price_min" and content.is_free:
         return str(_("free of charge"))
+    if name == "available_from" and content.available_from is None:
+        return str(_("immediately"))
     get_display = getattr(content, f"get_{name}_display", None)
     value = get_display() if get_display else getattr(content, name)
     if isinstance(value, datetime):

@@ -71,7 +71,9 @@ def parse_calendar(content: bytes, *, first_day: date, end_day: date) -> ParseRe
 def load_calendars(content: bytes) -> list[Calendar]:
     # Lines are folded after 75 octets, which can split a multi-byte character.
     text = decode_text(re.sub(rb"\r?\n[ \t]", b"", content))
-    lines = [line.rstrip() for line in re.split(r"\r\n|\r|\n", re.sub(r"\r?\n[ \t]", "", text))]
+    lines = [
+        line.rstrip() for line in re.split(r"\r\n|\r|\n", re.sub(r"(\r\n|\r|\n)[ \t]", "", text))
+    ]
     markers = [line.upper() for line in lines]
     if "BEGIN:VCALENDAR" not in markers:
         raise ImportRefusedError(
