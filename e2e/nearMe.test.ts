@@ -15,7 +15,7 @@ async function recordNearMe(testContext, geolocation) {
   });
   await openApp(page, '/radar');
   await page.getByRole('tab', { name: 'Wochenende' }).click();
-  await page.getByRole('switch', { name: 'In meiner Nähe' }).click();
+  await page.getByRole('switch', { name: 'In der Nähe' }).click();
   const rows = page.getByTestId('radar-list').getByRole('button', { name: /\d\sk?m · / });
   const nearestLabel = await rows.first().getAttribute('aria-label');
 

@@ -105,6 +105,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   dayControl: {
+    borderWidth: 1,
+    borderColor: colors.border,
     marginHorizontal: spacing.lg,
     backgroundColor: colors.card,
     boxShadow: floatingShadow,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { EmptyStateAction } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
@@ -31,18 +32,18 @@ export function StatusMessage(props: StatusMessageProps): ReactElement {
             {props.message}
           </Text>
         </View>
-      </View>
-      <View style={styles.buttons}>
         {props.onClose && (
-          <Button
-            variant="secondary"
-            label={t('common.close')}
-            onPress={props.onClose}
-            style={styles.button}
-          />
+          <View style={styles.close}>
+            <IconButton
+              icon="close"
+              variant="plain"
+              accessibilityLabel={t('common.close')}
+              onPress={props.onClose}
+            />
+          </View>
         )}
-        <Button {...props.action} style={styles.button} />
       </View>
+      <Button {...props.action} />
     </View>
   );
 }
@@ -51,6 +52,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  close: { margin: -spacing.md },
 });

@@ -12,8 +12,14 @@ async function selectMunich(page: Page): Promise<void> {
   await page.getByRole('radiogroup').waitFor({ state: 'detached' });
 }
 
-function turnOnNearMe(page: Page): Promise<void> {
-  return page.getByRole('switch').click();
+/** A trial click resolves once the sheet's close button is on screen and at rest. */
+function waitForSheet(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^(Schließen|Close)$/ }).click({ trial: true });
+}
+
+async function turnOnNearMe(page: Page): Promise<void> {
+  await page.getByRole('switch').click();
+  await waitForSheet(page);
 }
 
 /** Pins can lie beneath the controls, so the event goes to the element and not to its position. */
@@ -26,6 +32,7 @@ async function openSharedVenue(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /Wochenende|Weekend/ }).click();
   await selectMunich(page);
   while (!(await page.getByTestId('radar-list').isVisible())) await pressPin(page, CLUSTER_LABEL);
+  await waitForSheet(page);
 }
 
 function createNearMeScenario(
@@ -45,6 +52,7 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await selectMunich(page);
       await pressPin(page, / · /);
+      await waitForSheet(page);
     },
   },
   { name: 'shared-venue', route: '/radar', steps: openSharedVenue },
@@ -60,6 +68,16 @@ export const scenarios: Scenario[] = [
     name: 'near-me-denied',
     route: '/radar',
     contextOptions: { permissions: [] },
+    steps: turnOnNearMe,
+  },
+  {
+    name: 'near-me-disabled',
+    route: '/radar',
+    async setUp(page) {
+      await page.addInitScript(() =>
+        localStorage.setItem('settings:v1', JSON.stringify({ locationEnabled: false })),
+      );
+    },
     steps: turnOnNearMe,
   },
 ];

@@ -60,7 +60,14 @@ export const scenarios: Scenario[] = [
       await submitQuery(page, 'jazz');
     },
   },
-  { name: 'dates', route: '/search', steps: (page) => pressButton(page, /^(Zeitraum|Dates)$/) },
+  {
+    name: 'dates',
+    route: '/search',
+    async steps(page) {
+      await pressButton(page, /^(Zeitraum|Dates)$/);
+      await page.getByRole('radio').last().click({ trial: true });
+    },
+  },
   {
     name: 'dates-custom',
     route: '/search',

@@ -1,13 +1,13 @@
 export const radar = {
   title: 'Radar',
-  nearMe: 'In meiner Nähe',
+  nearMe: 'In der Nähe',
   details: 'Details',
   loading: 'Termine werden geladen',
   eventCount: { one: '1 Termin', other: '%{count} Termine' },
   showList: { one: '1 Termin als Liste', other: '%{count} Termine als Liste' },
   sharedLocation: 'An diesem Ort',
   missingTiles: 'Die Karte lädt nicht. Die Termine siehst du trotzdem.',
-  openSettings: 'Einstellungen',
+  openSettings: 'Einstellungen öffnen',
   nearby: {
     title: 'In deiner Nähe',
     count: { one: '1 Termin bis %{radius}', other: '%{count} Termine bis %{radius}' },

@@ -10,11 +10,9 @@ import { TOWNS } from './geography';
 import { drawTileSvg } from './tileSvg';
 
 const MAX_LABEL_ZOOM = 10;
-/** Below this zoom, the labels of towns this small would collide with a neighbour's pin. */
-const MIN_SMALL_TOWN_ZOOM = 8;
-const SMALL_TOWN_RADIUS_KM = 4;
+const MAX_OVERVIEW_ZOOM = 7;
 const LABEL_WIDTH = 120;
-const LABEL_OFFSET = 27;
+const LABEL_OFFSET = { x: 0, y: 27 };
 
 const Tile = memo(function Tile(tile: Camera): ReactElement {
   const svg = drawTileSvg(tile, useTheme().isDark);
@@ -33,10 +31,7 @@ export function Backdrop({ camera, size }: { camera: Camera; size: Size }): Reac
   const tileSize = getWorldSize(camera.zoom) / tileCount;
   const columns = getTileIndexes(camera.x * tileCount, size.width / tileSize);
   const rows = getTileIndexes(camera.y * tileCount, size.height / tileSize);
-  const labelledTowns = TOWNS.filter(
-    ({ radiusKm }) =>
-      zoom <= MAX_LABEL_ZOOM && (zoom >= MIN_SMALL_TOWN_ZOOM || radiusKm > SMALL_TOWN_RADIUS_KM),
-  );
+  const labelledTowns = zoom <= MAX_LABEL_ZOOM ? TOWNS : [];
 
   return (
     <View aria-hidden style={styles.backdrop}>
@@ -57,8 +52,10 @@ export function Backdrop({ camera, size }: { camera: Camera; size: Size }): Reac
         )),
       )}
       {labelledTowns.map((town) => {
+        const shift = zoom > MAX_OVERVIEW_ZOOM ? LABEL_OFFSET : town.overviewLabelOffset;
+        if (!shift) return null;
         const { x, y } = toScreen(town, camera);
-        const offset = { left: x - LABEL_WIDTH / 2, top: y + LABEL_OFFSET };
+        const offset = { left: x + shift.x - LABEL_WIDTH / 2, top: y + shift.y };
         return (
           <Text
             key={town.name}

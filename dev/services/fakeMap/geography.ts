@@ -1,5 +1,7 @@
 import type { Coordinates } from '@/utils/distance';
 
+import type { Point } from './camera';
+
 // A rough sketch of Bavaria, not survey data. Paths are "lat,lon" pairs.
 
 function parsePath(path: string): Coordinates[] {
@@ -78,15 +80,35 @@ export const LAKES: Area[] = [
 export interface Town extends Coordinates {
   name: string;
   radiusKm: number;
+  /** Keeps the label clear of the pins when all of Bavaria shows. Without it, none shows there. */
+  overviewLabelOffset?: Point;
 }
 
 export const TOWNS: Town[] = [
-  { name: 'München', lat: 48.137, lon: 11.575, radiusKm: 11 },
-  { name: 'Nürnberg', lat: 49.452, lon: 11.077, radiusKm: 6 },
-  { name: 'Augsburg', lat: 48.369, lon: 10.898, radiusKm: 6 },
-  { name: 'Regensburg', lat: 49.017, lon: 12.097, radiusKm: 5 },
+  { name: 'München', lat: 48.137, lon: 11.575, radiusKm: 11, overviewLabelOffset: { x: 0, y: 27 } },
+  {
+    name: 'Nürnberg',
+    lat: 49.452,
+    lon: 11.077,
+    radiusKm: 6,
+    overviewLabelOffset: { x: -30, y: 27 },
+  },
+  {
+    name: 'Augsburg',
+    lat: 48.369,
+    lon: 10.898,
+    radiusKm: 6,
+    overviewLabelOffset: { x: -52, y: 14 },
+  },
+  {
+    name: 'Regensburg',
+    lat: 49.017,
+    lon: 12.097,
+    radiusKm: 5,
+    overviewLabelOffset: { x: 18, y: -38 },
+  },
   { name: 'Ingolstadt', lat: 48.764, lon: 11.425, radiusKm: 5 },
-  { name: 'Würzburg', lat: 49.793, lon: 9.934, radiusKm: 5 },
+  { name: 'Würzburg', lat: 49.793, lon: 9.934, radiusKm: 5, overviewLabelOffset: { x: 0, y: 27 } },
   { name: 'Erlangen', lat: 49.597, lon: 11.005, radiusKm: 4 },
   { name: 'Fürth', lat: 49.477, lon: 10.989, radiusKm: 3 },
   { name: 'Bamberg', lat: 49.893, lon: 10.89, radiusKm: 4 },

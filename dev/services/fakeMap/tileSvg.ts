@@ -24,13 +24,13 @@ const PALETTES = {
     road: '#FFFFFF',
   },
   dark: {
-    outside: '#0E101A',
-    land: '#171A27',
+    outside: '#0B0D15',
+    land: '#141723',
     border: '#3A425C',
-    town: '#1A1D2B',
+    town: '#11131D',
     park: '#1A2E2A',
     water: '#1D3557',
-    road: '#2C3146',
+    road: '#252A3D',
   },
 };
 
