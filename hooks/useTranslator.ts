@@ -1,4 +1,4 @@
-import { selectLanguage } from '@/store/slices/settings';
+import { selectLanguage } from '@/store/selectors/language';
 import { type Translator, translators } from '@/utils/translation';
 
 import { useAppSelector } from './useStore';

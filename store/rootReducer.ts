@@ -11,6 +11,7 @@ import { browseSlice } from './slices/browse';
 import { changeFeedSlice } from './slices/changeFeed';
 import { clockSlice } from './slices/clock';
 import { connectivitySlice } from './slices/connectivity';
+import { deviceLanguageSlice } from './slices/deviceLanguage';
 import { draftSlice } from './slices/draft';
 import { favouritesSlice } from './slices/favourites';
 import { housingFiltersSlice } from './slices/housingFilters';
@@ -27,6 +28,7 @@ export const rootReducer = combineSlices(
   changeFeedSlice,
   clockSlice,
   connectivitySlice,
+  deviceLanguageSlice,
   draftSlice,
   favouritesSlice,
   housingFiltersSlice,

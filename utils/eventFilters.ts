@@ -2,6 +2,8 @@ import { categoryIcons } from '@/constants/icons';
 import { LOW_COST_MAX_PRICE } from '@/constants/limits';
 import type { EventCategory, EventSummary } from '@/store/api/generated';
 
+import type { ScheduledEvent } from './eventSchedule';
+
 export const EVENT_CATEGORIES = Object.keys(categoryIcons) as EventCategory[];
 
 export type PriceFilter = 'free' | 'lowCost';
@@ -27,4 +29,8 @@ export function matchesFilters(event: EventSummary, filters: EventFilters): bool
     (filters.category === null || getKnownCategory(event) === filters.category) &&
     (filters.price === null || matchesPrice(event, filters.price))
   );
+}
+
+export function filterEvents(events: ScheduledEvent[], filters: EventFilters): ScheduledEvent[] {
+  return events.filter(({ event }) => matchesFilters(event, filters));
 }

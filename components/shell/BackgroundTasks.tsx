@@ -1,6 +1,7 @@
 import { useClock } from '@/hooks/useClock';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useDayLists } from '@/hooks/useDayLists';
+import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
 import { useFavouriteUpdates } from '@/hooks/useFavouriteUpdates';
 import { useMemberLifecycle } from '@/hooks/useMemberLifecycle';
 import { useSyncEffect } from '@/hooks/useSyncEffect';
@@ -11,6 +12,7 @@ export function BackgroundTasks(): null {
   useClock();
   useConnectivity();
   useDayLists();
+  useDeviceLanguage();
   useFavouriteUpdates();
   useMemberLifecycle();
   useSyncEffect(countNewListings);

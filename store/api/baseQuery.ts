@@ -7,9 +7,9 @@ import {
 
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import type { Services } from '@/services/types';
+import { type LanguageState, selectLanguage } from '@/store/selectors/language';
 import { setServerReachable } from '@/store/slices/connectivity';
 import { expireSession, selectToken, type SessionState } from '@/store/slices/session';
-import { selectLanguage, type Settings } from '@/store/slices/settings';
 
 import type { ApiError } from './generated';
 import type { RequestError } from './requestError';
@@ -36,7 +36,7 @@ export const baseQuery: BaseQueryFn<
   EndpointOptions
 > = async (args, api, options?: EndpointOptions) => {
   const services = api.extra as Services;
-  const getState = api.getState as () => { session: SessionState; settings: Settings };
+  const getState = api.getState as () => LanguageState & { session: SessionState };
   const token = options?.sendsToken ? selectToken(getState()) : null;
   const sendRequest = fetchBaseQuery({
     baseUrl: services.apiUrl,

@@ -1,6 +1,7 @@
 import { selectSavedEvents } from '@/store/selectors/favourites';
+import { selectLanguage } from '@/store/selectors/language';
 import { setSyncedDate } from '@/store/slices/changeFeed';
-import { selectLanguage, selectSettings } from '@/store/slices/settings';
+import { selectSettings } from '@/store/slices/settings';
 import { showToast } from '@/store/slices/toast';
 import type { StartListening } from '@/store/types';
 import { planReminders } from '@/utils/reminders';

@@ -9,7 +9,7 @@ import { selectEventFilters, selectRequestedDay } from '@/store/slices/browse';
 import { selectNowMs, selectToday } from '@/store/slices/clock';
 import { type BerlinDate } from '@/utils/berlinTime';
 import { getDayWindow, getPreloadedDates, normalizeDaySelection } from '@/utils/dayWindows';
-import { matchesFilters } from '@/utils/eventFilters';
+import { filterEvents } from '@/utils/eventFilters';
 import {
   hasEnded,
   isInWindow,
@@ -46,21 +46,20 @@ export const selectLoadedDates = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** The events of the selected day that pass the city, category and price filters. */
-export const selectFilteredEvents = createSelector(
+const selectWindowEvents = createSelector(
   [
     (state) => selectEventsOfDates(state, selectDayWindow(state).dates),
     selectDayWindow,
-    selectEventFilters,
     selectNowMs,
   ],
-  (events, window, filters, nowMs) =>
-    events.filter(
-      (scheduled) =>
-        matchesFilters(scheduled.event, filters) &&
-        isInWindow(scheduled, window) &&
-        !hasEnded(scheduled, nowMs),
-    ),
+  (events, window, nowMs) =>
+    events.filter((scheduled) => isInWindow(scheduled, window) && !hasEnded(scheduled, nowMs)),
+);
+
+/** The events of the selected day that pass the city, category and price filters. */
+export const selectFilteredEvents = createSelector(
+  [selectWindowEvents, selectEventFilters],
+  filterEvents,
 );
 
 export interface DayLoadState {

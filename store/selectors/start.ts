@@ -2,7 +2,7 @@ import type { EventSummary } from '@/store/api/generated';
 import { selectEventFilters, selectExpandedDates } from '@/store/slices/browse';
 import { selectNowMs, selectToday } from '@/store/slices/clock';
 import { addDays } from '@/utils/berlinTime';
-import { matchesFilters } from '@/utils/eventFilters';
+import { filterEvents } from '@/utils/eventFilters';
 import { buildEventListItems } from '@/utils/eventListItems';
 import { findQuickIdeas, type ScheduledEvent } from '@/utils/eventSchedule';
 
@@ -16,9 +16,11 @@ function toCarouselEvents(events: ScheduledEvent[]): EventSummary[] {
     const key = event.seriesId ?? event.id;
     if (!firstBySeries.has(key)) firstBySeries.set(key, event);
   }
-  return [...firstBySeries.values()].sort(
-    (first, second) => Number(first.isLongRunning) - Number(second.isLongRunning),
-  );
+  const uniqueEvents = [...firstBySeries.values()];
+  return [
+    ...uniqueEvents.filter((event) => !event.isLongRunning),
+    ...uniqueEvents.filter((event) => event.isLongRunning),
+  ];
 }
 
 export const selectHighlights = createSelector([selectFilteredEvents], (events) =>
@@ -32,23 +34,17 @@ export const selectFreeEvents = createSelector(
     price === 'free' ? [] : toCarouselEvents(events.filter(({ event }) => event.isFree)),
 );
 
-const selectQuickIdeaDates = createSelector([selectDay, selectToday], (day, today) =>
-  day === 'today' ? [today, addDays(today, 1)] : [],
+const selectQuickIdeaDates = createSelector([selectToday], (today) => [today, addDays(today, 1)]);
+
+const selectUnfilteredQuickIdeas = createSelector(
+  [(state) => selectEventsOfDates(state, selectQuickIdeaDates(state)), selectNowMs],
+  findQuickIdeas,
 );
 
 export const selectQuickIdeas = createSelector(
-  [
-    (state) => selectEventsOfDates(state, selectQuickIdeaDates(state)),
-    selectEventFilters,
-    selectNowMs,
-  ],
-  (events, filters, nowMs) =>
-    toCarouselEvents(
-      findQuickIdeas(
-        events.filter(({ event }) => matchesFilters(event, filters)),
-        nowMs,
-      ),
-    ),
+  [selectUnfilteredQuickIdeas, selectDay, selectEventFilters],
+  (events, day, filters) =>
+    day === 'today' ? toCarouselEvents(filterEvents(events, filters)) : [],
 );
 
 export const selectEventListItems = createSelector(

@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 
-import { type Language, LANGUAGES } from '@/utils/translation';
+import { LANGUAGES } from '@/utils/translation';
 
 /** A missing or invalid field gets its default and leaves the other fields intact. */
 export const settingsSchema = v.object({
@@ -17,8 +16,6 @@ export const settingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
-const deviceLanguage: Language = getLocales()[0].languageCode === 'de' ? 'de' : 'en';
-
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: (): Settings => v.parse(settingsSchema, {}),
@@ -29,9 +26,8 @@ export const settingsSlice = createSlice({
   },
   selectors: {
     selectSettings: (state) => state,
-    selectLanguage: (state) => state.language ?? deviceLanguage,
   },
 });
 
 export const { updateSettings } = settingsSlice.actions;
-export const { selectSettings, selectLanguage } = settingsSlice.selectors;
+export const { selectSettings } = settingsSlice.selectors;
