@@ -49,10 +49,9 @@ export function createFieldErrorResponse(name: string, code: string) {
   return createErrorResponse(400, 'invalid', { fields: [{ name, code, message: code }] });
 }
 
-// eslint-disable-next-line @typescript-eslint/no-explicit-any -- each route has its own body
 type MemberHandler = (context: {
   member: Profile;
-  body: any;
+  body: Record<string, unknown>;
   id: string;
   request: Request;
 }) => unknown;

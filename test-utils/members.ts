@@ -47,9 +47,15 @@ export function openCompose() {
   return pressButton('Write a post');
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+function getRowIndex(element: ReturnType<typeof screen.getByText> | null): number {
+  return element?.props.index ?? (element ? getRowIndex(element.parent) : 0);
+}
+
 /** The accessibility labels of the post cards, from the top. */
 export function getPostLabels(): string[] {
   return screen
     .queryAllByLabelText(/^(Isarspatz|Donaukind) · /)
+    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
     .map((card) => card.props.accessibilityLabel);
 }

@@ -50,6 +50,8 @@ async function writeDraft(page: Page, photoCount: number): Promise<void> {
   await page
     .getByRole('textbox')
     .fill('Soundcheck am Ufer läuft schon. Kommt früh, die Wiese füllt sich!');
+  await getButton(page, /^(Stadt|City): /).click();
+  await page.getByRole('radio', { name: 'München' }).click();
   if (photoCount === 0) return;
   const photos = (await fetchPosts()).flatMap((post) => post.photos).slice(0, photoCount);
   const files = photos.map(async ({ url }, index) => {
