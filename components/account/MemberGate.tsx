@@ -8,7 +8,6 @@ import {
   useState,
 } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSession } from '@/store/slices/session';
 
@@ -19,7 +18,7 @@ interface MemberGateProps {
 }
 
 /** Shows `children` to members. Guests and expired sessions go to Sign in, a sign-out to Feed. */
-export function MemberGate({ route, children }: MemberGateProps): ReactElement {
+export function MemberGate({ route, children }: MemberGateProps): ReactElement | null {
   const { isRestored, credentials, hasExpired } = useAppSelector(selectSession);
   const [wasMember, setWasMember] = useState(false);
   if (credentials && !wasMember) setWasMember(true);
@@ -33,9 +32,5 @@ export function MemberGate({ route, children }: MemberGateProps): ReactElement {
     if (mustLeave) leaveScreen();
   }, [mustLeave]);
 
-  return credentials ? (
-    <Fragment key={credentials.userId}>{children}</Fragment>
-  ) : (
-    <Screen>{null}</Screen>
-  );
+  return credentials ? <Fragment key={credentials.userId}>{children}</Fragment> : null;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { RequestErrorNotice } from '@/components/form/RequestErrorNotice';
 import { Button } from '@/components/ui/Button';
@@ -21,17 +21,22 @@ interface NewPasswordFormProps {
 export function NewPasswordForm({ onDone, ...props }: NewPasswordFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  const [changePassword, result] = membersApi.endpoints.changePassword.useMutation();
+  const [changePassword] = membersApi.endpoints.changePassword.useMutation();
   // The waiver after a magic link can lapse while the form is open.
-  const requiresCurrentPassword =
-    props.requiresCurrentPassword ||
-    getApiError(result.error)?.fields.some(({ name }) => name === 'currentPassword');
+  const [hasWaiverLapsed, setHasWaiverLapsed] = useState(false);
+  const requiresCurrentPassword = props.requiresCurrentPassword || hasWaiverLapsed;
   const { form, submit, isPending, error } = useServerForm({
     schema: requiresCurrentPassword ? passwordChangeSchema : passwordResetSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     async send({ currentPassword, newPassword }) {
       const passwordChangeRequest = { currentPassword: currentPassword || undefined, newPassword };
-      dispatch(startSession(await changePassword({ passwordChangeRequest }).unwrap()));
+      const result = await changePassword({ passwordChangeRequest });
+      if (!result.data) {
+        const fieldErrors = getApiError(result.error)?.fields;
+        if (fieldErrors?.some(({ name }) => name === 'currentPassword')) setHasWaiverLapsed(true);
+        throw result.error;
+      }
+      dispatch(startSession(result.data));
       dispatch(showToast({ messageKey: 'account.passwordChange.done' }));
       onDone();
     },

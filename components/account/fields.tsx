@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   type Control,
@@ -14,6 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
+
+import { TextLink } from './TextLink';
 
 type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'label'> & {
   label?: string;
@@ -82,20 +85,29 @@ export function TermsField<Values extends FieldValues>(props: {
   const uncheckedColor = fieldState.invalid ? 'danger' : 'secondaryText';
   return (
     <View style={styles.terms}>
-      <Touchable
-        accessibilityRole="checkbox"
-        accessibilityLabel={t('account.acceptTerms')}
-        aria-checked={isChecked}
-        onPress={() => field.onChange(!isChecked)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={26}
-          color={isChecked ? 'accent' : uncheckedColor}
+      <View style={styles.termsRow}>
+        <Touchable
+          accessibilityRole="checkbox"
+          accessibilityLabel={t('account.acceptTerms')}
+          aria-checked={isChecked}
+          onPress={() => field.onChange(!isChecked)}
+          style={styles.checkbox}
+        >
+          <Icon
+            name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={26}
+            color={isChecked ? 'accent' : uncheckedColor}
+          />
+          <Text variant="caption" style={styles.checkboxLabel}>
+            {t('account.acceptTerms')}
+          </Text>
+        </Touchable>
+        <TextLink
+          label={t('account.read')}
+          accessibilityLabel={t('account.readTerms')}
+          onPress={() => router.push('/legal/terms')}
         />
-        <Text style={styles.checkboxLabel}>{t('account.acceptTerms')}</Text>
-      </Touchable>
+      </View>
       <FieldError message={fieldState.error && t('account.fieldError.terms_required')} />
     </View>
   );
@@ -103,6 +115,7 @@ export function TermsField<Values extends FieldValues>(props: {
 
 const styles = StyleSheet.create({
   terms: { marginTop: -spacing.sm },
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  termsRow: { flexDirection: 'row', gap: spacing.sm },
+  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   checkboxLabel: { flex: 1 },
 });

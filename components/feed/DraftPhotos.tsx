@@ -45,7 +45,7 @@ export function DraftPhotos({ composer }: { composer: Composer }): ReactElement 
           </View>
         ))}
         {!isFull && (
-          <View style={styles.cell}>
+          <View style={[styles.cell, styles.addCell]}>
             <Touchable
               accessibilityLabel={t('feed.photos.add')}
               aria-busy={isAddingPhotos}
@@ -83,6 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   heading: { flexDirection: 'row', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   cell: { width: '50%', height: 124, padding: spacing.xs },
+  addCell: { flexGrow: 1 },
   addButton: {
     flex: 1,
     alignItems: 'center',

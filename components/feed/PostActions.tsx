@@ -15,7 +15,7 @@ interface PostActionsProps {
   post: Post;
   onDelete: () => void;
   /** Called when any other action is chosen. */
-  onClose?: () => void;
+  onClose: () => void;
 }
 
 /** Edit and Delete for the author; Report and Block for everyone else. */
@@ -26,15 +26,15 @@ export function PostActions({ post, onDelete, onClose }: PostActionsProps): Reac
   const values = { name: author.displayName };
 
   function openEditor(): void {
-    onClose?.();
+    onClose();
     router.push({ pathname: '/compose', params: { postId: post.id } });
   }
   function openReport(): void {
-    onClose?.();
+    onClose();
     router.push({ pathname: '/report', params: { targetType: 'post', targetId: post.id } });
   }
   function blockPostAuthor(): void {
-    onClose?.();
+    onClose();
     dispatch(blockAuthor(author));
     const undoAction = unblockAuthor(author.id);
     dispatch(showToast({ messageKey: 'feed.block.done', values, undoAction }));

@@ -147,3 +147,15 @@ test('deletion signs out and removes the member’s posts from the Feed', async 
   expect(getPostLabels()).toEqual([]);
   expect(await services.tokenStorage.read()).toBeNull();
 });
+
+test('the current password is asked for once its waiver has lapsed', async () => {
+  const phone = await createMemberPhone();
+  phone.server.on('GET /me', () => ({ ...MEMBER, requiresCurrentPassword: false }));
+  await renderApp(phone, { url: '/profile/password' });
+  await advanceTime();
+
+  await fillField('New password', 'donau-im-abendlicht');
+  await pressControl('Save password');
+
+  expect(screen.getByLabelText('Current password')).toBeOnTheScreen();
+});

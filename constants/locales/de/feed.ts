@@ -9,7 +9,7 @@ export const feed = {
   newPosts: 'Neue Beiträge',
   edited: 'bearbeitet',
   emptyTitle: 'Noch keine Beiträge',
-  emptyMessage: 'Mach den Anfang und zeig, was bei dir los ist.',
+  emptyMessage: 'Mach den Anfang und zeig den anderen, was bei dir gerade los ist.',
   menu: {
     open: 'Optionen zum Beitrag von %{name}',
     ownTitle: 'Dein Beitrag',
@@ -76,7 +76,7 @@ export const feed = {
   report: {
     title: { event: 'Termin melden', housing: 'Angebot melden', post: 'Beitrag melden' },
     question: 'Was stimmt nicht?',
-    message: 'Deine Meldung geht nur an die Redaktion.',
+    message: 'Außer der Redaktion erfährt niemand, dass die Meldung von dir kommt.',
     reason: {
       incorrect: 'Falsche Angaben',
       outdated: 'Nicht mehr aktuell',

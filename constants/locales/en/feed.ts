@@ -78,7 +78,7 @@ export const feed: typeof german = {
   report: {
     title: { event: 'Report event', housing: 'Report listing', post: 'Report post' },
     question: 'What is wrong?',
-    message: 'Your report goes only to the editors.',
+    message: 'Nobody but the editors learns that the report is from you.',
     reason: {
       incorrect: 'Wrong information',
       outdated: 'No longer current',
