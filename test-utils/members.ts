@@ -49,7 +49,8 @@ export function openCompose() {
 
 /** FlashList recycles its cells, so their order in the tree is not their order on screen. */
 function getRowIndex(element: ReturnType<typeof screen.getByText> | null): number {
-  return element?.props.index ?? (element ? getRowIndex(element.parent) : 0);
+  if (element === null) throw new Error('Expected the post card to be inside a FlashList cell');
+  return element.props.target === 'Cell' ? element.props.index : getRowIndex(element.parent);
 }
 
 /** The accessibility labels of the post cards, from the top. */

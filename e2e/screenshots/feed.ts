@@ -13,6 +13,8 @@ interface Post {
 }
 
 const REPORT_ROUTE = '/report?targetType=post&targetId=sample';
+/** A click into a sheet that is still rising makes the browser scroll its container. */
+const SHEET_ANIMATION_MS = 1500;
 const MENU_LABEL = /^(Optionen zum Beitrag|Options for the post)/;
 
 async function fetchPosts(): Promise<Post[]> {
@@ -30,8 +32,9 @@ async function getPostRoute(): Promise<string> {
   return `/post/${(await fetchOwnPost())?.id}`;
 }
 
-function openMenu(page: Page): Promise<void> {
-  return page.getByRole('button', { name: MENU_LABEL }).first().click();
+async function openMenu(page: Page): Promise<void> {
+  await page.getByRole('button', { name: MENU_LABEL }).first().click();
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
 }
 
 async function blockFirstAuthor(page: Page): Promise<void> {
