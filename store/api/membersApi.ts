@@ -9,7 +9,6 @@ export interface PostListArg {
 
 export const membersApi = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ['Post', 'OwnPosts'],
     endpoints: {
       getProfile: WITH_TOKEN,
       updateProfile: WITH_TOKEN,
