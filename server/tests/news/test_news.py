@@ -4,9 +4,10 @@ import pytest
 from django.db import IntegrityError
 from django.utils import timezone
 
+from tests.admin_forms import edit_instance
 from tests.factories.media import ImageFactory
 from tests.factories.news import NewsArticleFactory
-from tests.responses import get_result_values
+from tests.responses import get_admin_form_errors, get_result_values
 
 pytestmark = pytest.mark.django_db
 
@@ -72,3 +73,11 @@ def test_article_added_in_the_admin_is_listed(admin_client, api_client):
     admin_client.post("/admin/news/newsarticle/add/", form_data)
 
     assert get_result_values(api_client.get("/news"), "title") == ["Brücke frei"]
+
+
+def test_admin_refuses_article_dated_in_the_future(admin_client):
+    response = edit_instance(admin_client, NewsArticleFactory(), published_at_0="2072-01-04")
+
+    assert get_admin_form_errors(response) == {
+        "published_at": ["The date cannot be in the future."]
+    }
