@@ -21,10 +21,10 @@ def broadcast_on_commit(message: LiveMessage) -> None:
 
     Delivery is best effort: an unreachable channel layer never fails the write.
     """
-    transaction.on_commit(partial(_broadcast, message))
+    transaction.on_commit(partial(_broadcast_message, message))
 
 
-def _broadcast(message: LiveMessage) -> None:
+def _broadcast_message(message: LiveMessage) -> None:
     try:
         async_to_sync(_send_to_group)(orjson.dumps(message).decode())
     except (RedisError, OSError) as error:

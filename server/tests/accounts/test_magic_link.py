@@ -30,7 +30,7 @@ def request_token():
     return get_mailed_token()
 
 
-def redeem(token, **fields):
+def redeem_link(token, **fields):
     return APIClient().post("/auth/magic/redeem", {"token": token, **fields})
 
 
@@ -41,7 +41,7 @@ def create_verified_member():
 def test_link_signs_in_existing_member():
     create_verified_member()
 
-    client = build_token_client(redeem(request_token()).json()["token"])
+    client = build_token_client(redeem_link(request_token()).json()["token"])
 
     assert client.get("/me").json()["email"] == "resi@example.org"
 
@@ -64,9 +64,9 @@ def test_token_is_not_stored():
 def test_link_works_once():
     create_verified_member()
     token = request_token()
-    redeem(token)
+    redeem_link(token)
 
-    assert get_error(redeem(token)) == (400, "invalid_link")
+    assert get_error(redeem_link(token)) == (400, "invalid_link")
 
 
 @pytest.mark.django_db(transaction=True)
@@ -74,7 +74,7 @@ def test_concurrent_requests_redeem_link_once():
     create_verified_member()
     token = request_token()
 
-    assert send_concurrently(lambda _: redeem(token)) == [200, 400, 400, 400, 400, 400]
+    assert send_concurrently(lambda _: redeem_link(token)) == [200, 400, 400, 400, 400, 400]
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(14, 200), (15, 400)])
@@ -84,20 +84,20 @@ def test_link_is_valid_for_15_minutes(time_machine, age_minutes, expected_status
 
     time_machine.move_to(timezone.now() + timedelta(minutes=age_minutes))
 
-    assert redeem(token).status_code == expected_status
+    assert redeem_link(token).status_code == expected_status
 
 
 @pytest.mark.parametrize("fields", [{}, {"displayName": "Resi"}, {"acceptsTerms": True}])
 def test_new_address_needs_display_name_and_terms(fields):
-    assert get_error(redeem(request_token(), **fields)) == (409, "profile_required")
+    assert get_error(redeem_link(request_token(), **fields)) == (409, "profile_required")
     assert User.objects.count() == 0
 
 
 def test_token_stays_valid_after_profile_required():
     token = request_token()
-    redeem(token)
+    redeem_link(token)
 
-    session = redeem(token, displayName="Resi", acceptsTerms=True).json()
+    session = redeem_link(token, displayName="Resi", acceptsTerms=True).json()
 
     assert (session["profile"]["displayName"], session["wasPasswordCleared"]) == ("Resi", False)
 
@@ -105,7 +105,7 @@ def test_token_stays_valid_after_profile_required():
 def test_first_proof_of_address_ends_earlier_sessions():
     registrant = build_member_client(UserFactory(email=EMAIL, password=PASSWORD))
 
-    redeem(request_token())
+    redeem_link(request_token())
 
     assert registrant.get("/me").status_code == 401
 
@@ -113,7 +113,7 @@ def test_first_proof_of_address_ends_earlier_sessions():
 def test_first_proof_of_address_clears_password(api_client):
     UserFactory(email=EMAIL, password=PASSWORD)
 
-    session = redeem(request_token()).json()
+    session = redeem_link(request_token()).json()
 
     assert (session["wasPasswordCleared"], session["profile"]["hasPassword"]) == (True, False)
     assert api_client.post("/auth/login", {"email": EMAIL, "password": PASSWORD}).status_code == 400
@@ -121,7 +121,7 @@ def test_first_proof_of_address_clears_password(api_client):
 
 def test_first_proof_of_address_stops_password_change_in_progress():
     authenticated_session = UserFactory(email=EMAIL, password=PASSWORD).sessions.create()
-    redeem(request_token())
+    redeem_link(request_token())
 
     with pytest.raises(SessionExpiredError):
         change_password(
@@ -132,20 +132,20 @@ def test_first_proof_of_address_stops_password_change_in_progress():
 def test_later_link_keeps_password_and_sessions():
     tablet = build_member_client(create_verified_member())
 
-    assert redeem(request_token()).json()["wasPasswordCleared"] is False
+    assert redeem_link(request_token()).json()["wasPasswordCleared"] is False
     assert tablet.get("/me").json()["hasPassword"] is True
 
 
 def test_link_lets_member_replace_forgotten_password():
     create_verified_member()
-    client = build_token_client(redeem(request_token()).json()["token"])
+    client = build_token_client(redeem_link(request_token()).json()["token"])
 
     assert client.put("/me/password", NEW_PASSWORD).status_code == 200
 
 
 def test_link_session_needs_current_password_after_30_minutes(time_machine):
     create_verified_member()
-    client = build_token_client(redeem(request_token()).json()["token"])
+    client = build_token_client(redeem_link(request_token()).json()["token"])
 
     time_machine.move_to(timezone.now() + timedelta(minutes=30))
 
@@ -164,7 +164,7 @@ def test_link_does_not_enter_account_that_became_an_editor():
     token = request_token()
     User.objects.update(is_staff=True)
 
-    assert get_error(redeem(token)) == (400, "invalid_link")
+    assert get_error(redeem_link(token)) == (400, "invalid_link")
 
 
 def test_page_hands_token_over_to_app(client):
@@ -182,7 +182,7 @@ def test_mail_scanner_that_opens_page_does_not_consume_token(client):
 
     client.get("/magic-link", {"token": token}, follow=True)
 
-    assert redeem(token).status_code == 200
+    assert redeem_link(token).status_code == 200
 
 
 def test_page_explains_invalid_link(client):

@@ -28,13 +28,13 @@ EMAIL = "resi@example.org"
 OTHER_NETWORK = "192.0.2.7"
 
 
-def consume(rate_limit, subject, hit_count):
+def record_hits(rate_limit, subject, hit_count):
     for _ in range(hit_count):
         rate_limit.consume(subject)
 
 
 def record_failed_logins(hit_count):
-    consume(FAILED_LOGINS_PER_EMAIL_AND_NETWORK, (EMAIL, "127.0.0.1"), hit_count)
+    record_hits(FAILED_LOGINS_PER_EMAIL_AND_NETWORK, (EMAIL, "127.0.0.1"), hit_count)
 
 
 def log_in(password=PASSWORD, network_address="127.0.0.1"):
@@ -79,7 +79,7 @@ def test_failed_logins_from_other_network_do_not_block_owner():
 
 
 def test_hundred_failed_logins_block_address_in_every_network():
-    consume(FAILED_LOGINS_PER_EMAIL, EMAIL, 100)
+    record_hits(FAILED_LOGINS_PER_EMAIL, EMAIL, 100)
 
     assert log_in().status_code == 429
 
@@ -101,7 +101,7 @@ def test_successful_login_is_not_counted():
 
 
 def test_failed_logins_block_network():
-    consume(FAILED_LOGINS_PER_NETWORK, "127.0.0.1", 30)
+    record_hits(FAILED_LOGINS_PER_NETWORK, "127.0.0.1", 30)
 
     assert log_in().status_code == 429
 
@@ -124,7 +124,7 @@ def test_admin_login_succeeds_below_limit(client):
 
 def test_tenth_wrong_current_password_blocks_password_change():
     user = UserFactory(password=PASSWORD)
-    consume(FAILED_PASSWORD_CHECKS_PER_MEMBER, user.id, 9)
+    record_hits(FAILED_PASSWORD_CHECKS_PER_MEMBER, user.id, 9)
     client = build_member_client(user)
     body = {"currentPassword": "x", "newPassword": "obazda-radi"}
 
@@ -132,7 +132,7 @@ def test_tenth_wrong_current_password_blocks_password_change():
 
 
 def test_sign_ups_are_limited_per_network(api_client):
-    consume(SIGN_UPS_PER_NETWORK, "127.0.0.1", 20)
+    record_hits(SIGN_UPS_PER_NETWORK, "127.0.0.1", 20)
     body = {"email": EMAIL, "password": PASSWORD, "displayName": "Resi", "acceptsTerms": True}
 
     assert api_client.post("/auth/signup", body).status_code == 429

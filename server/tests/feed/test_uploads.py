@@ -28,7 +28,7 @@ ORIENTATION_TAG = 0x0112
 GPS_TAG = 0x8825
 
 
-def upload(file, user=None):
+def upload_photo(file, user=None):
     return build_member_client(user).post("/media", {"file": file}, format="multipart")
 
 
@@ -38,7 +38,7 @@ def download_image(url):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_upload_stores_full_and_list_size(image_format):
-    photo = upload(build_image_file((2560, 1280), image_format)).json()
+    photo = upload_photo(build_image_file((2560, 1280), image_format)).json()
 
     assert download_image(photo["url"]).size == (2048, 1024)
     assert download_image(photo["thumbnailUrl"]).size == (640, 320)
@@ -49,7 +49,7 @@ def test_upload_is_rotated_upright_and_loses_metadata():
     exif[ORIENTATION_TAG] = 6
     exif[GPS_TAG] = {1: "N", 2: (48.0, 8.0, 14.0)}
 
-    image = download_image(upload(build_image_file((80, 60), exif=exif)).json()["url"])
+    image = download_image(upload_photo(build_image_file((80, 60), exif=exif)).json()["url"])
 
     assert (image.size, dict(image.getexif())) == ((60, 80), {})
 
@@ -61,7 +61,7 @@ def test_upload_with_malformed_exif_tag_is_rotated_upright():
     # Renumbers the text tag Make to XResolution, which must be a rational number.
     malformed_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
 
-    photo = upload(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
+    photo = upload_photo(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
 
     assert (photo["width"], photo["height"]) == (60, 80)
 
@@ -73,7 +73,7 @@ def test_upload_with_unreadable_orientation_is_not_rotated():
     # Changes the tag's type from SHORT to RATIONAL, whose value would lie outside the block.
     malformed_exif = exif.tobytes().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
 
-    photo = upload(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
+    photo = upload_photo(build_image_file((80, 60), exif=malformed_exif, dpi=(72, 72))).json()
 
     assert (photo["width"], photo["height"]) == (80, 60)
 
@@ -90,7 +90,7 @@ def test_upload_with_unreadable_orientation_is_not_rotated():
     ],
 )
 def test_upload_checks_bytes_and_not_name(build_content, expected_code):
-    response = upload(SimpleUploadedFile("photo.jpg", build_content(), "image/jpeg"))
+    response = upload_photo(SimpleUploadedFile("photo.jpg", build_content(), "image/jpeg"))
 
     assert get_field_error_codes(response) == {"file": expected_code}
     assert list_media_files() == []
@@ -101,11 +101,11 @@ def test_uploads_are_limited_to_60_an_hour():
     for _ in range(59):
         UPLOADS_PER_MEMBER.consume(user.id)
 
-    assert [upload(build_image_file(), user).status_code for _ in range(2)] == [201, 429]
+    assert [upload_photo(build_image_file(), user).status_code for _ in range(2)] == [201, 429]
 
 
 def test_suspended_member_cannot_upload():
-    response = upload(build_image_file(), UserFactory(suspended_at=timezone.now()))
+    response = upload_photo(build_image_file(), UserFactory(suspended_at=timezone.now()))
 
     assert get_error(response) == (403, "account_suspended")
 

@@ -10,9 +10,9 @@ def _configure_site(settings, time_machine):
 
 @pytest.fixture
 def fetch_document(client, db):
-    def fetch(path, *, language="en", expected_status=200):
+    def fetch_and_parse(path, *, language="en", expected_status=200):
         response = client.get(path, headers={"Accept-Language": language})
         assert response.status_code == expected_status
         return BeautifulSoup(response.content, "html.parser")
 
-    return fetch
+    return fetch_and_parse

@@ -12,7 +12,9 @@ MARKUP_TITLE = '</script><script>alert("x")</script> & <b>"Co"</b>'
 
 @pytest.fixture
 def fetch_event_page(fetch_document):
-    def fetch(*, start="2027-05-14T20:00+02:00", end=None, language="en", **fields):
+    def create_and_fetch_event(
+        *, start="2027-05-14T20:00+02:00", end=None, language="en", **fields
+    ):
         event = EventFactory(
             starts_at=datetime.fromisoformat(start),
             ends_at=end and datetime.fromisoformat(end),
@@ -20,7 +22,7 @@ def fetch_event_page(fetch_document):
         )
         return fetch_document(f"/share/events/{event.id}", language=language)
 
-    return fetch
+    return create_and_fetch_event
 
 
 def test_event_page_shows_time_venue_and_price_in_german(fetch_event_page):
