@@ -62,7 +62,7 @@ function selectQueriesToKeep(state: RootState, endpointName: string): NamedQuery
   );
   if (endpointName === 'listEvents') {
     const getDate = ([, query]: NamedQuery): BerlinDate =>
-      (query.originalArgs as ListEventsApiArg).date;
+      (query.originalArgs as unknown as ListEventsApiArg).date;
     return queries
       .filter((query) => getDate(query) >= selectToday(state))
       .sort((first, second) => getDate(first).localeCompare(getDate(second)));

@@ -46,7 +46,7 @@ export const selectLoadedDates = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-const selectWindowEvents = createSelector(
+export const selectWindowEvents = createSelector(
   [
     (state) => selectEventsOfDates(state, selectDayWindow(state).dates),
     selectDayWindow,

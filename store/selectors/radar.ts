@@ -1,10 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
 import type { EventSummary } from '@/store/api/generated';
+import { selectEventFilters } from '@/store/slices/browse';
+import { filterEvents } from '@/utils/eventFilters';
 import type { ScheduledEvent } from '@/utils/eventSchedule';
 
 import { createSelector } from './createSelector';
-import { selectFilteredEvents } from './events';
+import { selectFilteredEvents, selectWindowEvents } from './events';
 
 // An unchanged result keeps its identity across clock ticks, so the map does not cluster again.
 const STABLE_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
@@ -23,10 +25,7 @@ export const selectCityMapEvents = createSelector(
 
 /** Ignores the city filter, because the nearby radius can cross a city's border. */
 export const selectAllMapEvents = createSelector(
-  selectFilteredEvents.dependencies,
-  (events, window, filters, nowMs) =>
-    orderLongRunningLast(
-      selectFilteredEvents.resultFunc(events, window, { ...filters, cityId: null }, nowMs),
-    ),
+  [selectWindowEvents, selectEventFilters],
+  (events, filters) => orderLongRunningLast(filterEvents(events, { ...filters, cityId: null })),
   STABLE_RESULT,
 );
