@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
+import { waitUntilInViewport } from '../support/viewport';
 
 const MUNICH = { latitude: 48.1435, longitude: 11.568 };
 const LAKE_STARNBERG = { latitude: 47.95, longitude: 11.38 };
@@ -12,9 +13,8 @@ async function selectMunich(page: Page): Promise<void> {
   await page.getByRole('radiogroup').waitFor({ state: 'detached' });
 }
 
-/** A trial click resolves once the sheet's close button is on screen and at rest. */
 function waitForSheet(page: Page): Promise<void> {
-  return page.getByRole('button', { name: /^(Schließen|Close)$/ }).click({ trial: true });
+  return waitUntilInViewport(page.getByRole('button', { name: /^(Schließen|Close)$/ }));
 }
 
 async function turnOnNearMe(page: Page): Promise<void> {

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 import { openApp } from '../support/browser';
+import { waitUntilInViewport } from '../support/viewport';
 
 const PERSISTENCE_DELAY_MS = 1_500;
 
@@ -65,7 +66,7 @@ export const scenarios: Scenario[] = [
     route: '/search',
     async steps(page) {
       await pressButton(page, /^(Zeitraum|Dates)$/);
-      await page.getByRole('radio').last().click({ trial: true });
+      await waitUntilInViewport(page.getByRole('radio').last());
     },
   },
   {
