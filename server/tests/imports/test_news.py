@@ -78,6 +78,13 @@ def test_invalid_character_reference_is_refused():
         parse_file("feed", build_feed(build_item(title="&#xD800;")))
 
 
+@pytest.mark.parametrize(
+    "text", ["0001-01-01T00:00:00Z", "1970-01-01T00:00:00Z", "2027-03-05", "9999-12-31T23:59:59Z"]
+)
+def test_placeholder_or_future_date_counts_as_missing(text):
+    assert parse_file("feed", build_feed(build_item(pubDate=text))).records[0].published_at is None
+
+
 def test_web_page_is_refused():
     with pytest.raises(ImportRefusedError, match="not an RSS or Atom feed"):
         parse_file("feed", b"<html><body>Not found</body></html>")

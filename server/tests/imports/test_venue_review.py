@@ -30,7 +30,7 @@ def test_event_with_unknown_venue_is_invisible_to_the_api(api_client):
         ("Isarhalle\\, Marktplatz 1\\, 83646 Bad Tölz", "muenchen", "waiting"),
     ],
 )
-def test_venue_matches_by_name_only_if_the_place_agrees(location, city_id, expected_action):
+def test_venue_matches_by_name_only_if_the_location_agrees(location, city_id, expected_action):
     report = import_calendar(build_vevent(location=location), default_city_id=city_id)
 
     assert report.counts == {expected_action: 1}

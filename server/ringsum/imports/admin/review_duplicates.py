@@ -61,7 +61,7 @@ def build_comparison(entry: ImportEntry) -> dict[str, Any]:
     rows = [
         (
             options.get_field(name).verbose_name,
-            *(format_value(x, name) for x in (existing, incoming)),
+            *(format_value(content, name) for content in (existing, incoming)),
         )
         for name in COMPARED_FIELDS[model]
     ]

@@ -1,14 +1,16 @@
 """Reads RSS and Atom feeds."""
 
 from collections import Counter
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from io import BytesIO
 from typing import Any
 
 from bs4 import BeautifulSoup
+from django.utils import timezone
 from django.utils.translation import gettext_noop
 from feedparser.api import parse as parse_document
 
+from ringsum.core.admin.fields import VALID_YEARS
 from ringsum.imports.limits import MAX_TEASER_LENGTH, MAX_TITLE_LENGTH
 from ringsum.imports.parsers.text import (
     build_key,
@@ -22,6 +24,7 @@ from ringsum.imports.problems import ImportRefusedError, Problem, check_record_c
 from ringsum.imports.records import ArticleRecord, ParseResult
 
 FeedItem = dict[str, Any]
+MAX_CLOCK_SKEW = timedelta(days=1)
 TRACKING_PIXEL_SIZES = {"0", "1"}
 
 
@@ -80,10 +83,15 @@ def read_text(markup: str) -> str:
 
 
 def read_publication_time(item: FeedItem) -> datetime | None:
+    """Ignore placeholder dates, and future ones that would pin the article to the top of News."""
     for name in ("published_parsed", "updated_parsed"):
-        if item.get(name):
-            year, month, day, hour, minute, second = item[name][:6]
-            return datetime(year, month, day, hour, minute, min(second, 59), tzinfo=UTC)
+        # A plain dict, because feedparser warns when a missing "updated" is looked up.
+        if parsed := dict(item.items()).get(name):
+            year, month, day, hour, minute, second = parsed[:6]
+            if year in VALID_YEARS:
+                instant = datetime(year, month, day, hour, minute, min(second, 59), tzinfo=UTC)
+                if instant <= timezone.now() + MAX_CLOCK_SKEW:
+                    return instant
     return None
 
 

@@ -45,10 +45,10 @@ def create_and_assign_venue(entry: ImportEntry, venue: Venue) -> list[Change]:
     save_venues([venue])
     changes = assign_venue(entry, venue)
     # Other spellings of the location may now match the venue by its name.
-    namesakes = ImportEntry.objects.filter(
+    same_name_entries = ImportEntry.objects.filter(
         state=EntryState.NEEDS_VENUE, location__venue_name__iexact=venue.name
     )
-    return changes + [change for change in synchronize_entries(namesakes) if change.target]
+    return changes + [change for change in synchronize_entries(same_name_entries) if change.target]
 
 
 def synchronize_location(location_key: str) -> list[Change]:
@@ -77,11 +77,11 @@ def merge_into_existing(entries: list[ImportEntry]) -> None:
     by_duplicate_id = {entry.duplicate_id: entry for entry in entries if entry.duplicate_id}
     targets = adapter.load_targets(list(by_duplicate_id), lock=True)
     for target in targets.values():
-        fill_gaps(target, adapter.build_values(by_duplicate_id[target.pk]))
+        fill_empty_fields(target, adapter.build_values(by_duplicate_id[target.pk]))
     adapter.save_targets(list(targets.values()))
 
 
-def fill_gaps(target: Model, values: Values) -> None:
+def fill_empty_fields(target: Model, values: Values) -> None:
     names = [
         name
         for name in MERGEABLE_FIELDS

@@ -30,8 +30,8 @@ class VenueResolver:
     def find_venue_id(self, entry: ImportEntry) -> UUID | None:
         if alias := self._find_alias(entry):
             return alias.venue_id
-        namesakes = self._venues_by_name.get(fold_text(entry.location["venue_name"]), [])
-        venues = [venue for venue in namesakes if is_same_place(entry, venue)]
+        same_name_venues = self._venues_by_name.get(fold_text(entry.location["venue_name"]), [])
+        venues = [venue for venue in same_name_venues if is_same_location(entry, venue)]
         return venues[0].id if len(venues) == 1 else None
 
     def _find_alias(self, entry: ImportEntry) -> VenueAlias | None:
@@ -46,7 +46,7 @@ class VenueResolver:
         return exact or (compatible[0] if is_unambiguous else None)
 
 
-def is_same_place(entry: ImportEntry, venue: Venue) -> bool:
+def is_same_location(entry: ImportEntry, venue: Venue) -> bool:
     """Given equal names, the address must agree, or the city if there is no address."""
     if entry.city_id not in {None, venue.city_id}:
         return False

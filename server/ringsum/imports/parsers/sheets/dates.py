@@ -7,6 +7,7 @@ from datetime import UTC, date, datetime, time
 from dateutil import parser, tz
 from django.utils.translation import gettext_noop
 
+from ringsum.core.admin.fields import VALID_YEARS
 from ringsum.core.days import BERLIN, get_berlin_date
 from ringsum.imports.problems import InvalidValueError
 
@@ -28,7 +29,6 @@ MONTH_NAMES = (
     *("May Mai", "Jun June Juni", "Jul July Juli", "Aug August", "Sep Sept September"),
     *("Oct October Okt Oktober", "Nov November", "Dec December Dez Dezember"),
 )
-SUPPORTED_YEARS = range(2000, 2100)
 
 
 class BilingualParserInfo(parser.parserinfo):
@@ -42,7 +42,7 @@ def parse_date_or_datetime(text: str) -> date | datetime:
     """Return a date, or an aware datetime if `text` has a clock time."""
     with suppress(ValueError):
         value = read_date_or_datetime(text)
-        if value.year in SUPPORTED_YEARS:
+        if value.year in VALID_YEARS:
             return value
     raise InvalidValueError(
         gettext_noop("“%(value)s” is not a date. Write it like 28.03.2027 or 28.03.2027 19:30."),
