@@ -6,6 +6,8 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 
 BERLIN = ZoneInfo("Europe/Berlin")
+# In typed or imported content, any other year is a typo or a placeholder.
+VALID_YEARS = range(2000, 2100)
 
 
 def get_berlin_date(instant: datetime) -> date:

@@ -13,7 +13,7 @@ from ringsum.imports.parsers.text import fold_text
 from ringsum.imports.problems import Problem
 
 # Beat ticks are not exact, and a source that is due seconds after one would wait a whole tick.
-POLL_SLACK = timedelta(minutes=1)
+POLL_TOLERANCE = timedelta(minutes=1)
 MAX_SUGGESTION_COUNT = 4
 MIN_SUGGESTION_SIMILARITY = 70
 
@@ -122,7 +122,7 @@ def list_polled_sources() -> QuerySet[Source]:
 
 
 def list_due_sources() -> list[Source]:
-    due_time = timezone.now() + POLL_SLACK
+    due_time = timezone.now() + POLL_TOLERANCE
     return [
         source
         for source in list_polled_sources().filter(is_active=True)

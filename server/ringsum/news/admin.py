@@ -1,7 +1,5 @@
-from datetime import datetime
 from typing import Any
 
-from django import forms
 from django.contrib import admin
 from django.db.models import Q
 from django.http import HttpRequest
@@ -11,19 +9,17 @@ from unfold.contrib.filters.admin import RelatedDropdownFilter
 
 from ringsum.core.admin.entries import ContentEntryAdmin, ContentEntryForm, render_cell
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, Scope, ScopeFilter
-from ringsum.core.days import get_berlin_date, get_berlin_today
 from ringsum.media.admin_mixins import IMAGE_FIELDSET, ImagePreviewMixin
 from ringsum.media.forms import OptionalImageForm
 from ringsum.news.models import ArticleStatus, NewsArticle
+from ringsum.news.validators import validate_publication_time
 
 
 class NewsArticleForm(ContentEntryForm, OptionalImageForm):
-    def clean_published_at(self) -> datetime | None:
-        # The list is ordered by date, so a future date would keep the article at its top.
-        published_at: datetime | None = self.cleaned_data["published_at"]
-        if published_at and get_berlin_date(published_at) > get_berlin_today():
-            raise forms.ValidationError(_("The date cannot be in the future."), code="future_date")
-        return published_at
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if field := self.fields.get("published_at"):
+            field.validators.append(validate_publication_time)
 
 
 class ArticleScopeFilter(ScopeFilter):

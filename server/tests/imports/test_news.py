@@ -1,5 +1,6 @@
 import pytest
 
+from ringsum.imports.admin.forms import ArticleDetailsForm
 from ringsum.imports.parsers.files import parse_file
 from ringsum.imports.problems import ImportRefusedError
 from ringsum.imports.selectors import list_incomplete_articles
@@ -121,3 +122,13 @@ def test_discarded_article_does_not_return():
     discard_articles([list_incomplete_articles().get().id])
 
     assert import_items(build_item()).counts == {"skipped": 1}
+
+
+@pytest.mark.parametrize(
+    ("published_at", "expected_code"),
+    [("2072-03-01T08:00", "future_date"), ("0027-03-01T08:00", "implausible_year")],
+)
+def test_review_refuses_mistyped_year(published_at, expected_code):
+    form = ArticleDetailsForm({"published_at": published_at}, missing_names=["published_at"])
+
+    assert [error.code for error in form.errors.as_data()["published_at"]] == [expected_code]

@@ -9,9 +9,9 @@ from django.utils.translation import gettext_lazy as _
 from unfold.widgets import UnfoldAdminSplitDateTimeWidget
 
 from ringsum.core.clock_time import resolve_berlin_time
+from ringsum.core.days import VALID_YEARS
 
 TIME_FORMATS = ["%H:%M", "%H:%M:%S", "%H.%M", "%H"]
-VALID_YEARS = range(2000, 2100)
 
 validate_https = RegexValidator(
     r"(?i)^https://", _("The app opens only links that start with https://."), code="not_https"

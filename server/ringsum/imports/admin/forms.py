@@ -6,6 +6,7 @@ from django.utils.translation import gettext_lazy as _
 from unfold import widgets
 
 from ringsum.core.admin.coordinates import CoordinatesForm
+from ringsum.core.admin.fields import validate_year
 from ringsum.events.models import Venue
 from ringsum.imports.downloads import parse_https_url
 from ringsum.imports.limits import (
@@ -16,6 +17,7 @@ from ringsum.imports.limits import (
 )
 from ringsum.imports.models import POLLED_KINDS, ImportKind, Source, Upload
 from ringsum.imports.problems import ProblemError, check_file_size
+from ringsum.news.validators import validate_publication_time
 
 
 def build_venue_widget() -> forms.Widget:
@@ -135,6 +137,7 @@ class ArticleDetailsForm(forms.Form):
     )
     published_at = forms.DateTimeField(
         label=_("Published on"),
+        validators=[validate_year, validate_publication_time],
         help_text=_("The feed gives no date."),
         widget=forms.DateTimeInput(
             format="%Y-%m-%dT%H:%M",

@@ -10,7 +10,7 @@ from django.utils import timezone
 from django.utils.translation import gettext_noop
 from feedparser.api import parse as parse_document
 
-from ringsum.core.admin.fields import VALID_YEARS
+from ringsum.core.days import VALID_YEARS
 from ringsum.imports.limits import MAX_TEASER_LENGTH, MAX_TITLE_LENGTH
 from ringsum.imports.parsers.text import (
     build_key,

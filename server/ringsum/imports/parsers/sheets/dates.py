@@ -7,8 +7,7 @@ from datetime import UTC, date, datetime, time
 from dateutil import parser, tz
 from django.utils.translation import gettext_noop
 
-from ringsum.core.admin.fields import VALID_YEARS
-from ringsum.core.days import BERLIN, get_berlin_date
+from ringsum.core.days import BERLIN, VALID_YEARS, get_berlin_date
 from ringsum.imports.problems import InvalidValueError
 
 CLOCK_TIME = re.compile(
