@@ -17,7 +17,10 @@ def seed_accounts() -> list[User]:
     editor = _get_or_create_user(logins["editor"], display_name="Redaktion", is_staff=True)
     editor.groups.add(Group.objects.get(name=EDITORS_GROUP_NAME))
     return [
-        _get_or_create_user(login, display_name=login["displayName"]) for login in logins["members"]
+        _get_or_create_user(
+            login, display_name=login["displayName"], home_city_id=login["homeCityId"]
+        )
+        for login in logins["members"]
     ]
 
 
