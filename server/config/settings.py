@@ -123,7 +123,10 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 # JIT compilation takes longer than any query of this server, and the default random_page_cost
 # assumes spinning disks.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c random_page_cost=1.1")
+_server_options = "-c jit=off -c random_page_cost=1.1"
+if _statement_timeout := env.int("DATABASE_STATEMENT_TIMEOUT_SECONDS", default=0):
+    _server_options += f" -c statement_timeout={_statement_timeout}s"
+DATABASES["default"]["OPTIONS"].setdefault("options", _server_options)
 DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

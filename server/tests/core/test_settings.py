@@ -1,6 +1,7 @@
 import subprocess
 import sys
 
+import pytest
 from django.conf import settings
 
 PRODUCTION_ENVIRONMENT = {
@@ -31,3 +32,23 @@ def test_server_refuses_to_start_without_a_secret_key():
 
     assert result.returncode == 1
     assert "SECRET_KEY environment variable must not be empty" in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("module_name", "expected_options"),
+    [
+        ("config.wsgi", "-c jit=off -c random_page_cost=1.1 -c statement_timeout=60s"),
+        ("config.celery", "-c jit=off -c random_page_cost=1.1"),
+    ],
+)
+def test_only_the_web_process_has_a_statement_timeout(module_name, expected_options):
+    script = (
+        f"import {module_name}; from django.conf import settings; "
+        "print(settings.DATABASES['default']['OPTIONS']['options'])"
+    )
+
+    output = subprocess.check_output(
+        [sys.executable, "-c", script], cwd=settings.BASE_DIR, env=PRODUCTION_ENVIRONMENT, text=True
+    )
+
+    assert output.strip() == expected_options
