@@ -49,6 +49,11 @@ class ApiError(exceptions.APIException):
             self.wait = max(1, math.ceil((retry_at - timezone.now()).total_seconds()))
 
 
+class StorageUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__("The file storage is unavailable.", code="unavailable", status_code=503)
+
+
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> HttpResponse | None:
     if isinstance(error, DATABASE_ERRORS):
         return build_unavailable_response()
@@ -84,9 +89,12 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
-    """Answer an uncaught exception: 503 if the database is unavailable, otherwise 500."""
-    if isinstance(sys.exception(), DATABASE_ERRORS):
+    """Answer an uncaught exception: 503 if the database or storage is down, otherwise 500."""
+    error = sys.exception()
+    if isinstance(error, DATABASE_ERRORS):
         response = _build_unavailable_json()
+    elif isinstance(error, StorageUnavailableError):
+        response = JsonResponse(_build_body("unavailable", str(error)), status=503)
     else:
         response = JsonResponse(_build_body("server_error", "Internal server error."), status=500)
     if _prefers_html(request):

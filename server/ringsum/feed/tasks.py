@@ -13,7 +13,8 @@ from ringsum.media.services import rename_image_files
 UNATTACHED_PHOTO_RETENTION = timedelta(hours=24)
 
 
-@shared_task
+# Storage backends share no exception class.
+@shared_task(autoretry_for=(Exception,), max_retries=10, retry_backoff=30)
 @transaction.atomic
 def revoke_photo_urls(post_id: UUID) -> None:
     """Give the post's photos new URLs. Files are served to anyone who knows their URL."""

@@ -7,6 +7,7 @@ from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
 
+from ringsum.core.errors import StorageUnavailableError
 from ringsum.media.encoding import PHOTO_FORMATS, EncodedImage, encode_image
 from ringsum.media.models import Image
 from ringsum.media.tasks import delete_image_files
@@ -62,6 +63,14 @@ def delete_files_on_commit(image: Image) -> None:
 def _write_files(stem: UUID, full_jpeg: bytes, thumbnail_jpeg: bytes) -> dict[str, str]:
     """Return the stored names by field of Image."""
     return {
-        "file": default_storage.save(f"images/{stem}.jpg", ContentFile(full_jpeg)),
-        "thumbnail": default_storage.save(f"images/{stem}-small.jpg", ContentFile(thumbnail_jpeg)),
+        "file": _write_file(f"images/{stem}.jpg", full_jpeg),
+        "thumbnail": _write_file(f"images/{stem}-small.jpg", thumbnail_jpeg),
     }
+
+
+def _write_file(name: str, content: bytes) -> str:
+    try:
+        return default_storage.save(name, ContentFile(content))
+    except Exception as error:  # Storage backends share no exception class.
+        logger.exception("Cannot store %s", name)
+        raise StorageUnavailableError from error

@@ -96,6 +96,13 @@ def test_upload_checks_bytes_and_not_name(build_content, expected_code):
     assert list_media_files() == []
 
 
+def test_upload_gets_503_while_storage_is_unavailable(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "not-a-directory"
+    settings.MEDIA_ROOT.touch()
+
+    assert get_error(upload_photo(build_image_file())) == (503, "unavailable")
+
+
 def test_uploads_are_limited_to_60_an_hour():
     user = UserFactory()
     for _ in range(59):

@@ -5,7 +5,7 @@ from django.db import IntegrityError
 from django.utils import timezone
 
 from tests.admin_forms import edit_instance
-from tests.factories.media import ImageFactory
+from tests.factories.media import ImageFactory, build_image_file
 from tests.factories.news import NewsArticleFactory
 from tests.responses import get_admin_form_errors, get_result_values
 
@@ -81,3 +81,13 @@ def test_admin_refuses_article_dated_in_the_future(admin_client):
     assert get_admin_form_errors(response) == {
         "published_at": ["The date cannot be in the future."]
     }
+
+
+def test_admin_upload_gets_503_while_storage_is_unavailable(admin_client, settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "not-a-directory"
+    settings.MEDIA_ROOT.touch()
+    admin_client.raise_request_exception = False
+
+    response = edit_instance(admin_client, NewsArticleFactory(), image_upload=build_image_file())
+
+    assert response.status_code == 503
