@@ -1964,7 +1964,7 @@ components:
         correctedQuery:
           type: string
           nullable: true
-          description: The query that was used instead, if `query` had no match.
+          description: The spelling correction of `query` that the results match.
       required:
       - correctedQuery
       - events
