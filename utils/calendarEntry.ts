@@ -22,7 +22,8 @@ export function buildCalendarEntry(event: EventSummary, shareUrl: string): Calen
   };
   if (event.isAllDay || lacksOpeningHours(scheduled)) {
     // A date-time without an offset parses as local time, so the dates hold in any time zone.
-    const startMs = Date.parse(`${getBerlinDate(scheduled.startMs)}T00:00:00`);
+    // Android calendars may read an all-day start as UTC, where local midnight is the day before.
+    const startMs = Date.parse(`${getBerlinDate(scheduled.startMs)}T12:00:00`);
     const endMs = Date.parse(`${getLastDate(scheduled)}T23:59:59`);
     return { ...texts, startMs, endMs, isAllDay: true };
   }

@@ -25,3 +25,13 @@ test('an all-day event keeps its dates on a phone in another time zone', () => {
     true,
   ]);
 });
+
+test('an all-day entry starts at local noon, which is the same date in UTC', () => {
+  const event = buildEvent({
+    isAllDay: true,
+    startsAt: '2027-09-17T00:00:00+02:00',
+    endsAt: '2027-09-18T00:00:00+02:00',
+  });
+
+  expect(buildCalendarEntry(event, SHARE_URL).startMs).toBe(Date.UTC(2027, 8, 17, 16));
+});
