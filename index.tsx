@@ -5,6 +5,7 @@ import { openURL } from 'expo-linking';
 import { App } from './App';
 import { calendarService } from './services/calendar.service';
 import { DeviceDatePicker } from './services/datePicker.service';
+import { fetchBuffered } from './services/http.service';
 import { locationService } from './services/location.service';
 import { DeviceEventMap } from './services/map.service';
 import { networkService } from './services/network.service';
@@ -22,7 +23,7 @@ const apiUrl = new URL(process.env.EXPO_PUBLIC_API_URL).origin;
 
 const services: Services = {
   apiUrl,
-  fetch: (request) => fetch(request),
+  fetch: fetchBuffered,
   storage: AsyncStorage,
   network: networkService,
   openUrl: openURL,
