@@ -151,6 +151,8 @@ export default function createConfig(): ExpoConfig {
       package: applicationId,
       versionCode: buildNumber,
       allowBackup: false,
+      // Without it, Android may deliver a reminder up to an hour late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
