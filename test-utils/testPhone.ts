@@ -27,6 +27,7 @@ export function createTestPhone() {
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn(),
       shareCalendarFile: jest.fn().mockResolvedValue(undefined),
     },
     calendar: { addEntry: jest.fn().mockResolvedValue(undefined) },

@@ -8,6 +8,7 @@ export const fakeSharing: SharingService = {
   async shareCalendarFile(url) {
     await openURL(url);
   },
+  deleteSharedFiles() {},
   async shareJsonFile(fileName, json) {
     const href = URL.createObjectURL(new Blob([json]));
     Object.assign(document.createElement('a'), { download: fileName, href }).click();

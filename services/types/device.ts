@@ -20,6 +20,8 @@ export interface SharingService {
   /** Downloads the iCalendar file at `url` and opens the share sheet with it. */
   shareCalendarFile: (url: string) => Promise<void>;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** A shared file outlives the share sheet, because the receiving app may read it later. */
+  deleteSharedFiles: () => void;
 }
 
 export interface CalendarService {

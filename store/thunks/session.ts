@@ -65,11 +65,12 @@ export function startSession({ token, profile }: SessionRead): AppThunk {
   };
 }
 
-/** Removes the stored token and every private reply. Drafts stay. */
+/** Removes the stored token, every private reply and a data export. Drafts stay. */
 export function clearSessionData(): AppThunk {
-  return (dispatch, _getState, { tokenStorage }) => {
+  return (dispatch, _getState, { sharing, tokenStorage }) => {
     dispatch(evictPrivateQueries());
     tokenStorage.clear().catch(() => dispatch(showToast({ messageKey: 'common.storageFailed' })));
+    sharing.deleteSharedFiles();
   };
 }
 
