@@ -1,7 +1,9 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,12 +30,21 @@ function ToastPresence({ children }: { children: ReactNode }): ReactNode {
 
 const useToast = createToastHook(ToastAnimation, ToastPresence);
 
+function useBottomMargin(): number {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The library wraps each toast in a `SafeAreaView`, which adds the inset only on iOS.
+  const appliedInset = Platform.OS === 'ios' ? bottom : 0;
+  return Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + spacing.lg) - appliedInset;
+}
+
 function ToastView({ message, onUndo }: { message: string; onUndo?: () => void }): ReactElement {
   const styles = useStyles();
   const undoLabel = useTranslator().t('common.undo');
   const width = useWindowDimensions().width - 2 * spacing.lg;
+  const marginBottom = useBottomMargin();
   return (
-    <View accessibilityRole="alert" style={[styles.toast, { width }]}>
+    <View accessibilityRole="alert" style={[styles.toast, { width, marginBottom }]}>
       <Text variant="caption" color="background" style={styles.message}>
         {message}
       </Text>
@@ -83,7 +94,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: BOTTOM_OFFSET,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.text,
