@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 
+/** The texts are siblings, because Android would apply a nested caption's line height to both. */
 export function RentLine({
   rent,
   variant,
@@ -12,11 +14,21 @@ export function RentLine({
 }): ReactElement {
   const { t } = useTranslator();
   return (
-    <Text variant={variant}>
-      {rent}
+    <View style={styles.line}>
+      <Text variant={variant}>{rent}</Text>
       <Text variant="caption" color="secondaryText">
-        {`  ${t('housing.perMonth')}`}
+        {t('housing.perMonth')}
       </Text>
-    </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: 7,
+  },
+});

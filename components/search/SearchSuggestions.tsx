@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   },
   recentText: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexBasis: '40%', flexGrow: 1 },
+  tile: { width: '40%', flexGrow: 1 },
   cover: { height: 84 },
   tileLabel: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
 });

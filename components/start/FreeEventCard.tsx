@@ -23,7 +23,7 @@ export const FreeEventCard = memo(function FreeEventCard({
 }: FreeEventCardProps): ReactElement {
   const { time, location, shortLocation, price } = useEventLabels(event, listDate);
   return (
-    <Card style={styles.card}>
+    <Card fillsHeight>
       <EventTouchable event={event} details={[time, location, price]}>
         <EventPicture event={event} url={event.thumbnailUrl} style={styles.picture} />
         <View style={styles.texts}>
@@ -40,7 +40,6 @@ export const FreeEventCard = memo(function FreeEventCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   picture: { height: 92 },
   texts: {
     flexGrow: 1,

@@ -25,7 +25,7 @@ export const QuickIdeaCard = memo(function QuickIdeaCard({
   const status = formatLiveStatus(event, useAppSelector(selectNowMs), useTranslator()) ?? time;
   const category = getKnownCategory(event);
   return (
-    <Card style={styles.card}>
+    <Card fillsHeight>
       <EventTouchable event={event} details={[status, location, price]} style={styles.body}>
         <IconTile icon={categoryIcons[category]} color={category} />
         <View style={styles.texts}>
@@ -45,7 +45,6 @@ export const QuickIdeaCard = memo(function QuickIdeaCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1 },
 });

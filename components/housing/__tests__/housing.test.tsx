@@ -83,6 +83,7 @@ test('the detail splits the rent into base and extras', async () => {
   await pressControl(/^Flat · Sendling/);
 
   expect(screen.getAllByText(/^€[\d,]+$/).map((amount) => amount.props.children)).toEqual([
+    '€1,140',
     '€940',
     '€200',
     '€1,140',
