@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 're
 import { BackHandler, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetBackground, SheetHandle } from '@/components/ui/SheetParts';
 import { Text } from '@/components/ui/Text';
 import { floatingShadow, MAX_CONTROL_FONT_SCALE, radius, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -33,6 +34,10 @@ export function MapSheet(props: MapSheetProps): ReactElement {
       enablePanDownToClose
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       {...props}

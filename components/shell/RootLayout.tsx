@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import poppinsBold from '@/assets/fonts/Poppins-Bold.ttf';
 import poppinsRegular from '@/assets/fonts/Poppins-Regular.ttf';
 import poppinsSemiBold from '@/assets/fonts/Poppins-SemiBold.ttf';
+import { ScreenLayer, SheetLayerProvider } from '@/components/ui/SheetLayers';
 import { fonts } from '@/constants/theme';
 
 import { BackgroundTasks } from './BackgroundTasks';
@@ -39,12 +40,16 @@ export function RootLayout(): ReactElement | null {
         <ThemeProviders>
           <OverlayProvider>
             <ToastProvider>
-              <BottomSheetModalProvider>
-                {/* No screen is a native modal: on iOS, sheets and toasts would open behind it. */}
-                <Stack screenOptions={{ headerShown: false }} />
-                <BackgroundTasks />
-                <ToastHost />
-              </BottomSheetModalProvider>
+              <SheetLayerProvider>
+                <BottomSheetModalProvider>
+                  <ScreenLayer>
+                    {/* No screen is a native modal: on iOS, sheets and toasts would open behind it. */}
+                    <Stack screenOptions={{ headerShown: false }} />
+                  </ScreenLayer>
+                  <BackgroundTasks />
+                  <ToastHost />
+                </BottomSheetModalProvider>
+              </SheetLayerProvider>
             </ToastProvider>
           </OverlayProvider>
         </ThemeProviders>

@@ -43,6 +43,9 @@ function TabButton(props: BottomTabBarButtonProps): ReactElement {
       role={props.role}
       accessibilityLabel={props['aria-label'] ?? ''}
       aria-selected={props['aria-selected']}
+      // The labels do not scale, so iOS enlarges them on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       onPress={props.onPress}
       style={props.style}
     >

@@ -1,9 +1,5 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,13 +9,9 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetLayers';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
-
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
-  );
-}
 
 interface SheetProps {
   title: string;
@@ -32,6 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
 
@@ -57,6 +50,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     return () => subscription.remove();
   }, [onClose]);
 
+  // A link or a reminder can open another screen, which the sheet would cover.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -66,13 +62,19 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      containerComponent={SheetLayer}
       backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          accessibilityViewIsModal
+          collapsable={false}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
