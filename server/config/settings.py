@@ -121,9 +121,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Caps the pool's exponential backoff, so that it reconnects soon after a long outage.
     "reconnect_timeout": 5,
 }
-# JIT compilation takes longer than any query of this server, and the default random_page_cost
-# assumes spinning disks.
-_server_options = "-c jit=off -c random_page_cost=1.1"
+# JIT compilation and starting parallel workers take longer than the API's queries, and the default
+# random_page_cost assumes spinning disks.
+_server_options = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
 if _statement_timeout := env.int("DATABASE_STATEMENT_TIMEOUT_SECONDS", default=0):
     _server_options += f" -c statement_timeout={_statement_timeout}s"
 DATABASES["default"]["OPTIONS"].setdefault("options", _server_options)
