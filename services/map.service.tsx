@@ -133,7 +133,7 @@ export function DeviceEventMap(props: EventMapProps): ReactElement {
           {renderLayers('selection')}
         </GeoJSONSource>
       </Map>
-      {provider && <MapCredits {...props} credits={provider.credits} />}
+      {provider && <MapCredits {...props} provider={provider} />}
     </View>
   );
 }

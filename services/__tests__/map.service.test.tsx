@@ -136,3 +136,9 @@ test.each([
   fireEvent.press(screen.getByText(label));
   expect(onOpenLink).toHaveBeenCalledWith(url);
 });
+
+test('shows the logo with Mapbox tiles', () => {
+  renderMap();
+
+  expect(screen.getByTestId('map-logo')).toBeOnTheScreen();
+});

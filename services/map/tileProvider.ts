@@ -1,3 +1,4 @@
+import mapboxLogo from '@/assets/images/mapbox/logo.png';
 import type { TranslationKey } from '@/utils/translation';
 
 export interface MapCredit {
@@ -10,6 +11,8 @@ export interface TileProvider {
   lightUrl: string;
   darkUrl: string;
   credits: MapCredit[];
+  /** The image that the provider's terms require on the map. */
+  logo?: number;
 }
 
 const OPENSTREETMAP_CREDIT: MapCredit = {
@@ -23,6 +26,7 @@ const MAPBOX_CREDITS: MapCredit[] = [
   { labelKey: 'radar.credit.improve', url: 'https://apps.mapbox.com/feedback/' },
 ];
 
+const MAPBOX_ATTRIBUTION = { credits: MAPBOX_CREDITS, logo: mapboxLogo };
 const MAPBOX_ORIGIN = 'https://api.mapbox.com';
 
 /** MapLibre does not resolve `mapbox://` styles, so the map uses their raster tiles. */
@@ -40,13 +44,13 @@ interface TileSettings {
 export function getTileProvider({ mapboxToken, tileUrl }: TileSettings): TileProvider | null {
   if (tileUrl) {
     const isMapbox = tileUrl.startsWith(`${MAPBOX_ORIGIN}/`);
-    const credits = isMapbox ? MAPBOX_CREDITS : [OPENSTREETMAP_CREDIT];
-    return { lightUrl: tileUrl, darkUrl: tileUrl, credits };
+    const attribution = isMapbox ? MAPBOX_ATTRIBUTION : { credits: [OPENSTREETMAP_CREDIT] };
+    return { lightUrl: tileUrl, darkUrl: tileUrl, ...attribution };
   }
   if (!mapboxToken) return null;
   return {
     lightUrl: buildMapboxUrl('streets-v12', mapboxToken),
     darkUrl: buildMapboxUrl('dark-v11', mapboxToken),
-    credits: MAPBOX_CREDITS,
+    ...MAPBOX_ATTRIBUTION,
   };
 }
