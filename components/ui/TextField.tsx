@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { fonts, radius, spacing, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -40,6 +41,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -80,11 +82,7 @@ export function TextField({
         )}
       </View>
       {note !== undefined && (
-        <Text
-          variant="caption"
-          color={error ? 'danger' : 'secondaryText'}
-          accessibilityLiveRegion={error ? 'polite' : 'none'}
-        >
+        <Text variant="caption" color={error ? 'danger' : 'secondaryText'}>
           {note}
         </Text>
       )}
