@@ -64,7 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
   selectedPill: { backgroundColor: colors.accent },
