@@ -97,6 +97,19 @@ describe('the storage', () => {
     expect(phone.services.storage.values.get('settings:v1')).toBe('{"defaultCityId":"nuernberg"}');
   });
 
+  test('a change to settings that failed to load is reported as not stored', async () => {
+    const phone = createTestPhone();
+    jest
+      .spyOn(phone.services.storage, 'getItem')
+      .mockRejectedValue(new Error('Database is locked'));
+    await renderApp(phone, { url: '/settings' });
+
+    await pressControl(/^Default city/);
+    await pressControl('Nürnberg');
+
+    expect(screen.getByText(/could not be stored/)).toBeOnTheScreen();
+  });
+
   test('favourites that failed to load survive saving another', async () => {
     const phone = createPhoneWithFavourite();
     jest.spyOn(phone.services.storage, 'multiGet').mockRejectedValue(new Error('Row too big'));

@@ -1,11 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { SECOND_MS } from '@/constants/time';
-import { baseApi } from '@/store/api/baseApi';
 import { contentApi } from '@/store/api/contentApi';
 import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectIsOffline, setDeviceConnected } from '@/store/slices/connectivity';
+import { refetchSubscribedQueries } from '@/store/thunks/reconnect';
 
+import { useReconnectEffect } from './useReconnectEffect';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -17,7 +18,6 @@ export function useConnectivity(): void {
   const dispatch = useAppDispatch();
   const { network } = useServices();
   const isOffline = useAppSelector(selectIsOffline);
-  const wasOffline = useRef(isOffline);
   listCities.useQuerySubscription(undefined, {
     pollingInterval: isOffline ? OFFLINE_POLLING_INTERVAL_MS : 0,
   });
@@ -31,8 +31,5 @@ export function useConnectivity(): void {
     [dispatch, network],
   );
 
-  useEffect(() => {
-    if (wasOffline.current && !isOffline) dispatch(baseApi.internalActions.onOnline());
-    wasOffline.current = isOffline;
-  }, [dispatch, isOffline]);
+  useReconnectEffect(() => dispatch(refetchSubscribedQueries()));
 }

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { getApiError } from '@/store/api/apiError';
-import { isUnreachableError, type QueryError } from '@/store/api/requestError';
+import { getApiError, isUnreachableError, type QueryError } from '@/store/api/requestError';
 import { selectToday } from '@/store/slices/clock';
 import { formatClockTime, getBerlinDate } from '@/utils/berlinTime';
 import { formatDay, getRelativeDayName } from '@/utils/dateFormat';

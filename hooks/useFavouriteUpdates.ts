@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { SECOND_MS } from '@/constants/time';
+import { baseApi } from '@/store/api/baseApi';
 import { syncFavourites } from '@/store/thunks/favourites';
-import { getEntryRoute } from '@/utils/entries';
 
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
@@ -12,10 +11,13 @@ import { useSyncEffect } from './useSyncEffect';
 /** Spreads the requests that one live message triggers on all connected phones. */
 const MAX_LIVE_SYNC_DELAY_MS = 3 * SECOND_MS;
 
-/** Keeps favourites current at launch, on reconnect, on return and on live messages. */
+/**
+ * Syncs favourites at launch, on reconnect, on return and on live messages. A live message also
+ * reloads an open event.
+ */
 export function useFavouriteUpdates(): void {
   const dispatch = useAppDispatch();
-  const { push, reminders } = useServices();
+  const { push } = useServices();
 
   useSyncEffect(syncFavourites);
 
@@ -24,7 +26,10 @@ export function useFavouriteUpdates(): void {
     function scheduleSync(): void {
       clearTimeout(timer);
       const delayMs = Math.random() * MAX_LIVE_SYNC_DELAY_MS;
-      timer = setTimeout(() => void dispatch(syncFavourites()), delayMs);
+      timer = setTimeout(() => {
+        void dispatch(syncFavourites());
+        dispatch(baseApi.util.invalidateTags(['Event']));
+      }, delayMs);
     }
     const unsubscribeFromMessages = push.onMessage((message) => {
       if (message.type === 'eventChanged') scheduleSync();
@@ -36,9 +41,4 @@ export function useFavouriteUpdates(): void {
       clearTimeout(timer);
     };
   }, [dispatch, push]);
-
-  useEffect(
-    () => reminders.onOpen((eventId) => router.push(getEntryRoute('event', eventId))),
-    [reminders],
-  );
 }

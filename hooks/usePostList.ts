@@ -1,13 +1,13 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import type { Post } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
 import { selectBlockedAuthors } from '@/store/slices/blockedAuthors';
-import { selectIsOffline } from '@/store/slices/connectivity';
 import { selectUserId } from '@/store/slices/session';
 import { findMissedPosts } from '@/store/thunks/postCache';
 
 import type { PagedQuery } from './usePagedList';
+import { useReconnectEffect } from './useReconnectEffect';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -23,7 +23,6 @@ export function usePostList(cityId: string | null): PostList {
   const dispatch = useAppDispatch();
   const { push } = useServices();
   const userId = useAppSelector(selectUserId);
-  const isOffline = useAppSelector(selectIsOffline);
   const blockedAuthors = useAppSelector(selectBlockedAuthors);
   const arg = cityId === null ? {} : { cityId };
   const query = membersApi.endpoints.listPosts.useInfiniteQuery(arg, { refetchOnReconnect: false });
@@ -41,19 +40,16 @@ export function usePostList(cityId: string | null): PostList {
     if (message.type !== 'postCreated' || message.authorId === userId) return;
     if (cityId === null || cityId === message.cityId) announcePost(message.id, message.authorId);
   });
-  const checkMissedPosts = useEffectEvent(async () => {
+  async function checkMissedPosts(): Promise<void> {
     if (!query.currentData) return void query.refetch();
     const posts = await dispatch(findMissedPosts(arg));
     posts.forEach((post) => announcePost(post.id, post.author.id));
-  });
+  }
+  const handlePushReconnect = useEffectEvent(checkMissedPosts);
 
   useEffect(() => push.onMessage((message) => handleMessage(message)), [push]);
-  useEffect(() => push.onReconnect(() => void checkMissedPosts()), [push]);
-  const wasOffline = useRef(isOffline);
-  useEffect(() => {
-    if (wasOffline.current && !isOffline) void checkMissedPosts();
-    wasOffline.current = isOffline;
-  }, [isOffline]);
+  useEffect(() => push.onReconnect(() => void handlePushReconnect()), [push]);
+  useReconnectEffect(() => void checkMissedPosts());
 
   async function refetch(): Promise<{ isSuccess: boolean }> {
     const result = await query.refetch();

@@ -9,8 +9,7 @@ import {
 import { Keyboard } from 'react-native';
 import type { GenericSchema } from 'valibot';
 
-import { getApiError } from '@/store/api/apiError';
-import type { QueryError } from '@/store/api/requestError';
+import { getApiError, type QueryError } from '@/store/api/requestError';
 
 import { useAction } from './useAction';
 

@@ -4,6 +4,8 @@ import type { Services } from '@/services/types';
 
 import { baseApi } from './api/baseApi';
 import { announceEventChanges } from './listeners/announceEventChanges';
+import { enforceFavouriteLimit } from './listeners/enforceFavouriteLimit';
+import { retryTokenRevocation } from './listeners/retryTokenRevocation';
 import { scheduleReminders } from './listeners/scheduleReminders';
 import { CacheStorage } from './persistence/cacheStorage';
 import { restoreCache } from './persistence/offlineCache';
@@ -22,10 +24,10 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   // Favourites have a key each, so a session that starts without them overwrites none.
   const [slices, favourites, cachedTexts] = await Promise.all([
     loadStoredSlices(storage),
-    loadFavourites(storage).catch(() => ({})),
+    loadFavourites(storage).catch(() => null),
     cacheStorage.readAll().catch(() => []),
   ]);
-  const loadedData = { ...slices.state, favourites };
+  const loadedData = { ...slices.state, favourites: favourites ?? {} };
 
   const listener = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   const store = configureStore({
@@ -43,10 +45,14 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   });
 
   announceEventChanges(listener.startListening);
+  enforceFavouriteLimit(listener.startListening);
+  retryTokenRevocation(listener.startListening);
   scheduleReminders(listener.startListening);
   store.dispatch(restoreCache(cachedTexts));
   store.dispatch(setCityId(selectSettings(store.getState()).defaultCityId));
   const { unreadableNames } = slices;
+  // A sync date stored without the favourites would skip their changes at the next launch.
+  if (favourites === null) unreadableNames.push('changeFeed');
   persistState(listener.startListening, { storage, cacheStorage, loadedData, unreadableNames });
   return store;
 }

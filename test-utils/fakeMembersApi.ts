@@ -56,6 +56,10 @@ type MemberHandler = (context: {
   request: Request;
 }) => unknown;
 
+function getToken(request: Request) {
+  return request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
+}
+
 const createEmptyResponse = () => new Response(null, { status: 204 });
 const createPage = (results: Post[]) => ({ results, nextPageUrl: null });
 
@@ -86,7 +90,7 @@ export class FakeMembersApi {
   }
 
   private findMember(request: Request) {
-    return this.sessions.get(request.headers.get('Authorization')?.replace('Bearer ', '') ?? '');
+    return this.sessions.get(getToken(request));
   }
 
   private addMemberRoute(route: string, handler: MemberHandler) {
@@ -113,8 +117,8 @@ export class FakeMembersApi {
         : this.createSession({ ...MEMBER, userId: createId('member'), email, displayName });
     });
     this.server.on('POST /auth/magic', createEmptyResponse);
-    this.addMemberRoute('POST /auth/logout', () => {
-      this.sessions.clear();
+    this.addMemberRoute('POST /auth/logout', ({ request }) => {
+      this.sessions.delete(getToken(request));
       return createEmptyResponse();
     });
     this.addMemberRoute('GET /me', ({ member }) => member);

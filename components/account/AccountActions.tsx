@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Profile } from '@/store/api/generated';
-import { shareAccountExport } from '@/store/thunks/session';
+import { shareAccountExport } from '@/store/thunks/account';
 
 import { SignOutButton } from './SignOutButton';
 

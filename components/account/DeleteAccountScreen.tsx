@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
-import { deleteAccount } from '@/store/thunks/session';
+import { deleteAccount } from '@/store/thunks/account';
 import { isConfirmationWord } from '@/utils/accountSchemas';
 
 export function DeleteAccountScreen(): ReactElement {

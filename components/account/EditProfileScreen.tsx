@@ -10,7 +10,7 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Profile } from '@/store/api/generated';
-import { updateProfile } from '@/store/thunks/session';
+import { updateProfile } from '@/store/thunks/account';
 import { profileSchema } from '@/utils/accountSchemas';
 import { goBack } from '@/utils/navigation';
 

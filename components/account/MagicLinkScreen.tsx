@@ -12,8 +12,7 @@ import { useMagicLink } from '@/hooks/useMagicLink';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getApiError } from '@/store/api/apiError';
-import { getHttpStatus } from '@/store/api/requestError';
+import { getApiError, getHttpStatus } from '@/store/api/requestError';
 import { selectSession } from '@/store/slices/session';
 import { goBack } from '@/utils/navigation';
 

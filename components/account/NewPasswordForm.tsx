@@ -5,10 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getApiError } from '@/store/api/apiError';
-import { membersApi } from '@/store/api/membersApi';
-import { showToast } from '@/store/slices/toast';
-import { startSession } from '@/store/thunks/session';
+import { getApiError, type QueryError } from '@/store/api/requestError';
+import { changePassword } from '@/store/thunks/account';
 import { passwordChangeSchema, passwordResetSchema } from '@/utils/accountSchemas';
 
 import { PasswordField } from './fields';
@@ -21,7 +19,6 @@ interface NewPasswordFormProps {
 export function NewPasswordForm({ onDone, ...props }: NewPasswordFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  const [changePassword] = membersApi.endpoints.changePassword.useMutation();
   // The waiver after a magic link can lapse while the form is open.
   const [hasWaiverLapsed, setHasWaiverLapsed] = useState(false);
   const requiresCurrentPassword = props.requiresCurrentPassword || hasWaiverLapsed;
@@ -29,15 +26,12 @@ export function NewPasswordForm({ onDone, ...props }: NewPasswordFormProps): Rea
     schema: requiresCurrentPassword ? passwordChangeSchema : passwordResetSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     async send({ currentPassword, newPassword }) {
-      const passwordChangeRequest = { currentPassword: currentPassword || undefined, newPassword };
-      const result = await changePassword({ passwordChangeRequest });
-      if (!result.data) {
-        const fieldErrors = getApiError(result.error)?.fields;
+      const request = { currentPassword: currentPassword || undefined, newPassword };
+      await dispatch(changePassword(request)).catch((reason: QueryError) => {
+        const fieldErrors = getApiError(reason)?.fields;
         if (fieldErrors?.some(({ name }) => name === 'currentPassword')) setHasWaiverLapsed(true);
-        throw result.error;
-      }
-      dispatch(startSession(result.data));
-      dispatch(showToast({ messageKey: 'account.passwordChange.done' }));
+        throw reason;
+      });
       onDone();
     },
   });

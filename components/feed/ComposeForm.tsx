@@ -14,7 +14,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { useComposer } from '@/hooks/useComposer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
-import { selectProfile } from '@/store/selectors/posts';
+import { selectProfile } from '@/store/selectors/profile';
 import { selectIsOffline } from '@/store/slices/connectivity';
 import { discardDraft } from '@/store/thunks/drafts';
 import {

@@ -6,7 +6,7 @@ import { NotFoundState } from '@/components/ui/ErrorState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { usePost } from '@/hooks/usePost';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectProfile } from '@/store/selectors/posts';
+import { selectProfile } from '@/store/selectors/profile';
 import { selectCityId } from '@/store/slices/browse';
 import { selectUserId } from '@/store/slices/session';
 import { createEditDraft, createEmptyDraft } from '@/utils/drafts';

@@ -4,6 +4,7 @@ import { useDayLists } from '@/hooks/useDayLists';
 import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
 import { useFavouriteUpdates } from '@/hooks/useFavouriteUpdates';
 import { useMemberLifecycle } from '@/hooks/useMemberLifecycle';
+import { useReminderNavigation } from '@/hooks/useReminderNavigation';
 import { useSyncEffect } from '@/hooks/useSyncEffect';
 import { countNewListings } from '@/store/thunks/savedSearches';
 
@@ -15,6 +16,7 @@ export function BackgroundTasks(): null {
   useDeviceLanguage();
   useFavouriteUpdates();
   useMemberLifecycle();
+  useReminderNavigation();
   useSyncEffect(countNewListings);
   return null;
 }

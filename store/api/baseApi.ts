@@ -4,7 +4,7 @@ import { baseQuery } from './baseQuery';
 
 export const baseApi = createApi({
   baseQuery,
-  tagTypes: ['Post', 'OwnPosts'],
+  tagTypes: ['Event', 'Post', 'OwnPosts'],
   // Data restored from the offline cache shows at once and is revalidated behind it.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

@@ -6,6 +6,7 @@ export const contentApi = generatedApi
     endpoints: {
       listCities: { keepUnusedDataFor: OFFLINE_RETENTION_SECONDS },
       listEvents: { keepUnusedDataFor: OFFLINE_RETENTION_SECONDS },
+      getEvent: { providesTags: ['Event'] },
       getLegalPage: { keepUnusedDataFor: OFFLINE_RETENTION_SECONDS },
     },
   })

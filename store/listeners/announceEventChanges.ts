@@ -1,5 +1,6 @@
 import { selectSavedEvents } from '@/store/selectors/favourites';
 import { showToast } from '@/store/slices/toast';
+import { refreshDayLists } from '@/store/thunks/events';
 import type { StartListening } from '@/store/types';
 import { getEntryKey } from '@/utils/entries';
 import { detectEventChange } from '@/utils/eventChanges';
@@ -24,6 +25,8 @@ export function announceEventChanges(startListening: StartListening): void {
       if (!first) return;
       const messageKey = `saved.change.${changes.length > 1 ? 'several' : first.change}` as const;
       dispatch(showToast({ messageKey, values: { title: first.title, count: changes.length } }));
+      // Start and Radar must not contradict the message.
+      void dispatch(refreshDayLists());
     },
   });
 }

@@ -30,7 +30,7 @@ const cachedValueSchemas: Record<string, v.GenericSchema> = {
   listPosts: pagedListSchema,
   getLegalPage: v.looseObject({}),
 };
-const CACHED_ENDPOINT_NAMES = Object.keys(cachedValueSchemas);
+export const CACHED_ENDPOINT_NAMES = Object.keys(cachedValueSchemas);
 const MAX_REPLY_COUNT_PER_ENDPOINT = 5;
 
 const cacheEntrySchema = v.object({

@@ -51,6 +51,16 @@ export function persistState(startListening: StartListening, options: PersistOpt
     },
   });
 
+  // Changes to an unreadable slice last until the app ends, which the user is told once.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      unreadableNames.some((name) => name !== 'changeFeed' && state[name] !== previousState[name]),
+    effect: (_action, { dispatch, unsubscribe }) => {
+      unsubscribe();
+      dispatch(showToast({ messageKey: 'common.storageFailed' }));
+    },
+  });
+
   startListening({
     predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
     effect: async (_action, { cancelActiveListeners, delay, getState }) => {

@@ -1,12 +1,6 @@
-import type { Post, Profile } from '@/store/api/generated';
+import type { Post } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
 import type { RootState } from '@/store/rootReducer';
-
-const selectProfileQuery = membersApi.endpoints.getProfile.select();
-
-export function selectProfile(state: RootState): Profile | undefined {
-  return selectProfileQuery(state).data;
-}
 
 /** Returns the post with `postId` from any loaded list. */
 export function selectListedPost(state: RootState, postId: string): Post | undefined {

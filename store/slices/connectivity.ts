@@ -1,8 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export interface ConnectivityState {
+  isDeviceConnected: boolean;
+  isServerReachable: boolean;
+}
+
+const initialState: ConnectivityState = { isDeviceConnected: true, isServerReachable: true };
+
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: { isDeviceConnected: true, isServerReachable: true },
+  initialState,
   reducers: {
     setDeviceConnected(state, action: PayloadAction<boolean>) {
       state.isDeviceConnected = action.payload;

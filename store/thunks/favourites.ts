@@ -1,4 +1,3 @@
-import { MAX_FAVOURITE_COUNT } from '@/constants/limits';
 import { contentApi } from '@/store/api/contentApi';
 import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectSyncedDate, setSyncedDate } from '@/store/slices/changeFeed';
@@ -49,17 +48,7 @@ export function syncFavourites(): AppThunk<Promise<boolean>> {
 }
 
 function saveEntry(entry: Entry): AppThunk {
-  return (dispatch, getState) => {
-    const oldestFirst = Object.entries(selectFavourites(getState())).sort(
-      ([, first], [, second]) => Date.parse(first.savedAt) - Date.parse(second.savedAt),
-    );
-    const excessCount = oldestFirst.length + 1 - MAX_FAVOURITE_COUNT;
-    if (excessCount > 0) {
-      for (const [key] of oldestFirst.slice(0, excessCount)) dispatch(removeFavourite(key));
-      dispatch(
-        showToast({ messageKey: 'saved.limitReached', values: { count: MAX_FAVOURITE_COUNT } }),
-      );
-    }
+  return (dispatch) => {
     const savedAt = new Date().toISOString();
     const favourite = { ...entry, itemId: entry.snapshot.id, savedAt, isComplete: false };
     dispatch(addFavourite(favourite));

@@ -1,5 +1,6 @@
 import type { PaginatedPostList, Post, PostAuthor } from '@/store/api/generated';
 import { membersApi, type PostListArg } from '@/store/api/membersApi';
+import { FETCH_ONCE } from '@/store/api/requestOptions';
 import type { AppThunk } from '@/store/types';
 
 type PageRecipe = (page: PaginatedPostList, pageIndex: number, arg: PostListArg) => void;
@@ -99,9 +100,7 @@ export function findMissedPosts(arg: PostListArg): AppThunk<Promise<Post[]>> {
         .data?.pages.flatMap((page) => page.results) ?? [];
     // Read before the request, so that a post published meanwhile is not evicted.
     const knownPosts = selectPosts();
-    const { data, isSuccess } = await dispatch(
-      listNewestPosts.initiate(arg, { subscribe: false, forceRefetch: true }),
-    );
+    const { data, isSuccess } = await dispatch(listNewestPosts.initiate(arg, FETCH_ONCE));
     if (!isSuccess) return [];
 
     const lastPost = data.results.at(-1);

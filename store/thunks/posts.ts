@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { getApiError } from '@/store/api/apiError';
 import type { Post } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
-import { getHttpStatus, type QueryError } from '@/store/api/requestError';
+import { getApiError, getHttpStatus, type QueryError } from '@/store/api/requestError';
+import { UNTRACKED } from '@/store/api/requestOptions';
 import { selectCityId, setCityId } from '@/store/slices/browse';
 import { saveDraft } from '@/store/slices/draft';
 import { setLastPublishedPostId } from '@/store/slices/session';
@@ -23,7 +23,6 @@ interface PublishOptions {
 }
 
 const { endpoints } = membersApi;
-const UNTRACKED = { track: false };
 
 /** Stores each id in the draft as it arrives, so that a retry skips the finished uploads. */
 function uploadDraftPhotos(draft: Draft, options: PublishOptions): AppThunk<Promise<string[]>> {

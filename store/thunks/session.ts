@@ -2,14 +2,14 @@ import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 
 import type { Services } from '@/services/types';
 import type { Credentials } from '@/services/types/members';
-import type { PatchedProfileUpdateRequest, Profile, SessionRead } from '@/store/api/generated';
+import type { Profile, SessionRead } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
+import { UNTRACKED } from '@/store/api/requestOptions';
 import { selectSession, selectToken, selectUserId, setCredentials } from '@/store/slices/session';
 import { showToast } from '@/store/slices/toast';
 import type { AppThunk } from '@/store/types';
 
 import { switchDraftAuthor } from './drafts';
-import { cacheRenamedAuthor, evictPublicPosts } from './postCache';
 
 const { endpoints } = membersApi;
 const HAS_LAUNCHED_KEY = 'hasLaunched:v1';
@@ -45,17 +45,27 @@ function evictPrivateQueries(): AppThunk {
   };
 }
 
-function cacheProfile(profile: Profile): AppThunk {
+export function cacheProfile(profile: Profile): AppThunk {
   return (dispatch) => {
     const entry = { endpointName: 'getProfile', arg: undefined, value: profile } as const;
     dispatch(membersApi.util.upsertQueryEntries([entry]));
   };
 }
 
+function revokeCurrentToken(): AppThunk {
+  return (dispatch, getState) => {
+    const token = selectToken(getState());
+    if (token) void dispatch(endpoints.revokeToken.initiate(token, UNTRACKED));
+  };
+}
+
 export function startSession({ token, profile }: SessionRead): AppThunk {
   return (dispatch, getState, { tokenStorage }) => {
     const credentials = { token, userId: profile.userId };
-    if (selectUserId(getState()) !== profile.userId) dispatch(evictPrivateQueries());
+    if (selectUserId(getState()) !== profile.userId) {
+      dispatch(revokeCurrentToken());
+      dispatch(evictPrivateQueries());
+    }
     dispatch(switchDraftAuthor(profile.userId));
     dispatch(setCredentials(credentials));
     dispatch(cacheProfile(profile));
@@ -74,7 +84,7 @@ export function clearSessionData(): AppThunk {
   };
 }
 
-function endSession(): AppThunk {
+export function endSession(): AppThunk {
   return (dispatch) => {
     dispatch(setCredentials(null));
     dispatch(clearSessionData());
@@ -84,40 +94,9 @@ function endSession(): AppThunk {
 
 /** Takes effect on the phone at once, whether or not the server can be reached. */
 export function signOut(): AppThunk {
-  return (dispatch, getState) => {
-    const token = selectToken(getState());
+  return (dispatch) => {
+    dispatch(revokeCurrentToken());
     dispatch(endSession());
     dispatch(showToast({ messageKey: 'account.profile.signedOut' }));
-    if (token) void dispatch(endpoints.revokeToken.initiate(token, { track: false }));
-  };
-}
-
-export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    await dispatch(endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
-    dispatch(endSession());
-    dispatch(evictPublicPosts((post) => post.author.id === userId));
-    dispatch(showToast({ messageKey: 'account.delete.done' }));
-  };
-}
-
-export function updateProfile(changes: PatchedProfileUpdateRequest): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const profile = await dispatch(
-      endpoints.updateProfile.initiate({ patchedProfileUpdateRequest: changes }, { track: false }),
-    ).unwrap();
-    dispatch(cacheProfile(profile));
-    dispatch(cacheRenamedAuthor({ id: profile.userId, displayName: profile.displayName }));
-    dispatch(showToast({ messageKey: 'account.edit.done' }));
-  };
-}
-
-export function shareAccountExport(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { sharing }) => {
-    const accountExport = await dispatch(
-      endpoints.exportAccount.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    ).unwrap();
-    await sharing.shareJsonFile('Ringsum.json', JSON.stringify(accountExport, null, 2));
   };
 }

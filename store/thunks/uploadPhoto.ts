@@ -3,12 +3,10 @@ import * as v from 'valibot';
 import { UPLOAD_STALL_TIMEOUT_MS } from '@/constants/memberLimits';
 import type { UploadOptions } from '@/services/types/members';
 import type { ApiError } from '@/store/api/generated';
-import type { RequestError } from '@/store/api/requestError';
+import { type RequestError, UNREACHABLE_ERROR } from '@/store/api/requestError';
 import { parseStoredJson } from '@/store/persistence/parseStoredJson';
 import { expireSession, selectToken } from '@/store/slices/session';
 import type { AppThunk } from '@/store/types';
-
-const UNREACHABLE_ERROR: RequestError = { kind: 'unreachable' };
 
 /**
  * Resolves to the photo's id, or rejects with a `RequestError`.

@@ -32,6 +32,14 @@ function changeEvent(phone, overrides) {
   ];
 }
 
+async function broadcastCancellation(phone) {
+  phone.server.events = [{ ...jazz, status: 'cancelled' }];
+  changeEvent(phone, { status: 'cancelled' });
+  act(() => phone.services.push.emit({ type: 'eventChanged', ids: ['jazz'] }));
+  await advanceTime(3100);
+  await advanceTime();
+}
+
 async function openSavedList(phone) {
   await renderApp(phone, { url: '/feed' });
   await pressControl('Saved list');
@@ -172,13 +180,43 @@ describe('changes', () => {
     ).toBe('GET /content-changes?sinceDate=2027-05-11');
   });
 
+  test('a launch that cannot read the favourites does not skip their changes', async () => {
+    const phone = createPhoneWithSavedEvent();
+    await renderApp(phone);
+    const multiGet = jest.spyOn(phone.services.storage, 'multiGet');
+    multiGet.mockRejectedValue(new Error('Database is locked'));
+    await relaunchApp(phone, { now: '2027-06-12T12:00:00+02:00' });
+    multiGet.mockRestore();
+    phone.server.requests = [];
+
+    await relaunchApp(phone);
+
+    expect(phone.server.requests).toContain('GET /content-changes?sinceDate=2027-05-11');
+  });
+
+  test('a saved event leaves Start when its cancellation is announced', async () => {
+    const phone = createPhoneWithSavedEvent();
+    phone.server.events = [jazz];
+    await renderApp(phone);
+
+    await broadcastCancellation(phone);
+
+    expect(screen.queryByText('Jazznacht')).toBeNull();
+  });
+
+  test('an open event shows its cancellation after a live message', async () => {
+    const phone = await renderWithEvents([jazz], { url: '/event/jazz' });
+
+    await broadcastCancellation(phone);
+
+    expect(screen.getByText(/cancelled/i)).toBeOnTheScreen();
+  });
+
   test('a live message updates the saved event', async () => {
     const phone = createPhoneWithSavedEvent();
     await renderApp(phone);
-    changeEvent(phone, { status: 'cancelled' });
 
-    act(() => phone.services.push.emit({ type: 'eventChanged', ids: ['jazz'] }));
-    await advanceTime(3100);
+    await broadcastCancellation(phone);
 
     expect(screen.getByText('Cancelled: Jazznacht')).toBeOnTheScreen();
   });
