@@ -9,6 +9,7 @@ import { selectOfflineSearchResults } from '@/store/selectors/search';
 import { selectToday } from '@/store/slices/clock';
 import { selectIsOffline } from '@/store/slices/connectivity';
 import { getDateRange, type SearchFilters } from '@/utils/searchFilters';
+import { countCharacters } from '@/utils/text';
 
 import { useAppSelector } from './useStore';
 
@@ -29,9 +30,7 @@ export interface Search {
 }
 
 function parseQuery(text: string): string | null {
-  const query = text.trim();
-  // The server counts code points, and an emoji is two UTF-16 units.
-  return [...query].length >= MIN_QUERY_LENGTH ? query : null;
+  return countCharacters(text) >= MIN_QUERY_LENGTH ? text.trim() : null;
 }
 
 export function useSearch({ cityId, dates, category }: SearchFilters): Search {

@@ -6,7 +6,7 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '@/constants/memberLimits';
 
-import { countCharacters } from './drafts';
+import { countCharacters } from './text';
 
 // Each message is a code under `account.fieldError`, like the codes of the server's field errors.
 

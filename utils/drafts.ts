@@ -3,6 +3,9 @@ import * as v from 'valibot';
 import { MAX_POST_LENGTH } from '@/constants/memberLimits';
 import type { Post } from '@/store/api/generated';
 
+import { countCharacters } from './text';
+import { createLenientArraySchema } from './validation';
+
 /** The id of the draft of a new post. The draft of an edit has the id of its post. */
 export const NEW_POST_DRAFT_ID = 'new';
 
@@ -19,7 +22,7 @@ export const postDraftSchema = v.object({
   id: v.string(),
   text: v.fallback(v.string(), ''),
   cityId: v.fallback(v.nullable(v.string()), null),
-  photos: v.fallback(v.array(draftPhotoSchema), []),
+  photos: createLenientArraySchema(draftPhotoSchema),
   /** Set before the first attempt to publish, so that a retry cannot create a second post. */
   idempotencyKey: v.fallback(v.nullable(v.string()), null),
 });
@@ -43,11 +46,6 @@ export function createEditDraft({ id, text, cityId, photos }: Post): Draft {
 
 export function isLibraryPhoto(photo: DraftPhoto): boolean {
   return photo.thumbnailUrl === null;
-}
-
-/** Counts as the server does: code points, without surrounding whitespace. */
-export function countCharacters(text: string): number {
-  return [...text.trim()].length;
 }
 
 export function validatePostText(text: string): 'empty' | 'tooLong' | null {

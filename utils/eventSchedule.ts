@@ -40,7 +40,7 @@ export function isRunning({ startMs, endMs }: ScheduledEvent, nowMs: number): bo
 }
 
 /** True if `event` is neither withdrawn nor over. */
-export function isStillOn(event: EventSummary, nowMs: number): boolean {
+export function isUpcomingOrRunning(event: EventSummary, nowMs: number): boolean {
   return event.status === 'published' && !hasEnded(scheduleEvent(event), nowMs);
 }
 

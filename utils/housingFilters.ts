@@ -1,9 +1,5 @@
 import * as v from 'valibot';
 
-import { formatDate } from './dateFormat';
-import { formatArea } from './housingLabels';
-import type { Translator } from './translation';
-
 export const HOUSING_TYPES = ['flat', 'shared_room', 'temporary'] as const;
 export const HOUSING_SORTS = ['newest', 'rent', 'pricePerSqm'] as const;
 
@@ -28,36 +24,3 @@ export const limitInputSchema = v.pipe(
   v.check((text) => text === '' || WHOLE_NUMBER_PATTERN.test(text)),
   v.transform((text) => (text === '' ? undefined : Number(text.replace(/\D/, '')))),
 );
-
-interface FilterLabel {
-  name: keyof HousingFilters;
-  label: string;
-}
-
-/** Describes each filter that is set. */
-export function getFilterLabels(filters: HousingFilters, translator: Translator): FilterLabel[] {
-  const { t, formatEuro } = translator;
-  const { type, maxRentTotal, minSizeSqm, availableBy, sort } = filters;
-  const labels: FilterLabel[] = [];
-  if (type) labels.push({ name: 'type', label: t(`housing.type.${type}`) });
-  if (maxRentTotal !== undefined) {
-    labels.push({
-      name: 'maxRentTotal',
-      label: t('housing.filter.rentChip', { price: formatEuro(maxRentTotal) }),
-    });
-  }
-  if (minSizeSqm !== undefined) {
-    labels.push({
-      name: 'minSizeSqm',
-      label: t('housing.filter.sizeChip', { size: formatArea(minSizeSqm, translator) }),
-    });
-  }
-  if (availableBy) {
-    labels.push({
-      name: 'availableBy',
-      label: t('housing.filter.moveInChip', { date: formatDate(availableBy, 'short', translator) }),
-    });
-  }
-  if (sort) labels.push({ name: 'sort', label: t(`housing.sort.${sort}`) });
-  return labels;
-}

@@ -1,6 +1,7 @@
 import type { EnergyCertificate, HousingListing } from '@/store/api/generated';
 
 import { formatDate } from './dateFormat';
+import type { HousingFilters } from './housingFilters';
 import { joinParts } from './text';
 import type { Translator } from './translation';
 
@@ -39,4 +40,37 @@ export function formatEnergyDetails(
     ]),
   ];
   return lines.filter(Boolean).join('\n');
+}
+
+interface FilterLabel {
+  name: keyof HousingFilters;
+  label: string;
+}
+
+/** Describes each filter that is set. */
+export function getFilterLabels(filters: HousingFilters, translator: Translator): FilterLabel[] {
+  const { t, formatEuro } = translator;
+  const { type, maxRentTotal, minSizeSqm, availableBy, sort } = filters;
+  const labels: FilterLabel[] = [];
+  if (type) labels.push({ name: 'type', label: t(`housing.type.${type}`) });
+  if (maxRentTotal !== undefined) {
+    labels.push({
+      name: 'maxRentTotal',
+      label: t('housing.filter.rentChip', { price: formatEuro(maxRentTotal) }),
+    });
+  }
+  if (minSizeSqm !== undefined) {
+    labels.push({
+      name: 'minSizeSqm',
+      label: t('housing.filter.sizeChip', { size: formatArea(minSizeSqm, translator) }),
+    });
+  }
+  if (availableBy) {
+    labels.push({
+      name: 'availableBy',
+      label: t('housing.filter.moveInChip', { date: formatDate(availableBy, 'short', translator) }),
+    });
+  }
+  if (sort) labels.push({ name: 'sort', label: t(`housing.sort.${sort}`) });
+  return labels;
 }

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { parseJson } from './validation';
+
 /** `LiveMessage` of the OpenAPI file. The generator omits it, as no HTTP operation refers to it. */
 const liveMessageSchema = v.variant('type', [
   v.object({
@@ -11,12 +13,10 @@ const liveMessageSchema = v.variant('type', [
   v.object({ type: v.literal('postRemoved'), ids: v.array(v.string()) }),
   v.object({ type: v.literal('eventChanged'), ids: v.nullable(v.array(v.string())) }),
 ]);
-const frameSchema = v.pipe(v.string(), v.parseJson(), liveMessageSchema);
 
 export type LiveMessage = v.InferOutput<typeof liveMessageSchema>;
 
 /** Returns null for a malformed `frame`, and for a type that this version does not know. */
 export function parseLiveMessage(frame: unknown): LiveMessage | null {
-  const result = v.safeParse(frameSchema, frame);
-  return result.success ? result.output : null;
+  return parseJson(liveMessageSchema, frame) ?? null;
 }

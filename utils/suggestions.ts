@@ -4,6 +4,7 @@ import type { EventSummary } from '@/store/api/generated';
 import type { BerlinDate } from './berlinTime';
 import { getDayWindow } from './dayWindows';
 import { getDistanceMeters } from './distance';
+import { compareLongRunningLast, getSeriesKey } from './eventOrder';
 import { hasEnded, isInWindow, type ScheduledEvent } from './eventSchedule';
 
 export interface Suggestion {
@@ -19,15 +20,15 @@ export function findSuggestions(
   nowMs: number,
 ): Suggestion[] {
   const window = getDayWindow({ date }, nowMs);
-  const originKey = origin.seriesId ?? origin.id;
+  const originKey = getSeriesKey(origin);
   return dayEvents
     .filter((scheduled) => isInWindow(scheduled, window) && !hasEnded(scheduled, nowMs))
-    .filter(({ event }) => (event.seriesId ?? event.id) !== originKey)
+    .filter(({ event }) => getSeriesKey(event) !== originKey)
     .map(({ event }) => ({ event, distanceMeters: getDistanceMeters(origin, event) }))
     .filter(({ distanceMeters }) => distanceMeters <= SUGGESTION_RADIUS_METERS)
     .sort(
       (first, second) =>
-        Number(first.event.isLongRunning) - Number(second.event.isLongRunning) ||
+        compareLongRunningLast(first.event, second.event) ||
         first.distanceMeters - second.distanceMeters,
     )
     .slice(0, MAX_SUGGESTION_COUNT);

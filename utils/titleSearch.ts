@@ -1,5 +1,7 @@
 import type { EventSummary } from '@/store/api/generated';
 
+import { deduplicateSeries } from './eventOrder';
+
 /** Returns the lowercase words of `text` without accents. */
 function normalizeWords(text: string): string[] {
   const plainText = text
@@ -29,12 +31,5 @@ function containsWords(title: string, queryWords: string[]): boolean {
 export function searchTitles(events: EventSummary[], query: string): EventSummary[] {
   const queryWords = normalizeWords(query);
   if (queryWords.length === 0) return [];
-  const matchesBySeries = new Map<string, EventSummary>();
-  for (const event of events) {
-    const key = event.seriesId === null ? `event:${event.id}` : `series:${event.seriesId}`;
-    if (!matchesBySeries.has(key) && containsWords(event.title, queryWords)) {
-      matchesBySeries.set(key, event);
-    }
-  }
-  return [...matchesBySeries.values()];
+  return deduplicateSeries(events.filter((event) => containsWords(event.title, queryWords)));
 }

@@ -8,7 +8,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { EventSummary } from '@/store/api/generated';
 import { selectNowMs, selectToday } from '@/store/slices/clock';
 import { formatPrice, formatSchedule } from '@/utils/eventLabels';
-import { isStillOn } from '@/utils/eventSchedule';
+import { isUpcomingOrRunning } from '@/utils/eventSchedule';
 
 interface EventFactsProps {
   event: EventSummary;
@@ -21,7 +21,7 @@ export function EventFacts({ event, hasTicketLink }: EventFactsProps): ReactElem
   const { t } = translator;
   const { addToCalendar, openRoute } = useDeviceActions();
   const schedule = formatSchedule(event, useAppSelector(selectToday), translator);
-  const isUpcoming = useAppSelector((state) => isStillOn(event, selectNowMs(state)));
+  const isUpcoming = useAppSelector((state) => isUpcomingOrRunning(event, selectNowMs(state)));
   return (
     <Card>
       <InfoRow

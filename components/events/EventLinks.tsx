@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { EventSummary } from '@/store/api/generated';
 import { selectNowMs } from '@/store/slices/clock';
-import { isStillOn } from '@/utils/eventSchedule';
+import { isUpcomingOrRunning } from '@/utils/eventSchedule';
 
 interface EventLinksProps {
   event: EventSummary;
@@ -17,7 +17,7 @@ interface EventLinksProps {
 export function EventLinks({ event, organiserUrl }: EventLinksProps): ReactElement | null {
   const { t } = useTranslator();
   const { openLink, shareCalendarFile } = useDeviceActions();
-  const isUpcoming = useAppSelector((state) => isStillOn(event, selectNowMs(state)));
+  const isUpcoming = useAppSelector((state) => isUpcomingOrRunning(event, selectNowMs(state)));
   if (!isUpcoming && organiserUrl === null) return null;
   return (
     <Card>

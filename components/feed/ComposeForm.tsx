@@ -17,13 +17,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { selectProfile } from '@/store/selectors/profile';
 import { selectIsOffline } from '@/store/slices/connectivity';
 import { discardDraft } from '@/store/thunks/drafts';
-import {
-  countCharacters,
-  type Draft,
-  hasUnsavedChanges,
-  NEW_POST_DRAFT_ID,
-  validatePostText,
-} from '@/utils/drafts';
+import { type Draft, hasUnsavedChanges, NEW_POST_DRAFT_ID, validatePostText } from '@/utils/drafts';
+import { countCharacters } from '@/utils/text';
 
 import { DraftPhotos } from './DraftPhotos';
 import { DraftPrompt } from './DraftPrompt';

@@ -3,7 +3,7 @@ import { type ComponentProps, type ReactElement, useCallback, useState } from 'r
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useOpenMemberRoute } from '@/hooks/useOpenMemberRoute';
-import { useSteadyList } from '@/hooks/useSteadyList';
+import { useTouchDeferredData } from '@/hooks/useTouchDeferredData';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Post } from '@/store/api/generated';
 
@@ -26,7 +26,7 @@ export function PostCardList({
 }: PostCardListProps): ReactElement {
   const { t } = useTranslator();
   const openMemberRoute = useOpenMemberRoute();
-  const [currentData, steadyListProps] = useSteadyList(query.currentData);
+  const [currentData, touchProps] = useTouchDeferredData(query.currentData);
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   const renderPost = useCallback(
     ({ item }: { item: Post }) => <PostCard post={item} onOpenMenu={setMenuPost} />,
@@ -36,7 +36,7 @@ export function PostCardList({
     <>
       <PagedList
         {...props}
-        {...steadyListProps}
+        {...touchProps}
         query={{ ...query, currentData }}
         renderItem={renderPost}
         getItemType={(post) => post.photos.length}

@@ -7,7 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectCityId, setCityId } from '@/store/slices/browse';
 import { selectHousingFilters, setHousingFilters } from '@/store/slices/housingFilters';
-import { getFilterLabels, HOUSING_TYPES } from '@/utils/housingFilters';
+import { HOUSING_TYPES } from '@/utils/housingFilters';
+import { getFilterLabels } from '@/utils/housingLabels';
 
 /** The city, a removable chip for each filter that is set, and the types while none is. */
 export function HousingChips(): ReactElement {

@@ -17,7 +17,7 @@ import {
   openSavedSearch,
   saveCurrentSearch,
 } from '@/store/thunks/savedSearches';
-import { getFilterLabels } from '@/utils/housingFilters';
+import { getFilterLabels } from '@/utils/housingLabels';
 import { joinParts } from '@/utils/text';
 
 function SavedSearchRow({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EventRow } from '@/components/events/EventRow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EventSummary } from '@/store/api/generated';
-import { selectDayWindow } from '@/store/selectors/events';
+import { selectListDate } from '@/store/selectors/events';
 import { type Coordinates, getDistanceMeters } from '@/utils/distance';
 
 interface MapEventRowProps {
@@ -13,10 +13,7 @@ interface MapEventRowProps {
 
 /** With `position` it shows the distance and no image, whose request would reveal the position. */
 export function MapEventRow({ event, position }: MapEventRowProps): ReactElement {
-  const listDate = useAppSelector((state) => {
-    const { dates } = selectDayWindow(state);
-    return dates.length === 1 ? dates[0] : undefined;
-  });
+  const listDate = useAppSelector(selectListDate);
   return (
     <EventRow
       event={event}

@@ -9,6 +9,7 @@ import { useSearch } from '@/hooks/useSearch';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCityId } from '@/store/slices/browse';
 import type { SearchFilters } from '@/utils/searchFilters';
+import { countCharacters } from '@/utils/text';
 
 import { SearchField } from './SearchField';
 import { SearchFilterChips } from './SearchFilterChips';
@@ -43,7 +44,7 @@ export function SearchScreen(): ReactElement {
         <SearchFilterChips filters={filters} onChange={updateFilters} />
         {search.query === null ? (
           <SearchSuggestions
-            isQueryTooShort={[...search.text.trim()].length === 1}
+            isQueryTooShort={countCharacters(search.text) === 1}
             onSelect={submitSuggestion}
           />
         ) : (

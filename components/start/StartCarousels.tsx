@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
-import { selectDayWindow } from '@/store/selectors/events';
+import { selectListDate } from '@/store/selectors/events';
 import { selectFreeEvents, selectHighlights, selectQuickIdeas } from '@/store/selectors/start';
 
 import { Carousel } from './Carousel';
@@ -18,8 +18,7 @@ const CARD_INSET = 72;
 export function StartCarousels(): ReactElement {
   const { t } = useTranslator();
   const { width, fontScale } = useWindowDimensions();
-  const { dates } = useAppSelector(selectDayWindow);
-  const listDate = dates.length === 1 ? dates[0] : undefined;
+  const listDate = useAppSelector(selectListDate);
 
   function getCardWidth(baseWidth: number): number {
     return Math.min(baseWidth * Math.min(fontScale, MAX_CONTROL_FONT_SCALE), width - CARD_INSET);

@@ -1,3 +1,5 @@
+import { createEmitter } from '@/utils/emitter';
+
 import type { ReminderService } from '../../services/types/reminders';
 import type { Reminder } from '../../utils/reminders';
 
@@ -9,19 +11,16 @@ export interface FakeReminders extends ReminderService {
 }
 
 export function createFakeReminders(): FakeReminders {
-  const listeners = new Set<(eventId: string) => void>();
+  const taps = createEmitter<string>();
   const reminders: FakeReminders = {
     isPermissionGranted: true,
     pending: [],
-    open: (eventId) => listeners.forEach((listener) => listener(eventId)),
+    open: taps.emit,
     requestPermission: async () => reminders.isPermissionGranted,
     async replaceAll(pending) {
       reminders.pending = pending;
     },
-    onOpen(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onOpen: taps.subscribe,
   };
   return reminders;
 }

@@ -6,8 +6,7 @@ import type { ListEventsApiArg } from '@/store/api/generated';
 import type { RootState } from '@/store/rootReducer';
 import { selectToday } from '@/store/slices/clock';
 import type { BerlinDate } from '@/utils/berlinTime';
-
-import { parseStoredJson } from './parseStoredJson';
+import { parseJson } from '@/utils/validation';
 
 const listSchema = v.looseObject({ results: v.array(v.looseObject({ id: v.string() })) });
 const pagedListSchema = v.object({
@@ -88,7 +87,7 @@ export function serializeCache(state: RootState): Map<string, string> {
 /** Returns the action that puts the valid entries among `texts` into the query cache. */
 export function restoreCache(texts: string[]): UnknownAction {
   const entries = texts.flatMap((text) => {
-    const entry = parseStoredJson(cacheEntrySchema, text);
+    const entry = parseJson(cacheEntrySchema, text);
     return (entry && validateEntry(entry)) ?? [];
   });
   // `baseApi` is typed without the injected endpoints that the entries name.

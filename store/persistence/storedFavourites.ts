@@ -3,8 +3,7 @@ import * as v from 'valibot';
 import type { StorageService } from '@/services/types/device';
 import type { Favourite, Favourites } from '@/store/slices/favourites';
 import { getEntryKey } from '@/utils/entries';
-
-import { parseStoredJson } from './parseStoredJson';
+import { parseJson } from '@/utils/validation';
 
 const KEY_PREFIX = 'favourite:v1:';
 
@@ -55,7 +54,7 @@ export async function loadFavourites(storage: StorageService): Promise<Favourite
   if (keys.length === 0) return {};
   const favourites: Favourites = {};
   for (const [, json] of await storage.multiGet(keys)) {
-    const favourite = parseStoredJson(favouriteSchema, json) as Favourite | undefined;
+    const favourite = parseJson(favouriteSchema, json) as Favourite | undefined;
     if (favourite) favourites[getEntryKey(favourite.itemType, favourite.itemId)] = favourite;
   }
   return favourites;

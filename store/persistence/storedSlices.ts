@@ -8,8 +8,7 @@ import { draftSchema } from '@/store/slices/draft';
 import { recentSearchesSchema } from '@/store/slices/recentSearches';
 import { savedSearchesSchema } from '@/store/slices/savedSearches';
 import { settingsSchema } from '@/store/slices/settings';
-
-import { parseStoredJson } from './parseStoredJson';
+import { parseJson } from '@/utils/validation';
 
 /** The slices that are stored whole, each under its own key. */
 const storedSliceSchemas = {
@@ -41,7 +40,7 @@ export async function loadStoredSlices(storage: StorageService): Promise<LoadedS
     STORED_SLICE_NAMES.map(async (name) => {
       try {
         const json = await storage.getItem(getSliceStorageKey(name));
-        const value = parseStoredJson<unknown>(storedSliceSchemas[name], json);
+        const value = parseJson<unknown>(storedSliceSchemas[name], json);
         if (value !== undefined) Object.assign(loaded.state, { [name]: value });
       } catch {
         loaded.unreadableNames.push(name);

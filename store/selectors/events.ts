@@ -37,6 +37,12 @@ export function selectEventsOfDates(state: RootState, dates: BerlinDate[]): Sche
 export const selectDay = createSelector([selectRequestedDay, selectToday], normalizeDaySelection);
 export const selectDayWindow = createSelector([selectDay, selectNowMs], getDayWindow);
 
+/** The selected date, or undefined for a window of several dates, whose rows name their day. */
+export function selectListDate(state: RootState): BerlinDate | undefined {
+  const { dates } = selectDayWindow(state);
+  return dates.length === 1 ? dates[0] : undefined;
+}
+
 const selectPreloadedDates = createSelector([selectToday], getPreloadedDates);
 
 /** The dates to keep subscribed: the preloaded ones and a picked date. */

@@ -4,6 +4,7 @@ import { selectNowMs, selectToday } from '@/store/slices/clock';
 import { addDays } from '@/utils/berlinTime';
 import { filterEvents } from '@/utils/eventFilters';
 import { buildEventListItems } from '@/utils/eventListItems';
+import { compareLongRunningLast, deduplicateSeries } from '@/utils/eventOrder';
 import { findQuickIdeas, type ScheduledEvent } from '@/utils/eventSchedule';
 
 import { createSelector } from './createSelector';
@@ -11,16 +12,7 @@ import { selectDay, selectDayWindow, selectEventsOfDates, selectFilteredEvents }
 
 /** Keeps one date of each series, and puts long-running events after the others. */
 function toCarouselEvents(events: ScheduledEvent[]): EventSummary[] {
-  const firstBySeries = new Map<string, EventSummary>();
-  for (const { event } of events) {
-    const key = event.seriesId ?? event.id;
-    if (!firstBySeries.has(key)) firstBySeries.set(key, event);
-  }
-  const uniqueEvents = [...firstBySeries.values()];
-  return [
-    ...uniqueEvents.filter((event) => !event.isLongRunning),
-    ...uniqueEvents.filter((event) => event.isLongRunning),
-  ];
+  return deduplicateSeries(events.map(({ event }) => event)).sort(compareLongRunningLast);
 }
 
 export const selectHighlights = createSelector([selectFilteredEvents], (events) =>

@@ -2,14 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { type Draft, postDraftSchema } from '@/utils/drafts';
+import { createLenientArraySchema } from '@/utils/validation';
 
 export const draftSchema = v.object({
   /** The drafts outlive an expired session, but only for this member. */
   authorId: v.fallback(v.nullable(v.string()), null),
-  drafts: v.pipe(
-    v.fallback(v.array(v.fallback(v.nullable(postDraftSchema), null)), []),
-    v.transform((drafts) => drafts.filter((draft) => draft !== null)),
-  ),
+  drafts: createLenientArraySchema(postDraftSchema),
 });
 
 const initialState: v.InferOutput<typeof draftSchema> = { authorId: null, drafts: [] };

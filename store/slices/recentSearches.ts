@@ -2,13 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { MAX_RECENT_SEARCH_COUNT } from '@/constants/search';
+import { createLenientArraySchema } from '@/utils/validation';
 
 export const recentSearchesSchema = v.object({
-  /** Newest first. An invalid record is dropped and leaves the others intact. */
-  queries: v.pipe(
-    v.fallback(v.array(v.fallback(v.string(), '')), []),
-    v.filterItems((query) => query !== ''),
-  ),
+  /** Newest first. */
+  queries: createLenientArraySchema(v.string()),
 });
 
 const initialState: v.InferOutput<typeof recentSearchesSchema> = { queries: [] };

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { housingFiltersSchema } from '@/utils/housingFilters';
+import { createLenientArraySchema } from '@/utils/validation';
 
 const savedSearchSchema = v.object({
   id: v.string(),
@@ -14,10 +15,7 @@ const savedSearchSchema = v.object({
 
 export type SavedSearch = v.InferOutput<typeof savedSearchSchema>;
 
-export const savedSearchesSchema = v.pipe(
-  v.array(v.unknown()),
-  v.transform((records) => records.filter((record) => v.is(savedSearchSchema, record))),
-);
+export const savedSearchesSchema = createLenientArraySchema(savedSearchSchema);
 
 const initialState: SavedSearch[] = [];
 

@@ -4,9 +4,9 @@ import { UPLOAD_STALL_TIMEOUT_MS } from '@/constants/memberLimits';
 import type { UploadOptions } from '@/services/types/members';
 import type { ApiError } from '@/store/api/generated';
 import { type RequestError, UNREACHABLE_ERROR } from '@/store/api/requestError';
-import { parseStoredJson } from '@/store/persistence/parseStoredJson';
 import { expireSession, selectToken } from '@/store/slices/session';
 import type { AppThunk } from '@/store/types';
+import { parseJson } from '@/utils/validation';
 
 /**
  * Resolves to the photo's id, or rejects with a `RequestError`.
@@ -42,10 +42,10 @@ export function uploadPhoto(
 
     if (status === 401 && token === selectToken(getState())) dispatch(expireSession());
     if (status >= 400) {
-      const apiError = (parseStoredJson(v.unknown(), body) ?? null) as ApiError | null;
+      const apiError = (parseJson(v.unknown(), body) ?? null) as ApiError | null;
       throw { kind: 'http', status, body: apiError } satisfies RequestError;
     }
-    const photo = parseStoredJson(v.object({ id: v.string() }), body);
+    const photo = parseJson(v.object({ id: v.string() }), body);
     if (!photo) throw UNREACHABLE_ERROR;
     return photo.id;
   };

@@ -47,7 +47,6 @@ export const events = {
   detail: {
     about: 'Darum geht’s',
     route: 'Route',
-    routeTo: 'Route zu %{venue}',
     tickets: 'Tickets',
     website: 'Website',
     organiser: 'Seite des Veranstalters',

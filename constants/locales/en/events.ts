@@ -49,7 +49,6 @@ export const events: typeof german = {
   detail: {
     about: 'About',
     route: 'Route',
-    routeTo: 'Route to %{venue}',
     tickets: 'Tickets',
     website: 'Website',
     organiser: 'Organiser’s page',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-type SteadyListProps = Pick<
+type ListProps = Pick<
   ScrollViewProps,
   | 'onTouchStart'
   | 'onTouchEnd'
@@ -11,8 +11,8 @@ type SteadyListProps = Pick<
   | 'onScroll'
 > & { maintainVisibleContentPosition: { disabled: boolean } };
 
-/** Holds back changes of `data` while a finger is on the list that receives the returned props. */
-export function useSteadyList<Data>(data: Data): [Data, SteadyListProps] {
+/** Defers changes of `data` during a touch or drag on the list that receives the returned props. */
+export function useTouchDeferredData<Data>(data: Data): [Data, ListProps] {
   const [isTouched, setIsTouched] = useState(false);
   const [isDragged, setIsDragged] = useState(false);
   const [isAtTop, setIsAtTop] = useState(true);
