@@ -45,6 +45,20 @@ describe('the network', () => {
     expect(screen.getByText('Jazznacht')).toBeOnTheScreen();
   });
 
+  test.each(['/', '/event/jazz', '/post/isar', '/legal/terms'])(
+    'Retry on %s shows the loading state while it waits',
+    async (url) => {
+      const phone = createTestPhone();
+      phone.server.on('GET .*', () => createErrorResponse(500, 'server_error'));
+      await renderApp(phone, { url });
+      phone.server.on('GET .*', stallRequest);
+
+      await pressControl('Retry');
+
+      expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    },
+  );
+
   test('a stalled request ends in the offline state after 10 seconds', async () => {
     const phone = createTestPhone();
     phone.server.on('GET .*', stallRequest);

@@ -16,7 +16,7 @@ import { sharingService } from '../services/sharing.service';
 import type { Services } from '../services/types';
 import { FakeDatePicker } from './services/FakeDatePicker';
 import { FakeEventMap } from './services/FakeEventMap';
-import { fakeCalendar, fakeSharing } from './services/fakeHandovers';
+import { fakeCalendar, fakeSharing } from './services/fakeExternalApps';
 import { createFakeReminders } from './services/fakeReminders';
 import { createDevMemberServices } from './services/memberServices';
 

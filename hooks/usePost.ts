@@ -1,6 +1,6 @@
 import type { Post } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
-import { getHttpStatus, type QueryError } from '@/store/api/requestError';
+import { getHttpStatus, getSettledError, type QueryError } from '@/store/api/requestError';
 import { selectListedPost } from '@/store/selectors/posts';
 
 import { useAppSelector } from './useStore';
@@ -13,8 +13,8 @@ interface PostQuery {
 
 /** Returns the post from a loaded list at once, and then as the server has it. */
 export function usePost(postId: string): PostQuery {
-  const { currentData, error, refetch } = membersApi.endpoints.getPost.useQuery({ id: postId });
+  const query = membersApi.endpoints.getPost.useQuery({ id: postId });
   const listedPost = useAppSelector((state) => selectListedPost(state, postId));
-  const post = getHttpStatus(error) === 404 ? undefined : (currentData ?? listedPost);
-  return { post, error, refetch };
+  const post = getHttpStatus(query.error) === 404 ? undefined : (query.currentData ?? listedPost);
+  return { post, error: getSettledError(query), refetch: query.refetch };
 }

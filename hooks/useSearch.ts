@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { MIN_QUERY_LENGTH, SEARCH_DEBOUNCE_MS } from '@/constants/search';
 import { contentApi } from '@/store/api/contentApi';
 import type { SearchContentApiArg, SearchResults } from '@/store/api/generated';
-import type { QueryError } from '@/store/api/requestError';
+import { getSettledError, type QueryError } from '@/store/api/requestError';
 import { selectOfflineSearchResults } from '@/store/selectors/search';
 import { selectToday } from '@/store/slices/clock';
 import { selectIsOffline } from '@/store/slices/connectivity';
@@ -51,7 +51,7 @@ export function useSearch({ cityId, dates, category }: SearchFilters): Search {
   }, [query, cityId, dates, category, today]);
 
   // Replies are cached per request, so a late one never replaces that of a newer request.
-  const { currentData, error, isFetching, refetch } = contentApi.endpoints.searchContent.useQuery(
+  const search = contentApi.endpoints.searchContent.useQuery(
     request && !isOffline ? request : skipToken,
   );
   const offlineResults = useAppSelector((state) =>
@@ -62,9 +62,9 @@ export function useSearch({ cityId, dates, category }: SearchFilters): Search {
     text,
     query,
     isOffline,
-    results: offlineResults ?? currentData,
-    error: isFetching ? undefined : error,
-    retry: refetch,
+    results: offlineResults ?? search.currentData,
+    error: getSettledError(search),
+    retry: search.refetch,
     changeText(newText) {
       setText(newText);
       if (parseQuery(newText) === null) setQuery(null);

@@ -2,6 +2,7 @@ import { FakeDatePicker } from '@/dev/services/FakeDatePicker';
 import { FakeEventMap } from '@/dev/services/FakeEventMap';
 import { createFakeReminders } from '@/dev/services/fakeReminders';
 import type { Services } from '@/services/types';
+import { createEmitter } from '@/utils/emitter';
 
 import { createFakeLocation } from './fakeLocation';
 import { API_URL, FakeServer } from './fakeServer';
@@ -11,16 +12,15 @@ import { createTestMemberServices } from './memberServices';
 /** The stand-ins of one phone and its server. They outlive a relaunch of the app. */
 export function createTestPhone() {
   const server = new FakeServer();
-  const networkListeners = new Set<(isConnected: boolean) => void>();
+  const connectionChanges = createEmitter<boolean>();
   const services = {
     apiUrl: API_URL,
     fetch: server.fetch,
     storage: createFakeStorage(),
     network: {
       subscribe(listener: (isConnected: boolean) => void) {
-        networkListeners.add(listener);
         listener(server.isReachable);
-        return () => networkListeners.delete(listener);
+        return connectionChanges.subscribe(listener);
       },
     },
     openUrl: jest.fn().mockResolvedValue(true),
@@ -40,7 +40,7 @@ export function createTestPhone() {
 
   function setConnected(isConnected: boolean) {
     server.isReachable = isConnected;
-    networkListeners.forEach((listener) => listener(isConnected));
+    connectionChanges.emit(isConnected);
   }
   return { server, services, setConnected };
 }

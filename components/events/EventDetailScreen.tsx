@@ -6,7 +6,7 @@ import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
 import { ReportLink } from '@/components/entries/ReportLink';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
+import { useEntry } from '@/hooks/useEntry';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import { isEventDetail } from '@/utils/entries';
@@ -23,10 +23,9 @@ import { NearbySuggestions } from './NearbySuggestions';
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactElement {
   const translator = useTranslator();
-  const { currentData, error, refetch } = contentApi.endpoints.getEvent.useQuery({ id: eventId });
-  const localEvent = useLocalSnapshot('event', eventId);
-  const event = currentData ?? localEvent;
-  if (!event) return <DetailPlaceholder error={error} onRetry={refetch} />;
+  const query = contentApi.endpoints.getEvent.useQuery({ id: eventId });
+  const { snapshot: event, error } = useEntry('event', eventId, query);
+  if (!event) return <DetailPlaceholder error={error} onRetry={query.refetch} />;
 
   const detail = isEventDetail(event) ? event : undefined;
   const ticketUrl = event.status === 'published' ? getHttpsUrl(detail?.ticketUrl) : null;
@@ -58,7 +57,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactElemen
       <EventDescription
         description={detail?.description}
         hasFailed={error !== undefined}
-        onRetry={refetch}
+        onRetry={query.refetch}
       />
       <EventLinks event={event} organiserUrl={ticketUrl ? organiserUrl : null} />
       <NearbySuggestions event={event} />

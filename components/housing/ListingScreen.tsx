@@ -11,7 +11,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
+import { useEntry } from '@/hooks/useEntry';
 import { useListingLabels } from '@/hooks/useListingLabels';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -82,15 +82,12 @@ function ListingDetail({ listing }: { listing: HousingListing }): ReactElement {
 }
 
 export function ListingScreen({ listingId }: { listingId: string }): ReactElement {
-  const { currentData, error, refetch } = contentApi.endpoints.getListing.useQuery({
-    id: listingId,
-  });
-  const localListing = useLocalSnapshot('housing', listingId);
-  const listing = currentData ?? localListing;
+  const query = contentApi.endpoints.getListing.useQuery({ id: listingId });
+  const { snapshot: listing, error } = useEntry('housing', listingId, query);
   return listing ? (
     <ListingDetail listing={listing} />
   ) : (
-    <DetailPlaceholder error={error} onRetry={refetch} />
+    <DetailPlaceholder error={error} onRetry={query.refetch} />
   );
 }
 

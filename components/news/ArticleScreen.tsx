@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useArticleLabels } from '@/hooks/useArticleLabels';
-import { useLocalSnapshot } from '@/hooks/useLocalSnapshot';
+import { useEntry } from '@/hooks/useEntry';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import type { NewsArticle } from '@/store/api/generated';
@@ -55,15 +55,12 @@ function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
 }
 
 export function ArticleScreen({ articleId }: { articleId: string }): ReactElement {
-  const { currentData, error, refetch } = contentApi.endpoints.getArticle.useQuery({
-    id: articleId,
-  });
-  const localArticle = useLocalSnapshot('news', articleId);
-  const article = currentData ?? localArticle;
+  const query = contentApi.endpoints.getArticle.useQuery({ id: articleId });
+  const { snapshot: article, error } = useEntry('news', articleId, query);
   return article ? (
     <ArticleDetail article={article} />
   ) : (
-    <DetailPlaceholder error={error} onRetry={refetch} />
+    <DetailPlaceholder error={error} onRetry={query.refetch} />
   );
 }
 

@@ -6,13 +6,13 @@ import { shallowEqual } from 'react-redux';
 import type { EmptyStateAction } from '@/components/ui/EmptyState';
 import { floatingShadow, radius, spacing } from '@/constants/theme';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useLoadErrorLabels } from '@/hooks/useLoadErrorLabels';
 import type { NearMe, NearMeFailure } from '@/hooks/useNearMe';
 import { useNoEventsAdvice } from '@/hooks/useNoEventsAdvice';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { isUnreachableError } from '@/store/api/requestError';
 import { selectDayLoadState } from '@/store/selectors/events';
 import { refreshDayLists } from '@/store/thunks/events';
 
@@ -80,6 +80,7 @@ export function RadarStatus({ nearMe, eventCount, onOpenList }: RadarStatusProps
   const { t } = useTranslator();
   const { isLoading, error } = useAppSelector(selectDayLoadState, shallowEqual);
   const advice = useNoEventsAdvice();
+  const errorLabels = useLoadErrorLabels(error);
 
   function renderStatus(): ReactElement {
     if (nearMe.failure) return <LocationFailureCard failure={nearMe.failure} nearMe={nearMe} />;
@@ -109,13 +110,9 @@ export function RadarStatus({ nearMe, eventCount, onOpenList }: RadarStatusProps
       );
     }
     if (!error) return <StatusCard icon="calendar-blank-outline" {...advice} />;
-    const cause = isUnreachableError(error) ? 'offline' : 'server';
     return (
       <StatusCard
-        icon={cause === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
-        color={cause === 'offline' ? 'warning' : 'danger'}
-        title={t(`common.error.${cause}Title`)}
-        message={t(`common.error.${cause}Message`)}
+        {...errorLabels}
         action={{ label: t('common.retry'), onPress: () => void dispatch(refreshDayLists()) }}
       />
     );

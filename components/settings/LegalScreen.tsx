@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import type { LegalPage, LegalSlug } from '@/store/api/generated';
+import { getSettledError } from '@/store/api/requestError';
 import { getBerlinDate } from '@/utils/berlinTime';
 import { formatDate } from '@/utils/dateFormat';
 
@@ -38,15 +39,13 @@ function LegalText({ page }: { page: LegalPage }): ReactElement {
 
 export function LegalScreen({ slug }: { slug: LegalSlug }): ReactElement {
   const { t, language } = useTranslator();
-  const {
-    currentData: page,
-    error,
-    refetch,
-  } = contentApi.endpoints.getLegalPage.useQuery({ slug, language });
+  const query = contentApi.endpoints.getLegalPage.useQuery({ slug, language });
+  const page = query.currentData;
+  const error = getSettledError(query);
   return (
     <ScrollScreen title={t(`settings.legal.${slug}`)}>
       {page && <LegalText page={page} />}
-      {!page && error && <ErrorState error={error} onRetry={refetch} />}
+      {!page && error && <ErrorState error={error} onRetry={query.refetch} />}
       {!page && !error && (
         <Skeleton>
           {SKELETON_LINE_WIDTHS.map((width, index) => (

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useLoadErrorLabels } from '@/hooks/useLoadErrorLabels';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getHttpStatus, isUnreachableError, type QueryError } from '@/store/api/requestError';
+import { getHttpStatus, type QueryError } from '@/store/api/requestError';
 
 import { EmptyState } from './EmptyState';
 
@@ -26,15 +27,7 @@ interface ErrorStateProps {
 /** Explains a failed request for which there is no data to show. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslator();
+  const errorLabels = useLoadErrorLabels(error);
   if (getHttpStatus(error) === 404) return <NotFoundState />;
-  const cause = isUnreachableError(error) ? 'offline' : 'server';
-  return (
-    <EmptyState
-      icon={cause === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
-      color={cause === 'offline' ? 'warning' : 'danger'}
-      title={t(`common.error.${cause}Title`)}
-      message={t(`common.error.${cause}Message`)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
-  );
+  return <EmptyState {...errorLabels} action={{ label: t('common.retry'), onPress: onRetry }} />;
 }

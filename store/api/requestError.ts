@@ -24,3 +24,13 @@ export function getHttpStatus(error: QueryError): number | null {
 export function getApiError(error: QueryError): ApiError | null {
   return error !== undefined && 'body' in error && error.body?.fields ? error.body : null;
 }
+
+export interface QueryStatus {
+  error?: QueryError;
+  isFetching: boolean;
+}
+
+/** A query keeps its last error during a retry, in which the screen should show its loading state. */
+export function getSettledError({ error, isFetching }: QueryStatus): QueryError {
+  return isFetching ? undefined : error;
+}

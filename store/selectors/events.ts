@@ -73,7 +73,7 @@ export interface DayLoadState {
   hasData: boolean;
   /** True while a list that has no data yet is on its way. */
   isLoading: boolean;
-  /** The error of a list that has no data. */
+  /** The error of a list that has no data and is not being retried. */
   error: QueryError;
 }
 
@@ -83,7 +83,7 @@ export function selectDayLoadState(state: RootState): DayLoadState {
   const missingQueries = queries.filter((query) => query.data === undefined);
   return {
     hasData: missingQueries.length < queries.length,
-    isLoading: missingQueries.some((query) => query.error === undefined),
-    error: missingQueries.find((query) => query.error !== undefined)?.error,
+    isLoading: missingQueries.some((query) => !query.isError),
+    error: missingQueries.find((query) => query.isError)?.error,
   };
 }

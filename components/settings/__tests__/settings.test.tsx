@@ -60,3 +60,10 @@ test('the privacy screen says what Mapbox sees', async () => {
 
   expect(screen.getByText('What Mapbox sees')).toBeOnTheScreen();
 });
+
+test('a link to an unknown legal page says so, without a missing translation', async () => {
+  await renderApp(createTestPhone(), { url: '/legal/cookies' });
+
+  expect(screen.getByText('No longer here')).toBeOnTheScreen();
+  expect(screen.queryByText(/missing/)).toBeNull();
+});

@@ -1,0 +1,5 @@
+import * as v from 'valibot';
+
+import type { LegalSlug } from '@/store/api/generated';
+
+export const legalSlugSchema = v.picklist(['imprint', 'privacy', 'terms'] satisfies LegalSlug[]);
