@@ -12,7 +12,7 @@ import { ALL_VARIANTS, loadJobs } from './screenshot-runner/jobs';
 import { ALL_STATES, type CaptureJob } from './screenshot-runner/types';
 import { prepareEnvironment } from './support/environment';
 
-const WORKER_COUNT = 2;
+const WORKER_COUNT = 3;
 
 async function captureJobs(browser: Browser, jobs: CaptureJob[]): Promise<CaptureResult[]> {
   const results: CaptureResult[] = [];

@@ -25,6 +25,6 @@ runScript(async () => {
 `);
 
   // Expo reads the terminal's keys, so Ctrl-C may arrive here as the bundler's exit.
-  const bundlerExit = waitForSuccess(startBundler(ports, { stdio: 'inherit' }));
+  const bundlerExit = waitForSuccess(startBundler(ports, [], { stdio: 'inherit' }));
   await Promise.race([apiServerExit, bundlerExit]);
 });

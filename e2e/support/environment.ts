@@ -52,7 +52,8 @@ async function startServers(ports: Ports, databaseSuffix: string): Promise<void>
   async function startApp(): Promise<void> {
     // Expo then neither prompts, nor reloads pages when a file changes, nor downloads a debugger.
     const bundlerEnv = { CI: '1', EXPO_UNSTABLE_HEADLESS: '1' };
-    const bundler = startBundler(ports, {
+    // The release bundle loads several times faster, and each test loads it anew.
+    const bundler = startBundler(ports, ['--no-dev', '--minify'], {
       env: bundlerEnv,
       stdio: ['ignore', 'ignore', 'inherit'],
     });

@@ -39,8 +39,12 @@ export function startExpo(args: string[], options: ProcessOptions = {}): ChildPr
 }
 
 /** Serves the development entry point, which calls the API on `apiPort`. */
-export function startBundler({ apiPort, appPort }: Ports, options: ProcessOptions): ChildProcess {
-  return startExpo(['start', 'dev', '--go', '--port', `${appPort}`], {
+export function startBundler(
+  { apiPort, appPort }: Ports,
+  args: string[],
+  options: ProcessOptions,
+): ChildProcess {
+  return startExpo(['start', 'dev', '--go', '--port', `${appPort}`, ...args], {
     ...options,
     env: { EXPO_PUBLIC_API_PORT: `${apiPort}`, ...options.env },
   });
