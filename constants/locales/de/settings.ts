@@ -5,7 +5,7 @@ export const settings = {
   language: 'Sprache',
   languages: { system: 'Wie auf dem Gerät', de: 'Deutsch', en: 'English' },
   location: 'Standort',
-  locationHint: 'Nur für „In meiner Nähe“. Bleibt auf dem Gerät.',
+  locationHint: 'Nur für „In der Nähe“. Bleibt auf dem Gerät.',
   blockedAuthors: 'Blockierte Personen',
   clearFavourites: 'Merkliste leeren',
   favouriteCount: { one: '1 Eintrag', other: '%{count} Einträge' },
@@ -52,7 +52,7 @@ export const settings = {
     },
     tiles: {
       title: 'Den Kartenausschnitt',
-      text: 'Die Karte kommt von Mapbox. Mapbox sieht deine IP-Adresse und die Gegend, die du ansiehst, mit „In meiner Nähe“ also auch deine Umgebung.',
+      text: 'Die Karte kommt von Mapbox. Mapbox sieht deine IP-Adresse und die Gegend, die du ansiehst, mit „In der Nähe“ also auch deine Umgebung.',
     },
   },
 };
