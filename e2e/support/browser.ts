@@ -1,11 +1,21 @@
 import type { TestContext } from 'node:test';
 
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Page, Route } from 'playwright-core';
 
 import { launchChromium } from '../../scripts/lib/chromium';
 import { getAppUrl } from './environment';
 
 const NAVIGATION_TIMEOUT_MS = 90_000;
+
+const bundlesByUrl = new Map<string, Promise<string>>();
+
+/** Answers from memory, because Metro spends seconds on serializing the bundle for each request. */
+async function fulfillBundle(route: Route): Promise<void> {
+  const url = route.request().url();
+  const bundle = bundlesByUrl.get(url) ?? fetch(url).then((response) => response.text());
+  bundlesByUrl.set(url, bundle);
+  await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body: await bundle });
+}
 
 export const DESKTOP_OPTIONS: BrowserContextOptions = {
   viewport: { width: 1280, height: 900 },
@@ -23,6 +33,7 @@ export async function createPage(browser: Browser, options?: BrowserContextOptio
     timezoneId: 'Europe/Berlin',
     ...options,
   });
+  await context.route(/\.bundle\?/, fulfillBundle);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   return context.newPage();
 }
