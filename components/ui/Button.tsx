@@ -55,7 +55,7 @@ export function Button({
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={[styles.button, style]}
       contentStyle={styles.content}
-      labelStyle={[styles.label, icon && styles.labelAfterIcon]}
+      labelStyle={[styles.label, (icon || isBusy) && styles.labelAfterIcon]}
     >
       {label}
     </PaperButton>

@@ -65,7 +65,8 @@ export const feed = {
     hint: 'Du siehst keine Beiträge dieser Person mehr',
     done: '%{name} ist blockiert.',
     title: 'Blockierte Personen',
-    message: 'Ihre Beiträge sind auf diesem Gerät ausgeblendet. Sie erfahren nichts davon.',
+    message:
+      'Die Beiträge dieser Personen siehst du auf diesem Gerät nicht. Davon erfährt niemand.',
     unblock: 'Aufheben',
     unblockName: 'Blockierung von %{name} aufheben',
     undone: '%{name} ist nicht mehr blockiert.',
