@@ -6,6 +6,7 @@ from collections.abc import Callable
 from typing import NamedTuple
 from uuid import UUID
 
+import deflate
 import orjson
 from django.core.cache import caches
 from django.http import HttpRequest, HttpResponse, HttpResponseNotModified
@@ -36,7 +37,8 @@ def render_cached_json(request: HttpRequest, build_payload: Callable[[], object]
     body = CachedBody(
         version=version,
         etag=f'W/"{hashlib.sha256(json).hexdigest()[:32]}"',
-        gzipped_json=gzip.compress(json, compresslevel=6, mtime=0),
+        # At level 9, libdeflate is faster than zlib at level 6, and its output is smaller.
+        gzipped_json=bytes(deflate.gzip_compress(json, 9)),
     )
     caches["responses"].set(_get_cache_key(request), body)
     return _build_response(request, body)

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -10,6 +10,8 @@ from rest_framework.request import Request
 
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
+# About one metre.
+COORDINATE_DECIMAL_PLACES = 5
 
 AnyField = serializers.Field[Any, Any, Any, Any]
 
@@ -58,6 +60,16 @@ class BoundedDateField(serializers.DateField):
         if not MIN_DATE <= day <= MAX_DATE:
             self.fail("out_of_range")
         return day
+
+
+class WholeSecondDateTimeField(serializers.DateTimeField):
+    def to_representation(self, value: datetime) -> str:
+        return super().to_representation(value.replace(microsecond=0))
+
+
+class CoordinateField(serializers.FloatField):
+    def to_representation(self, value: float) -> Any:
+        return round(value, COORDINATE_DECIMAL_PLACES)
 
 
 class MoneyField(serializers.DecimalField):

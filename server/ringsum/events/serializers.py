@@ -1,6 +1,13 @@
 from rest_framework import serializers
 
-from ringsum.core.serializers import ApiSerializer, BoundedDateField, MoneyField, OptionalTextField
+from ringsum.core.serializers import (
+    ApiSerializer,
+    BoundedDateField,
+    CoordinateField,
+    MoneyField,
+    OptionalTextField,
+    WholeSecondDateTimeField,
+)
 from ringsum.events.models import PUBLIC_EVENT_STATUSES, EventCategory
 from ringsum.media.serializers import IllustratedSerializer
 
@@ -19,13 +26,13 @@ class EventSummarySerializer(IllustratedSerializer):
     series_id = serializers.UUIDField(allow_null=True)
     venue_name = serializers.CharField(source="venue.name")
     address = serializers.CharField(source="venue.address")
-    lat = serializers.FloatField(source="venue.lat")
-    lon = serializers.FloatField(source="venue.lon")
+    lat = CoordinateField(source="venue.lat")
+    lon = CoordinateField(source="venue.lon")
     price_min = MoneyField(allow_null=True)
     is_free = serializers.BooleanField()
     currency = serializers.CharField()
     is_highlight = serializers.BooleanField()
-    updated_at = serializers.DateTimeField()
+    updated_at = WholeSecondDateTimeField()
 
 
 class EventDetailSerializer(EventSummarySerializer):

@@ -14,7 +14,7 @@ from ringsum.events.serializers import (
     EventDetailSerializer,
     EventListSerializer,
 )
-from ringsum.events.summaries import build_event_summaries
+from ringsum.events.summaries import build_event_summaries, select_event_rows
 
 
 @extend_schema_view(
@@ -27,8 +27,8 @@ class EventListView(APIView):
 
     def get(self, request: Request) -> HttpResponse:
         day = parse_query(request, DayQuerySerializer)["date"]
-        events = select_day_events(day)
-        return render_cached_json(request, lambda: {"results": build_event_summaries(events)})
+        rows = select_event_rows(select_day_events(day))
+        return render_cached_json(request, lambda: {"results": build_event_summaries(rows)})
 
 
 @extend_schema_view(get=extend_schema(operation_id="getEvent"))

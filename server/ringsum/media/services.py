@@ -60,11 +60,19 @@ def delete_files_on_commit(image: Image) -> None:
     transaction.on_commit(delete_or_enqueue, robust=True)
 
 
-def _write_files(stem: UUID, full_jpeg: bytes, thumbnail_jpeg: bytes) -> dict[str, str]:
+def build_file_names(key: UUID) -> tuple[str, str]:
+    """Return the names of the full-size file and of the thumbnail."""
+    # Random names do not compress in lists. The last 16 digits hold 62 random bits.
+    stem = key.hex[-16:]
+    return f"images/{stem}.jpg", f"images/{stem}-small.jpg"
+
+
+def _write_files(key: UUID, full_jpeg: bytes, thumbnail_jpeg: bytes) -> dict[str, str]:
     """Return the stored names by field of Image."""
+    file_name, thumbnail_name = build_file_names(key)
     return {
-        "file": _write_file(f"images/{stem}.jpg", full_jpeg),
-        "thumbnail": _write_file(f"images/{stem}-small.jpg", thumbnail_jpeg),
+        "file": _write_file(file_name, full_jpeg),
+        "thumbnail": _write_file(thumbnail_name, thumbnail_jpeg),
     }
 
 

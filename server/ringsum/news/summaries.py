@@ -8,10 +8,12 @@ from ringsum.core.days import BERLIN
 from ringsum.media.selectors import get_file_url_prefix
 from ringsum.news.models import NewsArticle
 
+ArticleRows = QuerySet[NewsArticle, Any]
 
-def build_article_summaries(articles: QuerySet[NewsArticle]) -> list[dict[str, Any]]:
-    """Return what NewsArticleSerializer would, without model instances or serializer fields."""
-    rows = articles.values(
+
+def select_article_rows(articles: QuerySet[NewsArticle]) -> ArticleRows:
+    """Select the columns that `build_article_summaries` reads."""
+    return articles.values(
         "id",
         "status",
         "title",
@@ -23,6 +25,10 @@ def build_article_summaries(articles: QuerySet[NewsArticle]) -> list[dict[str, A
         "image__file",
         "image__thumbnail",
     )
+
+
+def build_article_summaries(rows: ArticleRows) -> list[dict[str, Any]]:
+    """Return what NewsArticleSerializer would, without model instances or serializer fields."""
     url_prefix = get_file_url_prefix()
     return [
         {

@@ -7,13 +7,17 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
+from ringsum.core.expressions import IdIn
 from ringsum.core.serializers import parse_query
 from ringsum.events.selectors import select_public_events
-from ringsum.events.summaries import build_event_summaries
+from ringsum.events.summaries import build_event_summaries, select_event_rows
 from ringsum.news.selectors import select_public_articles
-from ringsum.news.summaries import build_article_summaries
+from ringsum.news.summaries import build_article_summaries, select_article_rows
 from ringsum.search.selectors import SearchFilters, search_content
 from ringsum.search.serializers import SearchQuerySerializer, SearchResultsSerializer
+
+EVENT_ROWS = select_event_rows(select_public_events())
+ARTICLE_ROWS = select_article_rows(select_public_articles())
 
 
 @extend_schema_view(
@@ -40,14 +44,14 @@ class SearchView(APIView):
 def _build_events(event_ids: list[UUID]) -> list[dict[str, Any]]:
     if not event_ids:
         return []
-    events = build_event_summaries(select_public_events().filter(id__in=event_ids))
+    events = build_event_summaries(EVENT_ROWS.filter(IdIn(event_ids)))
     return _sort_by_ids(events, event_ids)
 
 
 def _build_topics(article_ids: list[UUID]) -> list[dict[str, Any]]:
     if not article_ids:
         return []
-    articles = build_article_summaries(select_public_articles().filter(id__in=article_ids))
+    articles = build_article_summaries(ARTICLE_ROWS.filter(IdIn(article_ids)))
     return _sort_by_ids(articles, article_ids)
 
 

@@ -79,6 +79,6 @@ def test_export_holds_only_own_data(settings):
     assert export["email"] == photo.uploader.email
     assert [post["text"] for post in export["posts"]] == ["Mine"]
     assert [entry["url"] for entry in export["photos"]] == [
-        f"https://ringsum.example/uploads/images/{photo.pk}.jpg"
+        f"https://ringsum.example/uploads/images/{photo.pk.hex[16:]}.jpg"
     ]
     assert [report["targetId"] for report in export["reports"]] == [str(other_post.id)]

@@ -55,12 +55,24 @@ def test_exhibition_is_listed_on_a_day_in_the_middle_of_its_run(api_client):
     assert fetch_titles(api_client, "2027-07-01") == ["Licht"]
 
 
+def test_day_list_and_detail_round_coordinates_to_five_decimal_places(api_client):
+    event = EventFactory(starts_at=EVENING, venue__lat=48.1371543, venue__lon=11.5761249)
+
+    summary = api_client.get("/events", {"date": "2027-05-08"}).json()["results"][0]
+    detail = api_client.get(f"/events/{event.id}").json()
+
+    assert (summary["lat"], summary["lon"]) == (48.13715, 11.57612)
+    assert (detail["lat"], detail["lon"]) == (48.13715, 11.57612)
+
+
 def test_detail_flattens_the_venue_and_has_null_for_missing_values(api_client):
     event = EventFactory(starts_at=EVENING, price_min="12.50", ticket_url="https://example.org/t")
 
     detail = api_client.get(f"/events/{event.id}").json()
 
-    assert datetime.fromisoformat(detail.pop("updatedAt")) == event.updated_at
+    assert datetime.fromisoformat(detail.pop("updatedAt")) == event.updated_at.replace(
+        microsecond=0
+    )
     assert detail == {
         "id": str(event.id),
         "title": "Jazz am Fluss",

@@ -88,7 +88,7 @@ def test_link_preview_has_absolute_image_url(fetch_event_page):
 
     image_url = get_open_graph_value(fetch_event_page(image=image), "image")
 
-    assert image_url == f"https://ringsum.example/uploads/images/{image.id}.jpg"
+    assert image_url == f"https://ringsum.example/uploads/images/{image.id.hex[16:]}.jpg"
 
 
 def test_link_preview_falls_back_to_brand_image(fetch_event_page):
