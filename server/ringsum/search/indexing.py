@@ -97,7 +97,9 @@ def _select_with_series(event_ids: list[UUID]) -> QuerySet[Event]:
 def _replace_documents(stored: QuerySet[DocumentT], documents: list[DocumentT]) -> None:
     """Make `documents` the content of `stored`, writing only the rows that differ."""
     model = stored.model
-    field_names = [field.attname for field in model._meta.fields if not field.primary_key]
+    field_names = [
+        field.attname for field in model._meta.fields if not (field.primary_key or field.generated)
+    ]
     stored_values = {row[0]: row[1:] for row in stored.values_list("pk", *field_names)}
     obsolete_ids = stored_values.keys() - {document.pk for document in documents}
     changed_documents = [

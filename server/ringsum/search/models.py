@@ -1,12 +1,16 @@
 """The search index. `ringsum.search.indexing` derives every row from published content."""
 
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import Q
 
 from ringsum.events.models import Event
 from ringsum.news.models import NewsArticle
+from ringsum.search.lexemes import Lexemes
 
 MAX_WORD_LENGTH = 40
 # Every search reads a GIN index's whole pending list, whose default limit is 4,096 kB.
@@ -14,13 +18,9 @@ PENDING_LIST_LIMIT_KB = 256
 NOT_ENDED = Q(has_ended=False)
 
 
-def build_trigram_index(name: str, field_name: str, condition: Q | None = None) -> GinIndex:
+def build_gin_index(name: str, field_name: str, **options: Any) -> GinIndex:
     return GinIndex(
-        name=name,
-        fields=[field_name],
-        opclasses=["gin_trgm_ops"],
-        condition=condition,
-        gin_pending_list_limit=PENDING_LIST_LIMIT_KB,
+        name=name, fields=[field_name], gin_pending_list_limit=PENDING_LIST_LIMIT_KB, **options
     )
 
 
@@ -30,6 +30,9 @@ class Document(models.Model):
     title = models.TextField()
     heading = models.TextField(help_text="Adds the city, and an event's venue and category.")
     text = models.TextField()
+    heading_lexemes = models.GeneratedField(
+        expression=Lexemes("heading"), output_field=SearchVectorField(), db_persist=True
+    )
     city_id = models.CharField(max_length=50, blank=True)
     city_name = models.CharField(max_length=80, blank=True, help_text="The name when indexed.")
 
@@ -52,10 +55,17 @@ class EventDocument(Document):
 
     class Meta:
         indexes = [
-            build_trigram_index("event_document_heading", "heading", NOT_ENDED),
-            build_trigram_index("event_document_text", "text", NOT_ENDED),
+            build_gin_index("event_document_lexemes", "heading_lexemes", condition=NOT_ENDED),
+            build_gin_index(
+                "event_document_text", "text", opclasses=["gin_trgm_ops"], condition=NOT_ENDED
+            ),
             models.Index(
                 name="event_document_start", fields=["starts_at", "event"], condition=NOT_ENDED
+            ),
+            models.Index(
+                name="event_document_city_start",
+                fields=["city_id", "starts_at", "event"],
+                condition=NOT_ENDED,
             ),
             models.Index(name="event_document_end", fields=["listed_until"]),
         ]
@@ -70,8 +80,8 @@ class ArticleDocument(Document):
 
     class Meta:
         indexes = [
-            build_trigram_index("article_document_heading", "heading"),
-            build_trigram_index("article_document_text", "text"),
+            build_gin_index("article_document_lexemes", "heading_lexemes"),
+            build_gin_index("article_document_text", "text", opclasses=["gin_trgm_ops"]),
             models.Index(name="article_document_date", fields=["published_at", "article"]),
         ]
 
@@ -89,13 +99,7 @@ class VocabularyWord(models.Model):
     )
 
     class Meta:
-        indexes = [
-            GinIndex(
-                name="vocabulary_deletion_keys",
-                fields=["deletion_keys"],
-                gin_pending_list_limit=PENDING_LIST_LIMIT_KB,
-            )
-        ]
+        indexes = [build_gin_index("vocabulary_deletion_keys", "deletion_keys")]
 
     def __str__(self) -> str:
         return self.word

@@ -1,18 +1,19 @@
 """Finds a bounded set of candidate documents in PostgreSQL and ranks them."""
 
 from enum import IntEnum
-from operator import itemgetter
-from typing import Any, NamedTuple, TypeVar
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from ringsum.search.models import Document
+from ringsum.search.lexemes import build_lexeme_query
 from ringsum.search.terms import MatchLevel, Term
 
-DocumentT = TypeVar("DocumentT", bound=Document)
+# Has the keys of CANDIDATE_FIELDS, and "series_id" for an event.
 Candidate = dict[str, Any]
+Candidates = QuerySet[Any, Candidate]
 
+CANDIDATE_FIELDS = ["pk", "title", "heading", "text"]
 # From the strongest to the weakest match. Any other match ranks below the last.
 RANKS = [
     ("title", MatchLevel.WHOLE_WORD),
@@ -45,50 +46,46 @@ class RankedPattern(NamedTuple):
     pattern: str
 
 
-def find_matches(
-    documents: QuerySet[DocumentT], terms: list[Term], *, limit: int, group_field: str = "pk"
-) -> Matches:
+def find_matches(documents: Candidates, terms: list[Term], *, limit: int) -> Matches:
     """Return the best `documents` that contain all `terms`.
 
-    `documents` must be ordered by a date and the id, in the same direction. That order breaks
-    ties, and selects the one document that represents those with the same non-null `group_field`.
+    The order of `documents` breaks ties, and selects the one document that represents a series.
     """
-    date_order = str(documents.query.order_by[0])
-    date_field = date_order.removeprefix("-")
-    rows = documents.values(*{"pk", date_field, group_field, "title", "heading", "text"})
-    text_matches = list(_select_matches(rows, terms, "text", MatchLevel.INFIX)[:limit])
-    if not text_matches:
+    # Taking only the first rows of two kinds of match keeps frequent terms fast, while weak
+    # matches still cannot crowd out strong ones with a later date. The broader kind includes the
+    # narrower one, so putting it first preserves the order of `documents`.
+    strong_matches = list(_filter_by_heading(documents, terms, MatchLevel.PREFIX)[:limit])
+    if len(strong_matches) == limit:
+        word_matches = _filter_by_heading(documents, terms, MatchLevel.WHOLE_WORD)[:limit]
+        candidates = [*strong_matches, *word_matches]
+    else:
+        candidates = [*_filter_by_text(documents, terms)[:limit], *strong_matches]
+    if not candidates:
         return NO_MATCHES
-    # Taking only the first rows of each kind of match keeps frequent terms fast, while weak
-    # matches still cannot crowd out strong ones with a later date.
-    word_matches = _select_matches(rows, terms, "heading", MatchLevel.WHOLE_WORD)[:limit]
-    affix_matches = _select_matches(rows, terms, "heading", MatchLevel.PREFIX)[:limit]
-    heading_matches = list(word_matches.union(affix_matches, all=True))
-    candidates = text_matches + heading_matches
-    candidates.sort(key=itemgetter(date_field, "pk"), reverse=date_order.startswith("-"))
+    ids = [candidate["pk"] for candidate in _rank_candidates(candidates, terms)[:limit]]
+    return Matches(ids, Strength.STRONG if strong_matches else Strength.WEAK)
 
+
+def _filter_by_heading(documents: Candidates, terms: list[Term], level: MatchLevel) -> Candidates:
+    query = build_lexeme_query(term.build_patterns(level) for term in terms)
+    return documents.filter(heading_lexemes=query)
+
+
+def _filter_by_text(documents: Candidates, terms: list[Term]) -> Candidates:
+    # MatchLevel.INFIX has exactly one pattern for each term.
+    patterns = [pattern for term in terms for pattern in term.build_patterns(MatchLevel.INFIX)]
+    return documents.filter(*(Q(text__contains=pattern) for pattern in patterns))
+
+
+def _rank_candidates(candidates: list[Candidate], terms: list[Term]) -> list[Candidate]:
     representatives: dict[UUID, Candidate] = {}
     for candidate in candidates:
-        representatives.setdefault(candidate[group_field] or candidate["pk"], candidate)
+        representatives.setdefault(candidate.get("series_id") or candidate["pk"], candidate)
     patterns_by_term = [_build_ranked_patterns(term) for term in terms]
-    ranked = sorted(
+    return sorted(
         representatives.values(),
         key=lambda candidate: sum(_get_rank(candidate, patterns) for patterns in patterns_by_term),
     )
-    ids = [candidate["pk"] for candidate in ranked[:limit]]
-    return Matches(ids, Strength.STRONG if heading_matches else Strength.WEAK)
-
-
-def _select_matches(
-    rows: QuerySet[DocumentT, Candidate], terms: list[Term], field_name: str, level: MatchLevel
-) -> QuerySet[DocumentT, Candidate]:
-    condition = Q()
-    for term in terms:
-        alternatives = Q()
-        for pattern in term.build_patterns(level):
-            alternatives |= Q(**{f"{field_name}__contains": pattern})
-        condition &= alternatives
-    return rows.filter(condition)
 
 
 def _build_ranked_patterns(term: Term) -> list[RankedPattern]:

@@ -12,12 +12,13 @@ from rapidfuzz.distance import OSA
 from ringsum.core.content import BATCH_SIZE
 from ringsum.search.models import MAX_WORD_LENGTH, VocabularyWord
 from ringsum.search.normalization import normalize_word, split_words
-from ringsum.search.terms import MAX_TERM_COUNT
 
 MIN_WORD_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
 MAX_CANDIDATES_PER_WORD = 2
 MAX_SUGGESTION_COUNT = 4
+# The combinations of candidates grow exponentially with this number.
+MAX_MISSPELLED_WORD_COUNT = 6
 
 
 def is_correctable(word: str) -> bool:
@@ -77,11 +78,13 @@ def suggest_queries(query: str) -> list[str]:
     deletion_keys = [
         key for word in words if is_correctable(word) for key in build_deletion_keys(word)
     ]
-    if not deletion_keys or len(words) > MAX_TERM_COUNT:
+    if not deletion_keys:
         return []
     matches = VocabularyWord.objects.filter(deletion_keys__overlap=deletion_keys)
     vocabulary = dict(matches.values_list("word", "usage_count"))
     alternatives = [[word, *select_candidates(word, vocabulary)] for word in words]
+    if sum(len(spellings) > 1 for spellings in alternatives) > MAX_MISSPELLED_WORD_COUNT:
+        return []
     _, *suggestions = sorted(
         product(*alternatives), key=lambda suggestion: len(set(suggestion) - set(words))
     )

@@ -5,7 +5,6 @@ from enum import IntEnum
 
 from ringsum.search.normalization import normalize_word, split_words
 
-MAX_TERM_COUNT = 8
 MIN_STEM_LENGTH = 4
 # A shorter term has no trigram of its own and occurs inside most words.
 MIN_INFIX_LENGTH = 3
@@ -61,4 +60,4 @@ def parse_terms(query: str) -> list[Term]:
     """Return the terms that a result must all contain. Filler words count only on their own."""
     words = [word for word in dict.fromkeys(map(normalize_word, split_words(query))) if word]
     content_words = [word for word in words if not is_filler_word(word)] or words
-    return [Term(word, strip_inflection(word)) for word in content_words[:MAX_TERM_COUNT]]
+    return [Term(word, strip_inflection(word)) for word in content_words]

@@ -4,6 +4,7 @@ from tests.factories.news import NewsArticleFactory
 from tests.search.factories import build_march_time, create_event, create_events
 
 EMPTY_RESULTS = {"events": [], "topics": [], "correctedQuery": None}
+EIGHT_WORDS = "jazz rock blues soul funk swing punk folk"
 
 
 @pytest.mark.parametrize(
@@ -62,6 +63,25 @@ def test_every_term_must_match(find_event_titles):
     create_event("Lesung", venue__city__id="muenchen")
 
     assert find_event_titles("jazz münchen") == ["Jazz im Park"]
+
+
+def test_ninth_term_must_match(find_event_titles):
+    create_event(f"{EIGHT_WORDS} Tango")
+    create_event(f"{EIGHT_WORDS} Salsa")
+
+    assert find_event_titles(f"{EIGHT_WORDS} tango") == [f"{EIGHT_WORDS} Tango"]
+
+
+def test_typo_in_ninth_term_is_corrected(search):
+    create_event(f"{EIGHT_WORDS} Tango")
+
+    assert search(f"{EIGHT_WORDS} tnago")["correctedQuery"] == f"{EIGHT_WORDS} tango"
+
+
+def test_article_without_words_in_its_heading_is_found_by_teaser(find_topic_titles):
+    NewsArticleFactory(title="?!", teaser="Neuer Radweg", city=None)
+
+    assert find_topic_titles("radweg") == ["?!"]
 
 
 @pytest.mark.parametrize(
@@ -123,11 +143,17 @@ def test_opera_ranks_above_kooperation(find_event_titles):
     assert find_event_titles("Oper") == ["Oper", "Kinderoper", "Opernball", "Carmen", "Kooperation"]
 
 
-def test_strong_match_ranks_first_despite_many_earlier_weak_matches(find_event_titles):
-    create_events("Kooperation", [build_march_time(11)] * 60)
-    create_event("Opernball", starts_at=build_march_time(30))
+@pytest.mark.parametrize(
+    ("earlier_title", "later_title"),
+    [("Kooperation", "Opernball"), ("Kooperation", "Kinderoper"), ("Opernball", "Oper")],
+)
+def test_stronger_match_ranks_first_despite_a_full_page_of_earlier_matches(
+    find_event_titles, earlier_title, later_title
+):
+    create_events(earlier_title, [build_march_time(11)] * 60)
+    create_event(later_title, starts_at=build_march_time(30))
 
-    assert find_event_titles("oper") == ["Opernball"] + ["Kooperation"] * 49
+    assert find_event_titles("oper") == [later_title] + [earlier_title] * 49
 
 
 def test_equal_matches_are_ordered_by_start(find_event_titles):
