@@ -10,6 +10,13 @@ async function getHighlightRoute(): Promise<string> {
   return `/event/${results.findLast((event) => event.isHighlight)?.id}`;
 }
 
+async function getSharedVenueRoute(): Promise<string> {
+  const { results } = await fetchJson<{ results: { id: string; venueName: string }[] }>(
+    `/events?date=${getBerlinDate(1)}`,
+  );
+  return `/event/${results.findLast((event) => event.venueName === 'Kulturwerk am Gleis')?.id}`;
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'detail',
@@ -17,4 +24,5 @@ export const scenarios: Scenario[] = [
     states: ALL_STATES,
   },
   { name: 'scrolled', route: getHighlightRoute, steps: scrollDown },
+  { name: 'suggestions', route: getSharedVenueRoute, steps: scrollDown },
 ];

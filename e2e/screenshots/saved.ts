@@ -17,6 +17,24 @@ async function saveEntries(page: Page): Promise<void> {
   }
 }
 
+/** Rewrites the two saved events into a cancelled one and one that is a week old. */
+async function saveWithdrawnEntries(page: Page): Promise<void> {
+  await saveEntries(page);
+  await page.evaluate(() => {
+    const keys = Object.keys(localStorage).filter((key) => key.startsWith('favourite:v1:event:'));
+    const startsAt = new Date(Date.now() - 7 * 24 * 3_600_000).toISOString();
+    const changes = [{ status: 'cancelled' }, { startsAt, endsAt: null }];
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith('favourite:v1:news:')) localStorage.removeItem(key);
+    }
+    keys.forEach((key, index) => {
+      const favourite = JSON.parse(localStorage.getItem(key) ?? '');
+      Object.assign(favourite.snapshot, changes[index]);
+      localStorage.setItem(key, JSON.stringify(favourite));
+    });
+  });
+}
+
 async function removeFirstEntry(page: Page): Promise<void> {
   await page
     .getByRole('button', { name: /^(Nicht mehr merken|Remove from saved):/ })
@@ -27,5 +45,6 @@ async function removeFirstEntry(page: Page): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'list', route: SAVED_LIST_ROUTE, setUp: saveEntries, states: ['loaded', 'offline'] },
   { name: 'undo', route: SAVED_LIST_ROUTE, setUp: saveEntries, steps: removeFirstEntry },
+  { name: 'cancelled-and-past', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries },
   { name: 'nothing-saved', route: SAVED_LIST_ROUTE },
 ];

@@ -73,7 +73,7 @@ export const scenarios: Scenario[] = [
     name: 'dates-custom',
     route: '/search',
     async steps(page) {
-      await selectOption(page, /^(Zeitraum|Dates)$/, /Daten wählen|Choose dates/);
+      await selectOption(page, /^(Zeitraum|Dates)$/, /Von – bis wählen|Choose dates/);
       await pressButton(page, /^(Übernehmen|Anwenden|Apply)$/);
       await page.getByText(/Letzter Tag|Last day/).waitFor();
     },

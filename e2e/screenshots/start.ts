@@ -15,10 +15,16 @@ async function openDatePicker(page: Page): Promise<void> {
   await page.getByRole('button', { name: /Datum wählen|Choose a date/ }).click();
 }
 
+async function showLowCost(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^(Bis 10|Up to €10)/ }).click();
+  await scrollDown(page);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'today', route: '/', states: ALL_STATES },
   { name: 'scrolled', route: '/', steps: scrollDown },
   { name: 'weekend', route: '/', steps: showWeekend },
+  { name: 'low-cost', route: '/', steps: showLowCost },
   { name: 'city-picker', route: '/', steps: openCityPicker },
   { name: 'date-picker', route: '/', steps: openDatePicker },
 ];
