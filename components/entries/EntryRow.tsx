@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,7 @@ import { joinParts } from '@/utils/text';
 
 import { SaveButton } from './SaveButton';
 
-const THUMBNAIL_SIZE = 76;
+const NARROW_SCREEN_WIDTH = 360;
 
 interface EntryRowProps {
   entry: Entry;
@@ -41,6 +41,7 @@ export function EntryRow({
   summary,
   isPast,
 }: EntryRowProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <Card>
       <Touchable
@@ -48,7 +49,15 @@ export function EntryRow({
         onPress={() => openEntry(entry)}
         style={styles.body}
       >
-        <View style={[styles.thumbnail, isPast && styles.pastThumbnail]}>{thumbnail}</View>
+        <View
+          style={[
+            styles.thumbnail,
+            isNarrow && styles.smallThumbnail,
+            isPast && styles.pastThumbnail,
+          ]}
+        >
+          {thumbnail}
+        </View>
         <View style={styles.texts}>
           <Text variant="caption" color="secondaryText" numberOfLines={1}>
             <Text variant="captionStrong" color={isPast ? 'secondaryText' : 'accent'}>
@@ -69,16 +78,17 @@ export function EntryRow({
   );
 }
 
-const SAVE_BUTTON_CLEARANCE = 32;
+const SAVE_BUTTON_CLEARANCE = 26;
 
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: 76,
+    height: 76,
     borderRadius: radius.thumbnail,
     overflow: 'hidden',
   },
+  smallThumbnail: { width: 56, height: 56 },
   pastThumbnail: { opacity: 0.45, filter: 'grayscale(1)' },
   texts: { flex: 1, gap: 2 },
   lastLine: {

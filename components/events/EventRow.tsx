@@ -30,9 +30,11 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
   const translator = useTranslator();
   const labels = useEventLabels(event, listDate);
   const withdrawal = formatWithdrawal(event, translator);
+  // A row that names its day has room for the city or the venue, but not for both.
+  const location = listDate ? labels.location : labels.shortLocation;
   const context =
     distanceMeters === undefined
-      ? labels.location
+      ? location
       : joinParts([formatDistance(distanceMeters, translator), event.venueName]);
 
   return (

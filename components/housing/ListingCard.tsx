@@ -8,8 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useListingLabels } from '@/hooks/useListingLabels';
+import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { HousingListing } from '@/store/api/generated';
+import { selectIsNewListing } from '@/store/slices/browse';
 import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
 
@@ -23,11 +25,13 @@ export const ListingCard = memo(function ListingCard({
 }): ReactElement {
   const { t, formatEuro } = useTranslator();
   const { title, type, rent, size, location, availability } = useListingLabels(listing);
+  const isNew = useAppSelector((state) => selectIsNewListing(state, listing.publishedAt));
   const entry = { itemType: 'housing', snapshot: listing } as const;
   return (
     <Card>
       <Touchable
         accessibilityLabel={joinParts([
+          isNew && t('housing.searches.newListing'),
           title,
           `${rent} ${t('housing.perMonth')}`,
           size,
@@ -43,7 +47,10 @@ export const ListingCard = memo(function ListingCard({
           <Badge label={type} color="onImage" />
         </ListingPicture>
         <View style={styles.texts}>
-          <RentLine rent={rent} variant="heading" />
+          <View style={styles.rentRow}>
+            <RentLine rent={rent} variant="heading" />
+            {isNew && <Badge label={t('housing.searches.newListing')} color="success" />}
+          </View>
           <Text>
             {joinParts([size, t('housing.basePerSqm', { price: formatEuro(listing.pricePerSqm) })])}
           </Text>
@@ -61,6 +68,12 @@ export const ListingCard = memo(function ListingCard({
 
 const styles = StyleSheet.create({
   picture: { height: 168, alignItems: 'flex-start', padding: spacing.md },
+  rentRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   texts: { padding: spacing.md },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

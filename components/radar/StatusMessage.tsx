@@ -25,13 +25,10 @@ export function StatusMessage(props: StatusMessageProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
-        <IconTile icon={props.icon} color={props.color} />
-        <View accessible accessibilityLiveRegion="polite" style={styles.texts}>
-          <Text variant="strong">{props.title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {props.message}
-          </Text>
-        </View>
+        <IconTile icon={props.icon} color={props.color} size={36} />
+        <Text variant="strong" accessibilityLiveRegion="polite" style={styles.title}>
+          {props.title}
+        </Text>
         {props.onClose && (
           <View style={styles.close}>
             <IconButton
@@ -43,14 +40,17 @@ export function StatusMessage(props: StatusMessageProps): ReactElement {
           </View>
         )}
       </View>
+      <Text variant="caption" color="secondaryText">
+        {props.message}
+      </Text>
       <Button {...props.action} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
-  summary: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1 },
+  container: { gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
   close: { margin: -spacing.md },
 });

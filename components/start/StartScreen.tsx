@@ -4,7 +4,6 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -14,6 +13,7 @@ import { selectEventFilters } from '@/store/slices/browse';
 import { refreshDayLists } from '@/store/thunks/events';
 import type { EventListItem } from '@/utils/eventListItems';
 
+import { EventListHeading } from './EventListHeading';
 import { StartCarousels } from './StartCarousels';
 import { StartHeader } from './StartHeader';
 import { StartListItem } from './StartListItem';
@@ -25,7 +25,7 @@ function renderItem({ item }: ListRenderItemInfo<EventListItem>): ReactElement {
 
 export function StartScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { t, formatNumber } = useTranslator();
+  const { t } = useTranslator();
   const items = useAppSelector(selectEventListItems);
   const eventCount = useAppSelector(selectFilteredEvents).length;
   const isIncomplete = useAppSelector((state) => selectDayLoadState(state).error !== undefined);
@@ -56,9 +56,7 @@ export function StartScreen(): ReactElement {
               />
             )}
             <StartCarousels key={selectionKey} />
-            {eventCount > 0 && (
-              <SectionHeader title={t('events.start.allEvents')} hint={formatNumber(eventCount)} />
-            )}
+            {eventCount > 0 && <EventListHeading eventCount={eventCount} />}
           </>
         }
       />

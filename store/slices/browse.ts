@@ -10,12 +10,15 @@ interface BrowseState {
   filters: EventFilters;
   /** The dates whose long-running events the user has expanded. */
   expandedDates: BerlinDate[];
+  /** Listings published after this instant are marked as new; set by opening a saved search. */
+  newListingsSince: string | null;
 }
 
 const initialState: BrowseState = {
   day: 'today',
   filters: { cityId: null, category: null, price: null },
   expandedDates: [],
+  newListingsSince: null,
 };
 
 export const browseSlice = createSlice({
@@ -31,6 +34,9 @@ export const browseSlice = createSlice({
     setCityId(state, action: PayloadAction<string | null>) {
       state.filters.cityId = action.payload;
     },
+    setNewListingsSince(state, action: PayloadAction<string>) {
+      state.newListingsSince = action.payload;
+    },
     toggleLongRunning(state, { payload: date }: PayloadAction<BerlinDate>) {
       const index = state.expandedDates.indexOf(date);
       if (index === -1) state.expandedDates.push(date);
@@ -38,6 +44,8 @@ export const browseSlice = createSlice({
     },
   },
   selectors: {
+    selectIsNewListing: ({ newListingsSince }, publishedAt: string) =>
+      newListingsSince !== null && Date.parse(publishedAt) > Date.parse(newListingsSince),
     selectExpandedDates: (state) => state.expandedDates,
     selectRequestedDay: (state) => state.day,
     selectEventFilters: (state) => state.filters,
@@ -45,6 +53,12 @@ export const browseSlice = createSlice({
   },
 });
 
-export const { setDay, updateEventFilters, setCityId, toggleLongRunning } = browseSlice.actions;
-export const { selectRequestedDay, selectEventFilters, selectCityId, selectExpandedDates } =
-  browseSlice.selectors;
+export const { setDay, updateEventFilters, setCityId, setNewListingsSince, toggleLongRunning } =
+  browseSlice.actions;
+export const {
+  selectRequestedDay,
+  selectEventFilters,
+  selectCityId,
+  selectExpandedDates,
+  selectIsNewListing,
+} = browseSlice.selectors;

@@ -4,7 +4,7 @@ import { MAX_SAVED_SEARCH_COUNT } from '@/constants/limits';
 import { housingApi } from '@/store/api/housingApi';
 import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectHousingQueryArgs } from '@/store/selectors/housing';
-import { selectCityId, setCityId } from '@/store/slices/browse';
+import { selectCityId, setCityId, setNewListingsSince } from '@/store/slices/browse';
 import { selectHousingFilters, setHousingFilters } from '@/store/slices/housingFilters';
 import {
   addSavedSearch,
@@ -49,9 +49,11 @@ export function deleteSavedSearch(search: SavedSearch): AppThunk {
 }
 
 /** Applies `search`. Its listings count as seen only once they have loaded. */
-export function openSavedSearch({ id, cityId, filters }: SavedSearch): AppThunk<Promise<void>> {
+export function openSavedSearch(search: SavedSearch): AppThunk<Promise<void>> {
+  const { id, cityId, filters } = search;
   return async (dispatch, getState) => {
     const openedAt = new Date().toISOString();
+    dispatch(setNewListingsSince(search.openedAt));
     dispatch(setCityId(cityId));
     dispatch(setHousingFilters(filters));
     const args = selectHousingQueryArgs(getState());

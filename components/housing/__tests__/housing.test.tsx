@@ -108,6 +108,16 @@ test('opening a saved search applies it and clears its count', async () => {
   expect(screen.getByLabelText('Saved searches')).toBeOnTheScreen();
 });
 
+test('an opened saved search marks only its new listings', async () => {
+  await relaunchWithNewListings();
+  await pressControl(/^Housing/);
+  await pressControl('Saved searches, 1 new listing');
+
+  await pressControl('All cities · Flat · 1 new');
+
+  expect(screen.getAllByText('New')).toHaveLength(1);
+});
+
 test('a saved search opened offline keeps its count', async () => {
   const phone = await relaunchWithNewListings();
   phone.server.isReachable = false;

@@ -73,6 +73,15 @@ test('a category filter also applies to the highlights', async () => {
   expect(screen.queryByText('Highlights')).toBeNull();
 });
 
+test('the heading of the list names the active filters', async () => {
+  await renderWithEvents([buildEvent({ category: 'family', isFree: true, priceMin: null })]);
+
+  await pressControl('Free only');
+  await pressControl('Family');
+
+  expect(screen.getByRole('header', { name: 'Family · Free' })).toBeOnTheScreen();
+});
+
 test('"Up to €10" keeps free and cheap events', async () => {
   await renderWithEvents([
     buildEvent({ title: 'Frei', isFree: true, priceMin: null }),

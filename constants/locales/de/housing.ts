@@ -43,6 +43,7 @@ export const housing = {
     remove: 'Suche entfernen: %{title}',
     limitReached: 'Du kannst höchstens %{count} Suchen speichern. Entferne zuerst eine.',
     anyListing: 'Alle Angebote',
+    newListing: 'Neu',
     newCount: '%{count} neu',
     empty:
       'Stell Stadt und Filter ein und speichere die Suche. Hier siehst du dann, wie viele Angebote neu sind.',

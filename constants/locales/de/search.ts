@@ -17,7 +17,7 @@ export const search = {
     next7Days: 'Nächste 7 Tage',
     next30Days: 'Nächste 30 Tage',
   },
-  customDates: 'Daten wählen',
+  customDates: 'Von – bis wählen',
   firstDay: 'Erster Tag',
   lastDay: 'Letzter Tag',
   events: 'Termine',

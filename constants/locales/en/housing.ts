@@ -42,6 +42,7 @@ export const housing: typeof german = {
     remove: 'Remove search: %{title}',
     limitReached: 'You can save up to %{count} searches. Remove one first.',
     anyListing: 'All listings',
+    newListing: 'New',
     newCount: '%{count} new',
     empty:
       'Set a city and filters, then save the search. You will see here how many listings are new.',
