@@ -5,7 +5,8 @@ import unicodedata
 from functools import lru_cache
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
-COMPOUND_PATTERN = re.compile(r"[^\W_]+(?:[-\u2010\u2011'\u2019][^\W_]+)+")
+# The lookbehind and the possessive quantifier keep the scan of a plain word linear.
+COMPOUND_PATTERN = re.compile(r"(?<![^\W_])[^\W_]++(?:[-\u2010\u2011'\u2019][^\W_]+)+")
 # The "e" of ae, oe and ue. "que" is never an umlaut, and "queer" must differ from "quer".
 UMLAUT_E_PATTERN = re.compile(r"(?<=[aou])(?<!qu)e+")
 # German joins or hyphenates its compounds. These loanwords are also written with a space.
