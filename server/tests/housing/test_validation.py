@@ -4,6 +4,7 @@ import pytest
 from django.db import IntegrityError
 from django.utils import timezone
 
+from ringsum.housing.models import HousingListing
 from tests.factories.housing import HousingListingFactory
 from tests.factories.media import build_image_file
 from tests.responses import get_admin_form_errors
@@ -55,6 +56,19 @@ def test_admin_rejects_an_invalid_listing(admin_client, fields, expected_errors)
     response = admin_client.post(ADD_URL, {**FORM_DATA, **fields})
 
     assert get_admin_form_errors(response) == expected_errors
+
+
+@pytest.mark.parametrize("language", ["de", "en"])
+@pytest.mark.parametrize(
+    ("text", "expected_rent"),
+    [("1.200", 1200), ("1.250,50 €", 1250.5), ("1,250.50", 1250.5), ("780,-", 780)],
+)
+def test_admin_reads_a_rent_as_typed(admin_client, language, text, expected_rent):
+    admin_client.post(
+        ADD_URL, {**FORM_DATA, "rent_base": text}, headers={"Accept-Language": language}
+    )
+
+    assert HousingListing.objects.get().rent_base == expected_rent
 
 
 def test_listing_added_in_the_admin_is_listed_with_its_photo(admin_client, api_client):

@@ -17,7 +17,12 @@ from unfold.widgets import UnfoldAdminTextareaWidget, UnfoldAdminTextInputWidget
 
 from ringsum.core.admin.bulk import run_bulk_update
 from ringsum.core.admin.conflicts import MergingAdmin
-from ringsum.core.admin.fields import BerlinDateTimeField, MinuteDateTimeWidget, validate_https
+from ringsum.core.admin.fields import (
+    AmountField,
+    BerlinDateTimeField,
+    MinuteDateTimeWidget,
+    validate_https,
+)
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, ScopeFilter
 from ringsum.core.content import delete_drafts, save_entries
 from ringsum.core.models import CANCELLED, DRAFT, ContentEntry
@@ -54,6 +59,7 @@ class ContentEntryAdmin(MergingAdmin):
         models.DateTimeField: {"form_class": BerlinDateTimeField, "widget": MinuteDateTimeWidget},
         # An English browser drops the comma of "12,50" from a number input.
         models.DecimalField: {
+            "form_class": AmountField,
             "localize": True,
             "widget": UnfoldAdminTextInputWidget(attrs={"inputmode": "decimal"}),
         },

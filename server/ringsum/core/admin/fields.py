@@ -1,6 +1,7 @@
 """Form fields that accept values as editors type them."""
 
 from datetime import date, datetime
+from decimal import Decimal
 from typing import Any
 
 from django import forms
@@ -10,6 +11,7 @@ from unfold.widgets import UnfoldAdminSplitDateTimeWidget
 
 from ringsum.core.clock_time import resolve_berlin_time
 from ringsum.core.days import VALID_YEARS
+from ringsum.core.numbers import parse_decimal
 
 TIME_FORMATS = ["%H:%M", "%H:%M:%S", "%H.%M", "%H"]
 
@@ -21,6 +23,14 @@ validate_https = RegexValidator(
 def validate_year(day: date) -> None:
     if day.year not in VALID_YEARS:
         raise forms.ValidationError(_("Check the year."), code="implausible_year")
+
+
+class AmountField(forms.DecimalField):
+    """Reads thousands separators and units as the spreadsheet import does, in both languages."""
+
+    def to_python(self, value: Any) -> Decimal | None:
+        number = parse_decimal(value) if isinstance(value, str) else None
+        return super().to_python(value) if number is None else number
 
 
 class MinuteDateTimeWidget(UnfoldAdminSplitDateTimeWidget):

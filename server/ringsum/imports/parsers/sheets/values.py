@@ -8,17 +8,11 @@ from django.core.exceptions import ValidationError
 from django.core.validators import URLValidator
 from django.utils.translation import gettext_noop
 
+from ringsum.core.numbers import parse_decimal
 from ringsum.imports.limits import MAX_URL_LENGTH
 from ringsum.imports.parsers.text import clean_line, fold_text
 from ringsum.imports.problems import InvalidValueError
 
-UNITS = re.compile(r"€|euro?|m²|m2|qm|sqm|zimmer|zi\.|rooms?|monate?|months?|^ca\.", re.IGNORECASE)
-# No value here has three decimals, so three digits after a separator are a group of thousands.
-NUMBER = re.compile(
-    r"(?P<whole>[1-9]\d{0,2}(?P<group>[.,' ’])\d{3}(?:(?P=group)\d{3})*|\d+)"
-    r"(?:(?!(?P=group))[.,](?:(?P<fraction>\d{1,2}|\d{4,9})|[-–]{1,2}))?"
-)
-SCIENTIFIC_NUMBER = re.compile(r"\d([.,]\d+)?E[+-]\d\d")
 UNKNOWN_PRICE_WORDS = {"spende", "auf spendenbasis", "unbekannt", "k a", "donation", "unknown"}
 FREE_WORDS = {
     fold_text(word)
@@ -39,13 +33,8 @@ def parse_line(text: str, *, max_length: int) -> str:
 
 
 def parse_number(text: str, *, minimum: int, maximum: int, decimal_places: int) -> Decimal:
-    digits = UNITS.sub("", text).strip()
-    if match := NUMBER.fullmatch(digits):
-        whole = re.sub(r"\D", "", match["whole"])
-        number = Decimal(f"{whole}.{match['fraction'] or 0}")
-    elif SCIENTIFIC_NUMBER.fullmatch(digits):
-        number = Decimal(digits.replace(",", "."))
-    else:
+    number = parse_decimal(text)
+    if number is None:
         raise InvalidValueError(
             gettext_noop("“%(value)s” is not a number. Write it like 12 or 1.250,50."), value=text
         )
