@@ -9,10 +9,19 @@ from ringsum.imports.models import Action, EntryState
 from ringsum.imports.problems import Problem
 from ringsum.imports.records import ParseResult, Record
 from ringsum.imports.sync.plan import Change
-from ringsum.imports.sync.values import convert_to_json
+from ringsum.imports.sync.values import Values, convert_to_json
 
 MAX_REPORT_ROW_COUNT = 300
 MAX_REPORT_PROBLEM_COUNT = 1000
+SUMMARY_FIELDS = (
+    "category",
+    "is_free",
+    "price_min",
+    "type",
+    "rent_base",
+    "rent_extras",
+    "size_sqm",
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,6 +35,8 @@ class ReportRow:
     state: str
     changed_names: list[str]
     kept_names: list[str]
+    # The entry's values for `SUMMARY_FIELDS`.
+    values: Values = field(default_factory=dict)
 
 
 @dataclass(frozen=True, slots=True)
@@ -94,4 +105,7 @@ def build_row(change: Change, number: int | None) -> ReportRow:
         state=EntryState(entry.state).value,
         changed_names=change.changed_names,
         kept_names=change.kept_names,
+        values={
+            name: value for name, value in entry.upstream_values.items() if name in SUMMARY_FIELDS
+        },
     )

@@ -64,6 +64,22 @@ def test_preview_names_the_cause_in_german(post_form):
     assertContains(response, "„bald“ ist kein Datum.")
 
 
+def test_preview_shows_the_price_as_it_was_read(post_form):
+    response = upload_events(post_form, build_csv(EVENT_CELLS, {"Preis": "8,5 - 15"}))
+
+    assertContains(response, "from €8.50")
+
+
+def test_preview_shows_the_rent_as_it_was_read(post_form):
+    content = build_csv(LISTING_CELLS, {"Kaltmiete": "1.250", "Nebenkosten": "220,5"})
+    data = {"kind": "housing", "sender_name": "Wohnbau", "default_category": "other"}
+    file = SimpleUploadedFile("housing.csv", content)
+
+    response = post_form("/admin/imports/upload/add/", data | {"file": file})
+
+    assertContains(response, "€1,250 + €220.50 extras")
+
+
 def test_preview_escapes_the_files_text(post_form):
     response = upload_events(post_form, build_csv(EVENT_CELLS, {"Titel": "<i>A", "<i>B": "x"}))
 

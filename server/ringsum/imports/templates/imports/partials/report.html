@@ -38,6 +38,7 @@
             {% if has_row_numbers %}<th class="imports-narrow">{% translate "Row" %}</th>{% endif %}
             <th>{% translate "Entry" %}</th>
             {% if has_dates %}<th>{% translate "Date" %}</th>{% endif %}
+            {% if has_summaries %}<th>{% translate "Details" %}</th>{% endif %}
             <th>{% translate "Result" %}</th>
           </tr>
         </thead>
@@ -48,6 +49,7 @@
             {% if has_dates %}
               <td class="imports-narrow">{% if row.data.is_all_day %}{{ row.dated_at|date:"SHORT_DATE_FORMAT" }}{% else %}{{ row.dated_at|date:"SHORT_DATETIME_FORMAT" }}{% endif %}</td>
             {% endif %}
+            {% if has_summaries %}<td>{% for line in row.summary %}<div>{{ line }}</div>{% endfor %}</td>{% endif %}
             <td>
               {% include "unfold/helpers/label.html" with text=row.label variant=row.variant %}
               {% for note in row.notes %}<div class="imports-muted">{{ note }}</div>{% endfor %}
