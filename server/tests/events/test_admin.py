@@ -1,4 +1,5 @@
 import pytest
+from bs4 import BeautifulSoup
 
 from ringsum.core.days import BERLIN
 from ringsum.events.models import Event, Venue
@@ -137,6 +138,7 @@ def test_all_day_event_ends_on_the_day_that_was_typed(admin_client):
     ("fields", "expected_end"),
     [
         ({"ends_at_1": "22.30"}, "2027-05-08T22:30:00+02:00"),
+        ({"ends_at_1": "02:00"}, "2027-05-09T02:00:00+02:00"),
         ({"ends_at_0": "31.10.2027", "ends_at_1": "2"}, "2027-10-31T02:00:00+02:00"),
     ],
 )
@@ -157,3 +159,19 @@ def test_form_questions_an_implausible_year(admin_client):
     response = admin_client.post(ADD_URL, build_form_data(starts_at_0="0027-05-08"))
 
     assert get_admin_form_errors(response) == {"starts_at": ["Check the year."]}
+
+
+def test_end_in_the_evening_before_the_start_is_not_moved_to_the_next_day(admin_client):
+    response = admin_client.post(ADD_URL, build_form_data(ends_at_1="19:00"))
+
+    assert get_admin_form_errors(response) == {"__all__": ["The end must be after the start."]}
+
+
+def test_error_summary_links_to_each_invalid_input(admin_client):
+    response = admin_client.post(ADD_URL, build_form_data(starts_at_1="", price_min="viel"))
+
+    page = BeautifulSoup(response.content, "html.parser")
+    links = {
+        link.text: page.select_one(link["href"])["name"] for link in page.select(".errornote a")
+    }
+    assert links == {"Start": "starts_at_0", "Lowest price in €": "price_min"}

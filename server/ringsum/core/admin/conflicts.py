@@ -133,6 +133,7 @@ class MergingForm(forms.ModelForm[Any]):
 class MergingAdmin(ModelAdmin):
     """The base class of every admin with a change form that editors use."""
 
+    change_form_outer_before_template: Any = "core/admin/form_header.html"
     change_form_after_template: Any = "core/admin/baseline.html"
     warn_unsaved_form = True
 

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import Any
 
 from django import forms
@@ -7,11 +7,14 @@ from unfold.forms import ActionForm
 from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
 from ringsum.core.admin.entries import ContentEntryForm
+from ringsum.core.clock_time import get_berlin_time
 from ringsum.core.days import get_berlin_date, get_day_end
 from ringsum.events.models import Event, EventCategory
 from ringsum.media.forms import OptionalImageForm
 
 FOLLOWING = "following"
+# An end before the start but later than this is more likely a typing error than the next day.
+LATEST_OVERNIGHT_END = time(8)
 
 
 class ExtentField(forms.ChoiceField):
@@ -59,14 +62,27 @@ class EventForm(ContentEntryForm, OptionalImageForm):
         return super().clean()
 
     def _fill_implied_inputs(self) -> None:
-        """An all-day event needs no times, and an end time alone is on the day of the start."""
+        """An all-day event needs no times, and an end time needs no date."""
         submitted: Any = self.data
         self.data = data = submitted.copy()
         if data.get("is_all_day"):
             data["starts_at_1"] = "00:00" if data.get("starts_at_0") else ""
             data["ends_at_1"] = "23:59" if data.get("ends_at_0") else ""
         elif data.get("ends_at_1") and not data.get("ends_at_0"):
-            data["ends_at_0"] = data.get("starts_at_0", "")
+            data["ends_at_0"] = self._infer_end_date()
+
+    def _infer_end_date(self) -> date | str:
+        """Return the start's date, or the next one for hours such as 22:00 to 02:00."""
+        start_date: str = self.data.get("starts_at_0", "")
+        try:
+            start, end = (
+                get_berlin_time(self.fields["starts_at"].clean([start_date, self.data.get(name)]))
+                for name in ("starts_at_1", "ends_at_1")
+            )
+        except forms.ValidationError:
+            return start_date
+        is_overnight = end < start and end.time() <= LATEST_OVERNIGHT_END
+        return start.date() + timedelta(days=1) if is_overnight else start_date
 
 
 class CancellationForm(forms.Form):

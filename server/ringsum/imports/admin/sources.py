@@ -41,6 +41,8 @@ class SourceAdmin(MergingAdmin):
     autocomplete_fields = ["default_venue"]
     search_fields = ["name", "url"]
     change_form_template = "imports/source_form.html"
+    # `change_form_template` includes the header itself, above the recent runs.
+    change_form_outer_before_template = None
     fieldsets = [
         (None, {"fields": ["kind", "name", "url", "is_active", "poll_interval_minutes"]}),
         (

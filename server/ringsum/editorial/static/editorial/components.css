@@ -205,3 +205,19 @@
   color: var(--text);
   cursor: pointer;
 }
+
+.ringsum-error-summary {
+  --tone: var(--danger);
+
+  display: block;
+
+  & a {
+    font-weight: 600;
+    text-decoration: underline;
+  }
+}
+
+/* Keeps an input that the error summary links to clear of the viewport's edge. */
+.change-form :target {
+  scroll-margin-top: 120px;
+}

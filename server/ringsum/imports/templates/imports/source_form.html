@@ -2,6 +2,7 @@
 {% load i18n %}
 
 {% block form_before %}
+  {% include "core/admin/form_header.html" %}
   {% if original %}
     <section class="imports-card imports-stack mb-6">
       <form method="post" class="imports-header">
