@@ -42,6 +42,12 @@ def test_every_day_covers_all_cities_and_categories():
     assert {len({event.category for event in events}) for events in days} == {7}
 
 
+def test_every_day_has_a_free_family_event_in_munich():
+    days = [select_day_events(FRIDAY + timedelta(days=offset)) for offset in range(14)]
+
+    assert all(events.filter(city="muenchen", category="family", is_free=True) for events in days)
+
+
 def test_weekend_repeats_no_title_apart_from_exhibitions():
     weekend = Event.objects.filter(starts_at__date__range=(FRIDAY, date(2027, 3, 21)))
 

@@ -9,6 +9,7 @@ from ringsum.events.models import Event
 from ringsum.feed.models import Post
 from ringsum.housing.models import HousingListing
 from ringsum.media.models import Image
+from ringsum.moderation.models import ReportCase
 from ringsum.news.models import NewsArticle
 from tests.factories.accounts import UserFactory
 from tests.factories.events import EventFactory
@@ -19,7 +20,7 @@ pytestmark = pytest.mark.django_db
 
 
 def get_all_ids():
-    models = (Event, NewsArticle, HousingListing, Post, User, Image)
+    models = (Event, NewsArticle, HousingListing, Post, User, Image, ReportCase)
     return {model: set(model.objects.values_list("id", flat=True)) for model in models}
 
 

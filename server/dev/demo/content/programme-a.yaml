@@ -51,7 +51,7 @@
   venue: Kulturwerk am Gleis
   category: family
   hours: 10:30-12:30
-  price: 6
+  free: true
   image: dinosaur/mint
   description: Mit Pinsel und Spachtel legen Kinder ein Skelett frei und gießen einen Zahn aus
     Gips. Ab fünf Jahren, alte Kleidung empfohlen.

@@ -59,7 +59,7 @@
   venue: Kulturwerk am Gleis
   category: family
   hours: 11:00-12:00
-  price: 5
+  free: true
   image: drums/honey
   description: 'Eimer, Dosen und echte Congas: Am Ende der Stunde spielt die ganze Gruppe ein
     Stück. Ab vier Jahren.'

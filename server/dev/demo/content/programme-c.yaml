@@ -76,7 +76,7 @@
   venue: Kulturwerk am Gleis
   category: family
   hours: 14:00-16:00
-  price: 4
+  free: true
   image: painting/azure
   description: Aus Rotkohl, Kurkuma und Kreide rühren wir Farben an und malen ein Riesenbild.
     Ab vier Jahren.

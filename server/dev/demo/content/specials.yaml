@@ -110,3 +110,14 @@
   description: Auf der Dachterrasse stehen Liegestühle und zwei Teleskope bereit. Zieh dich
     wärmer an, als du denkst.
   day: 13
+
+- title: Swing im Gewölbe
+  status: draft
+  venue: Gewölbe am Haidplatz
+  category: concert
+  hours: 20:00-22:30
+  price: 16
+  image: saxophone/ember
+  description: Ein Sextett spielt Tanzmusik der Dreißigerjahre. Vorab gibt es eine halbe Stunde
+    Schritte für Neulinge.
+  day: 12

@@ -10,6 +10,7 @@ from dev.demo.images import ImageRegistry
 from dev.demo.legal import seed_legal_pages
 from dev.demo.news import seed_news
 from dev.demo.posts import seed_posts
+from dev.demo.reports import seed_reports
 from dev.models import DemoMarker
 from ringsum.accounts.models import User
 from ringsum.core.version import record_content_change
@@ -32,6 +33,7 @@ class Command(BaseCommand):
         seed_news(images)
         seed_housing(images)
         seed_posts(images, members)
+        seed_reports()
         seed_legal_pages()
         images.store_missing_images()
         record_content_change()
