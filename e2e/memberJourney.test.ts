@@ -6,7 +6,7 @@ import type { Page } from 'playwright-core';
 import { createTestPage, openApp } from './support/browser';
 import { getServerUrl } from './support/environment';
 import { addPhotos, createLogin, fillLogin, getButton } from './support/members';
-import { fetchJson } from './support/network';
+import { fetchJson, waitForLiveSocket } from './support/network';
 
 interface PostPage {
   results: { text: string; photos: { url: string; width: number; height: number }[] }[];
@@ -24,11 +24,11 @@ async function createPhoto(page: Page, width: number, height: number) {
 
 test('a member signs up, posts two photos that reach a second client, and deletes the account', async (t) => {
   const [author, reader] = await Promise.all([createTestPage(t), createTestPage(t)]);
-  const liveSocket = reader.waitForEvent('websocket', {
-    predicate: (socket) => socket.url().endsWith('/live'),
-    timeout: 0,
-  });
-  await Promise.all([openApp(author, '/feed'), openApp(reader, '/feed'), liveSocket]);
+  await Promise.all([
+    openApp(author, '/feed'),
+    openApp(reader, '/feed'),
+    waitForLiveSocket(reader),
+  ]);
   const getPostCard = (page: Page) => page.getByRole('button', { name: /^Testspatz · / });
 
   await getButton(author, 'Beitrag schreiben').click();

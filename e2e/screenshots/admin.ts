@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { Scenario } from '../screenshot-runner/types';
-import { signInToAdmin } from '../support/admin';
+import { signInToAdmin, submitForm } from '../support/admin';
 import { DESKTOP_OPTIONS } from '../support/browser';
 import { getBerlinDate } from '../support/clock';
 import { fetchJson } from '../support/network';
@@ -9,6 +9,8 @@ import { fetchJson } from '../support/network';
 const ADMIN_PAGE = { isServerPage: true, contextOptions: DESKTOP_OPTIONS };
 const EDITOR_PAGE = { ...ADMIN_PAGE, setUp: signInToAdmin };
 const EVENTS = '/admin/events/event/';
+const LISTINGS = '/admin/housing/housinglisting/';
+const REPORTS = '/admin/moderation/reportcase/';
 
 interface EventSummary {
   id: string;
@@ -46,7 +48,7 @@ async function previewOpeningHours(page: Page): Promise<void> {
 async function submitSwappedCoordinates(page: Page): Promise<void> {
   await openFirstRow(page);
   await page.locator('[name=coordinates]').fill('11,575 48,137');
-  await page.locator('[name=_save]').click();
+  await submitForm(page);
 }
 
 /** A baseline that differs from the stored title stands for another editor's change. */
@@ -55,7 +57,7 @@ async function submitConflictingTitle(page: Page): Promise<void> {
   await page
     .locator('[name=baseline]')
     .evaluate((input) => input.setAttribute('value', '{"title": "outdated"}'));
-  await page.locator('[name=_save]').click();
+  await submitForm(page);
 }
 
 export const scenarios: Scenario[] = [
@@ -101,15 +103,23 @@ export const scenarios: Scenario[] = [
   },
   { ...EDITOR_PAGE, name: 'article-list', route: '/admin/news/newsarticle/' },
   { ...EDITOR_PAGE, name: 'article-form', route: '/admin/news/newsarticle/', steps: openFirstRow },
-  { ...EDITOR_PAGE, name: 'listing-list', route: '/admin/housing/housinglisting/' },
+  { ...EDITOR_PAGE, name: 'listing-list', route: LISTINGS },
   {
     ...EDITOR_PAGE,
     name: 'listing-form',
-    route: '/admin/housing/housinglisting/',
+    route: LISTINGS,
     steps: async (page) => {
       await openFirstRow(page);
       await page.locator('[name=photo_uploads]').scrollIntoViewIfNeeded();
     },
+  },
+  { ...EDITOR_PAGE, name: 'listing-errors', route: `${LISTINGS}add/`, steps: submitForm },
+  { ...EDITOR_PAGE, name: 'report-queue', route: REPORTS },
+  {
+    ...EDITOR_PAGE,
+    name: 'report-review',
+    route: REPORTS,
+    steps: (page) => page.locator('#result_list tbody a').first().click(),
   },
   { ...EDITOR_PAGE, name: 'city-list', route: '/admin/core/city/' },
   { ...EDITOR_PAGE, name: 'legal-page', route: '/admin/core/legalpage/', steps: openFirstRow },

@@ -11,3 +11,7 @@ export async function signInToAdmin(page: Page): Promise<void> {
   await page.locator('input[name=password]').press('Enter');
   await page.waitForURL(getServerUrl('/admin/'));
 }
+
+export async function submitForm(page: Page): Promise<void> {
+  await page.locator('[name=_save]').click();
+}

@@ -15,3 +15,11 @@ export async function goOffline(page: Page): Promise<void> {
   await page.routeWebSocket(/\/live$/, (socket) => socket.close());
   await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
 }
+
+/** Resolves when the app opens its socket for live updates. Call it before the page has loaded. */
+export async function waitForLiveSocket(page: Page): Promise<void> {
+  await page.waitForEvent('websocket', {
+    predicate: (socket) => socket.url().endsWith('/live'),
+    timeout: 0,
+  });
+}
