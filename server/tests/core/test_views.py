@@ -33,7 +33,7 @@ def test_city_added_in_the_admin_shows_on_the_next_request(api_client, admin_cli
 
 
 @pytest.mark.parametrize(
-    ("language", "expected_title"), [("de", "Nutzungsbedingungen"), ("en", "Terms of use")]
+    ("language", "expected_title"), [("de", "Nutzungsregeln"), ("en", "Terms of use")]
 )
 def test_legal_page_is_in_the_requested_language(api_client, language, expected_title):
     assert api_client.get(f"/legal/terms?language={language}").json()["title"] == expected_title

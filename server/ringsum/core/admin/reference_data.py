@@ -38,7 +38,7 @@ class CityAdmin(MergingAdmin):
 
 class LegalPageForm(forms.ModelForm[LegalPage]):
     class Meta:
-        widgets = {"body": UnfoldAdminTextareaWidget(attrs={"rows": 24})}
+        widgets = {"body": UnfoldAdminTextareaWidget(attrs={"rows": 18})}
 
 
 @admin.register(LegalPage)

@@ -70,7 +70,7 @@ We do not tolerate unlawful content, hate, threats, harassment, sexual content, 
 Anyone can report an entry. A post that three people report is hidden until an editor has reviewed it. We remove content that breaks these terms and can suspend its author. To object to a decision, use the contact in the imprint."""
 
 TERMS_DE = """\
-Ringsum ist ein kostenloser Wegweiser zu Veranstaltungen, Nachrichten und Wohnungen in Bayern. Diese Bedingungen gelten zwischen dir und dem im Impressum genannten Betreiber.
+Ringsum ist ein kostenloser Wegweiser zu Veranstaltungen, Nachrichten und Wohnungen in Bayern. Diese Regeln gelten zwischen dir und dem im Impressum genannten Betreiber.
 
 ## Veranstaltungen, Nachrichten und Wohnungen
 
@@ -88,13 +88,13 @@ Rechtswidrige Inhalte, Hass, Drohungen, Belästigung, sexuelle Inhalte, Spam und
 
 ## Moderation
 
-Alle können Einträge melden. Ein Beitrag, den drei Personen melden, bleibt verborgen, bis die Redaktion ihn geprüft hat. Wir entfernen Inhalte, die gegen diese Bedingungen verstoßen, und können das Konto dahinter sperren. Widerspruch gegen eine Entscheidung kannst du über den Kontakt im Impressum einlegen."""
+Alle können Einträge melden. Ein Beitrag, den drei Personen melden, bleibt verborgen, bis die Redaktion ihn geprüft hat. Wir entfernen Inhalte, die gegen diese Regeln verstoßen, und können das Konto dahinter sperren. Widerspruch gegen eine Entscheidung kannst du über den Kontakt im Impressum einlegen."""
 
 # The imprint names the operator, so it has no starting text.
 PAGES = [
     ("privacy", "de", "Datenschutzerklärung", PRIVACY_DE),
     ("privacy", "en", "Privacy policy", PRIVACY_EN),
-    ("terms", "de", "Nutzungsbedingungen", TERMS_DE),
+    ("terms", "de", "Nutzungsregeln", TERMS_DE),
     ("terms", "en", "Terms of use", TERMS_EN),
 ]
 

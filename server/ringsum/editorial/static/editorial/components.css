@@ -209,7 +209,7 @@
 .ringsum-error-summary {
   --tone: var(--danger);
 
-  display: block;
+  row-gap: 4px;
 
   & a {
     font-weight: 600;

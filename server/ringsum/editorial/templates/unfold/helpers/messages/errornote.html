@@ -3,11 +3,11 @@
 {% if errors %}
   <div class="errornote ringsum-notice ringsum-error-summary" role="alert">
     {% if adminform %}
-      <p>{% translate "Not saved yet." %}</p>
+      <span>{% translate "Not saved yet. Please check:" %}</span>
       {% for field in adminform.form.visible_fields %}
         {% if field.errors %}
           {# A field with several inputs has no id of its own. #}
-          <p><a href="#{% firstof field.id_for_label field.auto_id|add:'_0' %}">{{ field.label }}</a>: {{ field.errors|join:" " }}</p>
+          <a href="#{% firstof field.id_for_label field.auto_id|add:'_0' %}">{{ field.label }}</a>
         {% endif %}
       {% endfor %}
     {% else %}
