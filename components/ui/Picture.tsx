@@ -66,7 +66,7 @@ export function Picture(props: PictureProps): ReactElement {
       {props.hasScrim && (
         <LinearGradient
           colors={scrimGradient}
-          locations={[0.35, 1]}
+          locations={[0.25, 0.9]}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -30,10 +30,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     isMounted.current = true;
     return () => {
       isMounted.current = false;
+      // Unmounting alone leaves a sheet on screen whose opening animation has not ended.
+      modal?.dismiss();
     };
   }, []);
 
