@@ -37,5 +37,7 @@ test('an editor repeats a draft and publishes all its dates at once', async (t) 
   await page.getByRole('link', { name: 'Entwürfe' }).click();
   await page.getByRole('button', { name: 'Jetzt veröffentlichen' }).click();
 
-  assert.match(await page.getByText(/Einträge geändert/).innerText(), /^3 Einträge geändert/);
+  // The admin hides a page until its scripts have run, and hidden text keeps its indentation.
+  const message = page.getByText(/Einträge geändert/).filter({ visible: true });
+  assert.match(await message.innerText(), /^3 Einträge geändert/);
 });
