@@ -28,7 +28,8 @@ def validate_year(day: date) -> None:
 class AmountField(forms.DecimalField):
     """Reads thousands separators and units as the spreadsheet import does, in both languages."""
 
-    def to_python(self, value: Any) -> Decimal | None:
+    # `DecimalField` inherits from `IntegerField`, whose stub returns `int`.
+    def to_python(self, value: Any) -> Decimal | None:  # type: ignore[override]
         number = parse_decimal(value) if isinstance(value, str) else None
         return super().to_python(value) if number is None else number
 
