@@ -28,7 +28,7 @@ class EventDuplicates:
     A file that lists two similar events, such as hourly tours, means both.
     """
 
-    def __init__(self, entries: Sequence[ImportEntry]) -> None:
+    def __init__(self, entries: Sequence[ImportEntry], venue_ids: set[str]) -> None:
         self._own_ids: dict[tuple[object, ...], UUID] = {}
         self._foreign_events: dict[tuple[UUID | None, date], list[Event]] = defaultdict(list)
         starts = [entry.dated_at for entry in entries if entry.dated_at and not entry.target_id]
@@ -38,6 +38,7 @@ class EventDuplicates:
         margin = timedelta(days=1)
         events = (
             Event.objects.filter(starts_at__range=(min(starts) - margin, max(starts) + margin))
+            .filter(venue_id__in=venue_ids)
             .exclude(status=EventStatus.ARCHIVED)
             .only("title", "starts_at", "is_all_day", "venue_id", "status")
         )

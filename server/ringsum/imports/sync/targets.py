@@ -80,13 +80,19 @@ class EventAdapter(TargetAdapter):
 
     def __init__(self, entries: Sequence[ImportEntry]) -> None:
         super().__init__(entries)
-        self.duplicates = EventDuplicates(entries)
+        venue_ids = set(filter(None, map(self._find_venue_id, entries)))
+        self.duplicates = EventDuplicates(entries, venue_ids)
 
     def build_values(self, entry: ImportEntry) -> Values:
         values: Values = entry.upstream_values | self.build_image_values(entry)
-        if venue_id := values.pop("venue_id") or self.venues.find_venue_id(entry):
-            values["venue_id"] = str(venue_id)
+        del values["venue_id"]
+        if venue_id := self._find_venue_id(entry):
+            values["venue_id"] = venue_id
         return values
+
+    def _find_venue_id(self, entry: ImportEntry) -> str | None:
+        venue_id = entry.upstream_values["venue_id"] or self.venues.find_venue_id(entry)
+        return str(venue_id) if venue_id else None
 
     def get_blocking_state(self, entry: ImportEntry, values: Values) -> EntryState | None:
         has_ended = entry.expires_at is not None and entry.expires_at <= timezone.now()
