@@ -64,16 +64,14 @@ class Migration(migrations.Migration):
                 name="event_document_city_start",
             ),
         ),
-        # Each histogram entry adds planning time, most of all for the long texts of events.
-        # A wrong estimate costs most for articles, which stay in the index.
+        # Each histogram entry adds planning time. It pays off only for the text of articles, where
+        # a wrong estimate causes a date scan through all history.
         migrations.RunSQL(
             [
-                f"ALTER TABLE {table} ALTER heading SET STATISTICS -1, "
-                f"ALTER heading_lexemes SET STATISTICS 500, ALTER text SET STATISTICS {target}"
-                for table, target in [
-                    ("search_eventdocument", 100),
-                    ("search_articledocument", 500),
-                ]
+                "ALTER TABLE search_eventdocument "
+                "ALTER heading SET STATISTICS -1, ALTER text SET STATISTICS -1",
+                "ALTER TABLE search_articledocument "
+                "ALTER heading SET STATISTICS -1, ALTER text SET STATISTICS 500",
             ],
             migrations.RunSQL.noop,
         ),
