@@ -19,10 +19,11 @@ CATEGORY_NAMES: dict[str, str] = {
     EventCategory.CINEMA: "Kino cinema",
     EventCategory.EXHIBITION: "Ausstellung exhibition",
     EventCategory.FLEAMARKET: "Flohmarkt flea-market",
-    EventCategory.FAMILY: "Familie family",
+    EventCategory.FAMILY: "Familie family kids children",
     EventCategory.NIGHTLIFE: "Nachtleben nightlife",
     EventCategory.OTHER: "Sonstiges other",
 }
+ENGLISH_CITY_NAMES = {"München": "Munich", "Nürnberg": "Nuremberg"}
 
 
 class DocumentBuilder:
@@ -77,7 +78,8 @@ class DocumentBuilder:
     ) -> dict[str, str]:
         city_id, city_name = (city.id, city.name) if city else ("", "")
         title_words = extract_index_words(title)
-        heading_words = title_words + extract_index_words("\n".join([city_name, *keywords]))
+        heading_parts = [city_name, ENGLISH_CITY_NAMES.get(city_name, ""), *keywords]
+        heading_words = title_words + extract_index_words("\n".join(heading_parts))
         text_words = heading_words + extract_index_words("\n".join(details))
         self.vocabulary.update(dict.fromkeys(text_words, 0))
         self.vocabulary.update(heading_words)

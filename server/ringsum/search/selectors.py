@@ -23,10 +23,10 @@ MAX_TOPIC_COUNT = 20
 
 # Built once, since resolving field names takes as long as most search queries do.
 EVENT_DOCUMENTS: Candidates = EventDocument.objects.values(*CANDIDATE_FIELDS, "series_id").order_by(
-    "starts_at", "pk"
+    "starts_at", "event_id"
 )
 ARTICLE_DOCUMENTS: Candidates = ArticleDocument.objects.values(*CANDIDATE_FIELDS).order_by(
-    "-published_at", "-pk"
+    "-published_at", "-article_id"
 )
 
 

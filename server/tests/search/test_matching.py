@@ -65,6 +65,14 @@ def test_every_term_must_match(find_event_titles):
     assert find_event_titles("jazz münchen") == ["Jazz im Park"]
 
 
+@pytest.mark.parametrize(("query", "expected"), [("munich", ["Isar"]), ("nuremberg", ["Pegnitz"])])
+def test_english_city_name_matches(find_event_titles, query, expected):
+    create_event("Isar", venue__city__id="muenchen")
+    create_event("Pegnitz", venue__city__id="nuernberg")
+
+    assert find_event_titles(query) == expected
+
+
 def test_ninth_term_must_match(find_event_titles):
     create_event(f"{EIGHT_WORDS} Tango")
     create_event(f"{EIGHT_WORDS} Salsa")
@@ -95,6 +103,7 @@ def test_article_without_words_in_its_heading_is_found_by_teaser(find_topic_titl
         ("Flohmärkte", "fleamarket"),
         ("flea market", "fleamarket"),
         ("Familien", "family"),
+        ("kids", "family"),
         ("Nachtleben", "nightlife"),
     ],
 )
