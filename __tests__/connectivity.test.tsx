@@ -49,13 +49,13 @@ test('a reconnect keeps the offline copy of a list that is not on screen', async
   expect(screen.getByText('Gestern')).toBeOnTheScreen();
 });
 
-test('the banner goes within 15 seconds of the server’s return', async () => {
+test('the banner goes within 5 seconds of the server’s return', async () => {
   const phone = await renderWithEvents([buildEvent()]);
   phone.server.on('GET .*', () => Promise.reject(new TypeError('Network request failed')));
   await relaunchApp(phone);
   phone.server.on('GET .*', () => ({ results: [] }));
 
-  await advanceTime(15_000);
+  await advanceTime(5_100);
   await advanceTime();
 
   expect(screen.queryByText(BANNER)).toBeNull();

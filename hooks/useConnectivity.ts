@@ -10,7 +10,7 @@ import { useReconnectEffect } from './useReconnectEffect';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-const OFFLINE_POLLING_INTERVAL_MS = 15 * SECOND_MS;
+const OFFLINE_POLLING_INTERVAL_MS = 5 * SECOND_MS;
 const { listCities } = contentApi.endpoints;
 
 /** Tracks the connection, polls the server while offline, and reloads visible data afterwards. */

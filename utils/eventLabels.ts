@@ -69,7 +69,9 @@ export function formatEventTime(
       : t('events.time.until', { end: formatClockTime(endMs) });
   }
   const time = event.isAllDay ? t('events.time.allDay') : formatClockTime(startMs);
-  return startDate === listDate ? time : `${formatNearDay(startDate, today, translator)}, ${time}`;
+  if (startDate === listDate) return time;
+  const day = formatNearDay(startDate, today, translator);
+  return event.isAllDay ? t('events.time.allDayOn', { day }) : `${day}, ${time}`;
 }
 
 function formatCountdown(remainingMs: number, { t, formatNumber }: Translator): string {

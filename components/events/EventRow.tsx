@@ -35,7 +35,10 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
   const context =
     distanceMeters === undefined
       ? location
-      : joinParts([formatDistance(distanceMeters, translator), event.venueName]);
+      : joinParts([
+          distanceMeters > 0 && formatDistance(distanceMeters, translator),
+          event.venueName,
+        ]);
 
   return (
     <EntryRow

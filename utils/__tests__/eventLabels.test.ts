@@ -36,6 +36,16 @@ test.each([
   );
 });
 
+test('the row of a later all-day event names its day', () => {
+  const event = buildEvent({
+    isAllDay: true,
+    startsAt: '2027-05-15T00:00:00+02:00',
+    endsAt: '2027-05-16T00:00:00+02:00',
+  });
+
+  expect(formatEventTime(event, { today, isRunning: false }, de)).toBe('Sa., ganztägig');
+});
+
 test('the row of a running event shows its end', () => {
   const event = buildEvent({
     startsAt: '2027-05-12T10:00:00+02:00',

@@ -15,6 +15,7 @@ export const events = {
   status: { cancelled: 'Abgesagt', unavailable: 'Nicht mehr verfügbar', ended: 'Vorbei' },
   time: {
     allDay: 'Ganztägig',
+    allDayOn: '%{day}, ganztägig',
     until: 'Bis %{end}',
     runningUntil: 'Läuft bis %{end}',
     startedAt: 'Begann um %{time}',

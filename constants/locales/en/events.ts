@@ -17,6 +17,7 @@ export const events: typeof german = {
   status: { cancelled: 'Cancelled', unavailable: 'No longer available', ended: 'Ended' },
   time: {
     allDay: 'All day',
+    allDayOn: '%{day}, all day',
     until: 'Until %{end}',
     runningUntil: 'On until %{end}',
     startedAt: 'Started at %{time}',
