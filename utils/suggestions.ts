@@ -21,7 +21,11 @@ export function findSuggestions(
 ): Suggestion[] {
   const window = getDayWindow({ date }, nowMs);
   const originKey = getSeriesKey(origin);
+  const originStartMs = Date.parse(origin.startsAt);
+  const isFromNightBefore = (scheduled: ScheduledEvent): boolean =>
+    scheduled.startMs < window.startMs && hasEnded(scheduled, originStartMs);
   return dayEvents
+    .filter((scheduled) => !isFromNightBefore(scheduled))
     .filter((scheduled) => isInWindow(scheduled, window) && !hasEnded(scheduled, nowMs))
     .filter(({ event }) => getSeriesKey(event) !== originKey)
     .map(({ event }) => ({ event, distanceMeters: getDistanceMeters(origin, event) }))

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Scenario } from '../screenshot-runner/types';
 import { openApp } from '../support/browser';
+import { scrollDown } from '../support/scroll';
 
 const SAVED_LIST_ROUTE = '/feed?segment=saved';
 
@@ -24,9 +25,6 @@ async function saveWithdrawnEntries(page: Page): Promise<void> {
     const keys = Object.keys(localStorage).filter((key) => key.startsWith('favourite:v1:event:'));
     const startsAt = new Date(Date.now() - 7 * 24 * 3_600_000).toISOString();
     const changes = [{ status: 'cancelled' }, { startsAt, endsAt: null }];
-    for (const key of Object.keys(localStorage)) {
-      if (key.startsWith('favourite:v1:news:')) localStorage.removeItem(key);
-    }
     keys.forEach((key, index) => {
       const favourite = JSON.parse(localStorage.getItem(key) ?? '');
       Object.assign(favourite.snapshot, changes[index]);
@@ -45,6 +43,7 @@ async function removeFirstEntry(page: Page): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'list', route: SAVED_LIST_ROUTE, setUp: saveEntries, states: ['loaded', 'offline'] },
   { name: 'undo', route: SAVED_LIST_ROUTE, setUp: saveEntries, steps: removeFirstEntry },
-  { name: 'cancelled-and-past', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries },
+  { name: 'cancelled', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries },
+  { name: 'past', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries, steps: scrollDown },
   { name: 'nothing-saved', route: SAVED_LIST_ROUTE },
 ];

@@ -100,6 +100,18 @@ test('suggestions are the five nearest events within 1 km on the same day', asyn
   ]);
 });
 
+test('a party of the night before is not suggested for an evening event', async () => {
+  const party = buildEvent({
+    title: 'Nachtschicht',
+    startsAt: '2027-05-12T23:00:00+02:00',
+    endsAt: '2027-05-13T04:00:00+02:00',
+  });
+
+  await openDetail({ startsAt: '2027-05-13T20:00:00+02:00' }, [party]);
+
+  expect(screen.queryByText('Nachtschicht')).toBeNull();
+});
+
 test('a link to an unknown event says so', async () => {
   await renderWithEvents([], { url: '/event/unknown' });
 
