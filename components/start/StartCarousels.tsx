@@ -42,7 +42,7 @@ export function StartCarousels(): ReactElement {
       <Carousel
         title={t('events.start.free')}
         events={useAppSelector(selectFreeEvents)}
-        cardWidth={getCardWidth(176)}
+        cardWidth={getCardWidth(166)}
         renderCard={(event) => <FreeEventCard event={event} listDate={listDate} />}
       />
     </>
