@@ -240,6 +240,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 }
 # By default, the worker exits after 100 failed attempts to reconnect.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_WORKER_CONSUMER = "config.consumer:ReconnectingConsumer"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 # Sign-in mail overtakes queued imports. With Redis, the default priority 0 is the highest.

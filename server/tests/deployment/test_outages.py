@@ -56,6 +56,19 @@ def test_mail_arrives_after_redis_restart(deployment, guest):
     assert redeem_magic_link(guest, token).status_code == 200
 
 
+def test_worker_survives_redis_restart_while_a_mail_awaits_its_retry(deployment, guest):
+    worker_log = deployment.logs["worker"]
+    with deployment.smtp_server.refuse_connections():
+        request_magic_link(guest)
+        worker_log.wait_for_text("Retry in")
+        with deployment.redis_proxy.refuse_connections():
+            worker_log.wait_for_text("Connection to broker lost")
+
+    token = deployment.smtp_server.wait_for_token(request_magic_link(guest))
+
+    assert redeem_magic_link(guest, token).status_code == 200
+
+
 def test_open_live_connection_receives_posts_after_redis_restart(deployment, member):
     def is_post_received():
         deployment.reset_rate_limits()
