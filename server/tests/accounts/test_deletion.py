@@ -42,7 +42,8 @@ def test_deletion_keeps_data_of_other_members():
         build_member_client().delete("/me")
 
     assert Post.objects.get() == photo.post
-    assert list_media_files() == [f"{photo.pk}-small.jpg", f"{photo.pk}.jpg"]
+    stem = photo.pk.hex[-16:]
+    assert list_media_files() == [f"{stem}-small.jpg", f"{stem}.jpg"]
 
 
 def test_deletion_revokes_every_token():

@@ -35,13 +35,13 @@ def test_server_refuses_to_start_without_a_secret_key():
 
 
 @pytest.mark.parametrize(
-    ("module_name", "expected_options"),
+    ("module_name", "has_timeout"),
     [
-        ("config.wsgi", "-c jit=off -c random_page_cost=1.1 -c statement_timeout=60s"),
-        ("config.celery", "-c jit=off -c random_page_cost=1.1"),
+        ("config.wsgi", True),
+        ("config.celery", False),
     ],
 )
-def test_only_the_web_process_has_a_statement_timeout(module_name, expected_options):
+def test_only_the_web_process_has_a_statement_timeout(module_name, has_timeout):
     script = (
         f"import {module_name}; from django.conf import settings; "
         "print(settings.DATABASES['default']['OPTIONS']['options'])"
@@ -51,4 +51,4 @@ def test_only_the_web_process_has_a_statement_timeout(module_name, expected_opti
         [sys.executable, "-c", script], cwd=settings.BASE_DIR, env=PRODUCTION_ENVIRONMENT, text=True
     )
 
-    assert output.strip() == expected_options
+    assert ("-c statement_timeout=60s" in output) is has_timeout

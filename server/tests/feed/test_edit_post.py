@@ -51,7 +51,8 @@ def test_replacing_photo_deletes_its_files():
     reply = update_post(post, photoIds=[new_id]).json()
 
     assert [photo["id"] for photo in reply["photos"]] == [new_id]
-    assert list_media_files() == [f"{new_id}-small.jpg", f"{new_id}.jpg"]
+    stem = new_id.replace("-", "")[-16:]
+    assert list_media_files() == [f"{stem}-small.jpg", f"{stem}.jpg"]
 
 
 def test_failed_edit_keeps_photo_files():
