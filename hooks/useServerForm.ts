@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   type DefaultValues,
   type FieldValues,
@@ -33,7 +33,7 @@ export function useServerForm<Values extends FieldValues>({
   defaultValues,
   send,
 }: ServerFormOptions<Values>): ServerForm<Values> {
-  const form = useForm<Values>({ resolver: valibotResolver(schema), defaultValues });
+  const form = useForm<Values>({ resolver: standardSchemaResolver(schema), defaultValues });
   const { run, isPending, error } = useAction((values: Values) => {
     Keyboard.dismiss();
     return send(values).catch((reason: QueryError) => {

@@ -1,25 +1,21 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as basePaperTheme, PaperProvider } from 'react-native-paper';
 
 import { fonts, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+// Importing MD3DarkTheme would bundle every component: the library's Babel plugin cannot map it.
 function buildPaperTheme({ colors, isDark }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...basePaperTheme,
+    dark: isDark,
     // The weight is part of the font file; a numeric weight would make Android pick another font.
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...basePaperTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: colors.accentSurface,
