@@ -4,6 +4,7 @@ import sys
 import pytest
 from django.conf import settings
 
+PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
 PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": "0123456789abcdefghijklmnopqrstuvwxyz" * 2,
     "PUBLIC_URL": "https://ringsum.example.org",
@@ -35,13 +36,13 @@ def test_server_refuses_to_start_without_a_secret_key():
 
 
 @pytest.mark.parametrize(
-    ("module_name", "has_timeout"),
+    ("module_name", "expected_options"),
     [
-        ("config.wsgi", True),
-        ("config.celery", False),
+        ("config.wsgi", f"{PLANNER_OPTIONS} -c statement_timeout=60s"),
+        ("config.celery", PLANNER_OPTIONS),
     ],
 )
-def test_only_the_web_process_has_a_statement_timeout(module_name, has_timeout):
+def test_only_the_web_process_has_a_statement_timeout(module_name, expected_options):
     script = (
         f"import {module_name}; from django.conf import settings; "
         "print(settings.DATABASES['default']['OPTIONS']['options'])"
@@ -51,4 +52,4 @@ def test_only_the_web_process_has_a_statement_timeout(module_name, has_timeout):
         [sys.executable, "-c", script], cwd=settings.BASE_DIR, env=PRODUCTION_ENVIRONMENT, text=True
     )
 
-    assert ("-c statement_timeout=60s" in output) is has_timeout
+    assert output.strip() == expected_options
