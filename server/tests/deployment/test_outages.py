@@ -1,5 +1,6 @@
 """Each request has the app's timeout, so these tests also fail if an outage blocks a reply."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -15,6 +16,8 @@ from tests.deployment.network import connect_live_client, receive_post_id, wait_
 from tests.members import get_error
 
 GUEST_URLS = [DAY_LIST_URL, "/cities", "/news", "/housing", "/posts", "/search?query=jazz"]
+# Retry delays are random, and the worker holds a task only while its delay lasts.
+DELAYED_RETRY_PATTERN = re.compile(r"Retry in ([2-9]|\d{2,})s")
 
 
 @pytest.fixture(params=["refuse_connections", "stall_connections"])
@@ -60,7 +63,7 @@ def test_worker_survives_redis_restart_while_a_mail_awaits_its_retry(deployment,
     worker_log = deployment.logs["worker"]
     with deployment.smtp_server.refuse_connections():
         request_magic_link(guest)
-        worker_log.wait_for_text("Retry in")
+        wait_until(lambda: DELAYED_RETRY_PATTERN.search(worker_log.read_text()), "a delayed retry")
         with deployment.redis_proxy.refuse_connections():
             worker_log.wait_for_text("Connection to broker lost")
 
