@@ -56,9 +56,16 @@ def receive_post_id(live_client, timeout=WAIT_TIMEOUT_SECONDS):
     return json.loads(live_client.recv(timeout))["id"]
 
 
+_assigned_ports = set()
+
+
 def find_free_port():
-    with reserve_closed_port() as port:
-        return port
+    """Never return a port twice: the kernel may offer one again before its process binds it."""
+    while True:
+        with reserve_closed_port() as port:
+            if port not in _assigned_ports:
+                _assigned_ports.add(port)
+                return port
 
 
 def wait_until(get_result, description):
