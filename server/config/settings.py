@@ -308,7 +308,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "ringsum.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "ringsum.core.schema.ApiSchema",
-    "EXCEPTION_HANDLER": "ringsum.core.errors.handle_api_exception",
+    "EXCEPTION_HANDLER": "ringsum.core.error_responses.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
     "NUM_PROXIES": NUM_PROXIES,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",

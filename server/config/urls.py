@@ -18,6 +18,6 @@ urlpatterns = [
     path("admin/", admin.site.urls),
 ]
 
-handler400 = "ringsum.core.errors.handle_bad_request"
-handler404 = "ringsum.core.errors.handle_not_found"
-handler500 = "ringsum.core.errors.handle_server_error"
+handler400 = "ringsum.core.error_responses.handle_bad_request"
+handler404 = "ringsum.core.error_responses.handle_not_found"
+handler500 = "ringsum.core.error_responses.handle_server_error"

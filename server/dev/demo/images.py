@@ -12,7 +12,7 @@ from ringsum.media.services import store_image
 
 
 class ImageRegistry:
-    """Hands out image ids at once, and renders the missing images in one parallel batch.
+    """Returns image ids immediately, and renders the missing images in one parallel batch.
 
     Foreign keys are checked at commit, so call `store_missing_images` in the same transaction
     that saves the rows which refer to the ids.

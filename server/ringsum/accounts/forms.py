@@ -35,13 +35,13 @@ class UserAdminForm(UserChangeForm):
 
     def clean_is_staff(self) -> bool:
         is_staff: bool = self.cleaned_data["is_staff"]
-        if is_staff and not self.instance.is_staff and self.instance.has_unproven_email:
+        if is_staff and not self.instance.is_staff and self.instance.has_unverified_email:
             raise forms.ValidationError(
                 _(
                     "Anyone could have registered this address. Ask its owner to sign in to the "
                     "app with a link first."
                 ),
-                code="unproven_email",
+                code="unverified_email",
             )
         return is_staff
 

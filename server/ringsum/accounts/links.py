@@ -57,7 +57,7 @@ def redeem_sign_in_link(
     if not user.accepts_email_links:
         raise InvalidLinkError
 
-    # Until this first proof of the address, the password may be that of someone else.
+    # Until the address is verified, the password may be that of someone else.
     was_password_cleared = user.email_verified_at is None and user.has_usable_password()
     if user.email_verified_at is None:
         replace_password(user, None)

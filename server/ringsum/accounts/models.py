@@ -82,7 +82,7 @@ class User(AbstractBaseUser, PermissionsMixin):
         return self.suspended_at is not None
 
     @property
-    def has_unproven_email(self) -> bool:
+    def has_unverified_email(self) -> bool:
         """True after a sign-up in the app, until the first sign-in by link."""
         return self.terms_accepted_at is not None and self.email_verified_at is None
 

@@ -59,7 +59,7 @@ SIGN_UPS_PER_NETWORK = RateLimit("sign-up.network", 20, timedelta(hours=1))
 
 
 @transaction.atomic
-def consume_all(subjects: Mapping[RateLimit, object]) -> list[RateLimitHit]:
+def consume_limits(subjects: Mapping[RateLimit, object]) -> list[RateLimitHit]:
     """Count one hit in every limit of `subjects`, or in none if one of them is full."""
     return [rate_limit.consume(subject) for rate_limit, subject in subjects.items()]
 
@@ -67,7 +67,7 @@ def consume_all(subjects: Mapping[RateLimit, object]) -> list[RateLimitHit]:
 @contextmanager
 def limit_failures(subjects: Mapping[RateLimit, object]) -> Iterator[None]:
     """Count an attempt before the block runs, and refund it unless the block raises."""
-    hits = consume_all(subjects)
+    hits = consume_limits(subjects)
     yield
     RateLimitHit.objects.filter(pk__in=[hit.pk for hit in hits]).delete()
 
@@ -84,7 +84,7 @@ def limit_failed_logins(*, email: str, network_address: str) -> AbstractContextM
 
 
 def consume_mail_limits(*, email: str, network_address: str) -> None:
-    consume_all(
+    consume_limits(
         {
             MAILS_PER_NETWORK: network_address,
             MAILS_PER_EMAIL_AND_NETWORK: (email, network_address),

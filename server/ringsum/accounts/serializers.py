@@ -6,8 +6,7 @@ from rest_framework import serializers
 
 from ringsum.accounts.authentication import encode_session_token
 from ringsum.accounts.models import MemberSession, UserManager
-from ringsum.core.models import City
-from ringsum.core.serializers import ApiSerializer
+from ringsum.core.serializers import ApiSerializer, CityField
 
 # Control characters other than NUL (which has its own error), zero-width spaces and bidirectional
 # controls. The joiners U+200C and U+200D stay, since emoji and some scripts need them.
@@ -38,15 +37,6 @@ class DisplayNameField(serializers.CharField):
     def to_internal_value(self, data: str) -> str:
         display_name = INVISIBLE_CHARACTER_PATTERN.sub("", super().to_internal_value(data))
         return " ".join(display_name.split())
-
-
-class CityField(serializers.PrimaryKeyRelatedField[City]):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(queryset=City.objects.all(), pk_field=serializers.CharField(), **kwargs)
-
-    def to_internal_value(self, data: Any) -> City:
-        # `pk_field` alone runs no validators, so a NUL character would reach the database.
-        return super().to_internal_value(serializers.CharField().run_validation(data))
 
 
 class SignUpSerializer(ApiSerializer):

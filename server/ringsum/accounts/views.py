@@ -21,7 +21,7 @@ from ringsum.accounts.serializers import (
     SignUpSerializer,
 )
 from ringsum.core.errors import ApiError
-from ringsum.core.request_body import parse_body
+from ringsum.core.request_parsing import parse_body
 
 
 class SignUpView(APIView):

@@ -6,7 +6,7 @@ from ringsum.changes.models import ContentChange
 from ringsum.changes.serializers import ContentChangeQuerySerializer, ContentChangeSerializer
 from ringsum.core.days import get_day_start
 from ringsum.core.pagination import KeysetPagination
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_query
 
 
 class ContentChangePagination(KeysetPagination):

@@ -13,7 +13,8 @@ from django.http import HttpRequest, HttpResponse, HttpResponseNotModified
 from django.http.response import HttpResponseBase
 from django.utils.http import parse_etags
 
-from ringsum.core.errors import DATABASE_ERRORS, build_unavailable_response
+from ringsum.core.error_responses import build_unavailable_response
+from ringsum.core.errors import DATABASE_ERRORS
 from ringsum.core.version import get_content_version
 
 Handler = Callable[[HttpRequest], HttpResponseBase]

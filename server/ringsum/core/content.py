@@ -9,7 +9,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from ringsum.core.models import CANCELLED, DRAFT, ContentEntry
+from ringsum.core.models import DRAFT, ContentEntry
 from ringsum.core.signals import content_changed
 from ringsum.core.version import record_content_change
 
@@ -51,11 +51,10 @@ def save_entries(entries: Iterable[EntryT]) -> SaveResult:
 
     _upsert_entries(model, created + updated, field_names)
     status_changed = [entry for entry in public if entry.status != stored_rows[entry.id]["status"]]
-    announce_change(
+    emit_content_change(
         model,
         ids=[entry.id for entry in created + updated],
         status_changed_ids=[entry.id for entry in status_changed],
-        cancelled_ids=[entry.id for entry in status_changed if entry.status == CANCELLED],
         moved_ids=[
             entry.id
             for entry in public
@@ -82,16 +81,15 @@ def delete_drafts(queryset: QuerySet[EntryT]) -> int:
     """Delete the drafts in `queryset` and return their count. Public entries are kept."""
     ids = list(_lock_entries(queryset.filter(status=DRAFT)).values_list("id", flat=True))
     queryset.model._default_manager.filter(id__in=ids).delete()
-    announce_change(queryset.model, ids=ids)
+    emit_content_change(queryset.model, ids=ids)
     return len(ids)
 
 
-def announce_change(
+def emit_content_change(
     model: type[ContentEntry],
     *,
     ids: Sequence[UUID],
     status_changed_ids: Sequence[UUID] = (),
-    cancelled_ids: Sequence[UUID] = (),
     moved_ids: Sequence[UUID] = (),
 ) -> None:
     """Send `content_changed` and replace the content version, unless `ids` is empty."""
@@ -101,7 +99,6 @@ def announce_change(
         sender=model,
         ids=list(ids),
         status_changed_ids=list(status_changed_ids),
-        cancelled_ids=list(cancelled_ids),
         moved_ids=list(moved_ids),
     )
     record_content_change()

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction
 
-from ringsum.core.errors import ApiErrorSerializer
+from ringsum.core.error_responses import ApiErrorSerializer
 
 
 class ApiSchema(AutoSchema):

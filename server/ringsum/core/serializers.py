@@ -1,12 +1,12 @@
 """Base classes and fields for every serializer of the API."""
 
 import re
-from collections.abc import Mapping
 from datetime import date, datetime
 from typing import Any
 
 from rest_framework import serializers
-from rest_framework.request import Request
+
+from ringsum.core.models import City
 
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
@@ -79,9 +79,17 @@ class MoneyField(serializers.DecimalField):
         super().__init__(max_digits=10, decimal_places=2, **kwargs)
 
 
-def parse_query(request: Request, serializer_class: type[ApiSerializer]) -> Mapping[str, Any]:
-    """Return the validated query parameters by snake_case name, or raise a 400 naming each."""
-    serializer = serializer_class(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    parameters: Mapping[str, Any] = serializer.validated_data
-    return parameters
+class CityFilterField(serializers.SlugField):
+    """An optional city id in a query. An unknown id is valid and matches no city."""
+
+    def __init__(self) -> None:
+        super().__init__(required=False, max_length=50)
+
+
+class CityField(serializers.PrimaryKeyRelatedField[City]):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(queryset=City.objects.all(), pk_field=serializers.CharField(), **kwargs)
+
+    def to_internal_value(self, data: Any) -> City:
+        # `pk_field` alone runs no validators, so a NUL character would reach the database.
+        return super().to_internal_value(serializers.CharField().run_validation(data))

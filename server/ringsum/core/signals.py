@@ -4,6 +4,5 @@ from django.dispatch import Signal
 # keyword argument is a list of UUIDs:
 #   ids: every created, changed or deleted entry, drafts included
 #   status_changed_ids: entries that were already public and have a new status
-#   cancelled_ids: the subset of status_changed_ids that is now cancelled
 #   moved_ids: events that were already public and have a new time or venue
 content_changed = Signal()

@@ -9,8 +9,9 @@ from rest_framework.views import APIView
 
 from ringsum.core.caching import render_cached_json
 from ringsum.core.models import City, LegalSlug
+from ringsum.core.request_parsing import parse_query
 from ringsum.core.selectors import find_legal_page
-from ringsum.core.serializers import ApiSerializer, parse_query
+from ringsum.core.serializers import ApiSerializer
 
 
 class CitySerializer(ApiSerializer):

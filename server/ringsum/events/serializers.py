@@ -9,10 +9,10 @@ from ringsum.core.serializers import (
     WholeSecondDateTimeField,
 )
 from ringsum.events.models import PUBLIC_EVENT_STATUSES, EventCategory
-from ringsum.media.serializers import IllustratedSerializer
+from ringsum.media.serializers import ImageUrlsSerializer
 
 
-class EventSummarySerializer(IllustratedSerializer):
+class EventSummarySerializer(ImageUrlsSerializer):
     # `ringsum.events.summaries` builds the same representation without this class.
     id = serializers.UUIDField()
     title = serializers.CharField()

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.db.models import OuterRef, Subquery
 from django.utils import timezone
 
-from ringsum.core.content import BATCH_SIZE, announce_change
+from ringsum.core.content import BATCH_SIZE, emit_content_change
 from ringsum.core.models import DRAFT
 from ringsum.events.models import Event, Venue
 
@@ -35,7 +35,7 @@ def save_venues(venues: Iterable[Venue]) -> None:
     venue_city = Venue.objects.filter(id=OuterRef("venue_id")).values("city_id")
     events.update(city_id=Subquery(venue_city), updated_at=now)
     upcoming_events = events.filter(listed_until__gt=now).exclude(status=DRAFT)
-    announce_change(
+    emit_content_change(
         Event,
         ids=list(events.values_list("id", flat=True)),
         moved_ids=list(upcoming_events.values_list("id", flat=True)),

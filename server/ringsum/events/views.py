@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from ringsum.core.caching import render_cached_json
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_query
 from ringsum.events.models import Event
 from ringsum.events.selectors import select_day_events, select_public_events
 from ringsum.events.serializers import (

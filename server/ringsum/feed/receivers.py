@@ -5,7 +5,7 @@ from django.dispatch import receiver
 
 from ringsum.accounts.models import User
 from ringsum.feed.models import PostPhoto, PostStatus
-from ringsum.feed.services import announce_removed_posts
+from ringsum.feed.services import broadcast_removed_posts
 from ringsum.media.models import Image
 
 
@@ -15,6 +15,6 @@ def delete_photo_image(instance: PostPhoto, **kwargs: Any) -> None:
 
 
 @receiver(pre_delete, sender=User)
-def announce_deleted_account_posts(instance: User, **kwargs: Any) -> None:
+def broadcast_deleted_account_posts(instance: User, **kwargs: Any) -> None:
     visible_posts = instance.posts.filter(status=PostStatus.VISIBLE)
-    announce_removed_posts(visible_posts.values_list("id", flat=True))
+    broadcast_removed_posts(visible_posts.values_list("id", flat=True))

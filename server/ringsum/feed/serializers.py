@@ -4,8 +4,7 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from ringsum.accounts.serializers import CityField
-from ringsum.core.serializers import ApiSerializer
+from ringsum.core.serializers import ApiSerializer, CityField, CityFilterField
 from ringsum.feed.models import (
     API_POST_STATUSES,
     MAX_IDEMPOTENCY_KEY_LENGTH,
@@ -56,7 +55,7 @@ class PostContentSerializer(ApiSerializer):
 
 
 class PostQuerySerializer(ApiSerializer):
-    city_id = serializers.SlugField(required=False, max_length=50)
+    city_id = CityFilterField()
 
 
 class IdempotencySerializer(ApiSerializer):

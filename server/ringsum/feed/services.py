@@ -50,7 +50,7 @@ def create_post(
 
     _enforce_post_limit(author)
     post = author.posts.create(city=city, text=text, idempotency_key=idempotency_key)
-    _set_photos(post, photo_ids)
+    _attach_photos(post, photo_ids)
     broadcast_on_commit(
         {"type": "postCreated", "id": str(post.id), "cityId": city.id, "authorId": str(author.id)}
     )
@@ -79,7 +79,7 @@ def update_post(
     if (city_id, text, new_photo_ids) == (post.city_id, post.text, old_photo_ids):
         return post
 
-    _set_photos(post, new_photo_ids)
+    _attach_photos(post, new_photo_ids)
     if not set(new_photo_ids) <= set(old_photo_ids):
         # An editor's approval does not cover photos that were added later.
         post.approved_text = ""
@@ -99,10 +99,10 @@ def delete_post(author: User, post_id: UUID) -> None:
     post.status = PostStatus.DELETED
     post.text = post.approved_text = post.review_reason = ""
     post.save()
-    announce_removed_posts([post.id])
+    broadcast_removed_posts([post.id])
 
 
-def announce_removed_posts(post_ids: Iterable[UUID]) -> None:
+def broadcast_removed_posts(post_ids: Iterable[UUID]) -> None:
     if ids := [str(post_id) for post_id in post_ids]:
         broadcast_on_commit({"type": "postRemoved", "ids": ids})
 
@@ -128,7 +128,7 @@ def _enforce_post_limit(author: User) -> None:
     raise ApiError(message, code="post_limit", status_code=429, retry_at=retry_at)
 
 
-def _set_photos(post: Post, photo_ids: Sequence[UUID]) -> None:
+def _attach_photos(post: Post, photo_ids: Sequence[UUID]) -> None:
     """Attach `photo_ids` in that order, and delete the post's other photos."""
     photos = (
         PostPhoto.objects.filter(Q(post=None) | Q(post=post), uploader_id=post.author_id)

@@ -14,8 +14,7 @@ from rest_framework.response import Response
 from ringsum.accounts.authentication import MemberView
 from ringsum.accounts.rate_limits import RateLimit
 from ringsum.accounts.services import ensure_not_suspended
-from ringsum.core.request_body import parse_body
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_body, parse_query, validate_data
 from ringsum.feed import services
 from ringsum.feed.models import Post
 from ringsum.feed.selectors import select_posts, select_public_posts, select_readable_posts
@@ -76,12 +75,10 @@ class PostListView(MemberView, ListAPIView[Post]):
     )
     def post(self, request: Request) -> Response:
         """Create a post. A repeated Idempotency-Key updates the post that it created."""
-        header = IdempotencySerializer(
-            data={"idempotencyKey": request.headers.get(IDEMPOTENCY_HEADER, "")}
-        )
-        header.is_valid(raise_exception=True)
+        idempotency_key = request.headers.get(IDEMPOTENCY_HEADER, "")
+        headers = validate_data(IdempotencySerializer(data={"idempotencyKey": idempotency_key}))
         post = services.create_post(
-            self.member, **parse_body(request, PostContentSerializer), **header.validated_data
+            self.member, **parse_body(request, PostContentSerializer), **headers
         )
         return Response(PostSerializer(post).data, status=201)
 

@@ -1,6 +1,12 @@
 from rest_framework import serializers
 
-from ringsum.core.serializers import ApiSerializer, BoundedDateField, MoneyField, OptionalTextField
+from ringsum.core.serializers import (
+    ApiSerializer,
+    BoundedDateField,
+    CityFilterField,
+    MoneyField,
+    OptionalTextField,
+)
 from ringsum.housing.models import (
     PUBLIC_LISTING_STATUSES,
     EnergyCertificateType,
@@ -44,7 +50,7 @@ class HousingListingSerializer(ApiSerializer):
 
 class HousingQuerySerializer(ApiSerializer):
     type = serializers.ChoiceField(HousingType.choices, required=False)
-    city_id = serializers.SlugField(required=False, max_length=50)
+    city_id = CityFilterField()
     max_rent_total = MoneyField(required=False, min_value=0)
     min_size_sqm = serializers.DecimalField(
         required=False, max_digits=8, decimal_places=2, min_value=0

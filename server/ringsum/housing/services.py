@@ -5,7 +5,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from ringsum.core.content import BATCH_SIZE, SaveResult, announce_change, update_entries
+from ringsum.core.content import BATCH_SIZE, SaveResult, emit_content_change, update_entries
 from ringsum.core.models import DRAFT
 from ringsum.housing.models import LISTING_LIFETIME, HousingListing, ListingPhoto, ListingStatus
 
@@ -31,4 +31,4 @@ def set_listing_photos(image_ids_by_listing_id: Mapping[UUID, Sequence[UUID]]) -
         ],
         batch_size=BATCH_SIZE,
     )
-    announce_change(HousingListing, ids=list(image_ids_by_listing_id))
+    emit_content_change(HousingListing, ids=list(image_ids_by_listing_id))

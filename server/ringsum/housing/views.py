@@ -3,7 +3,7 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView, RetrieveAPIView
 
 from ringsum.core.pagination import CountedKeysetPagination
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_query
 from ringsum.housing.models import HousingListing
 from ringsum.housing.selectors import select_active_listings, select_public_listings
 from ringsum.housing.serializers import HousingListingSerializer, HousingQuerySerializer

@@ -68,38 +68,38 @@ def _decode_image(content: bytes, formats: Sequence[str]) -> Image.Image:
         # Lets the JPEG decoder downscale, which bounds memory for large photos.
         original.draft(None, FULL_SIZE)
         orientation = _read_orientation(original)
-        picture = _convert_to_rgba(original)
-    picture.thumbnail(FULL_SIZE)
+        image = _convert_to_rgba(original)
+    image.thumbnail(FULL_SIZE)
     # A new canvas has no metadata, and turns transparent pixels white.
-    canvas = Image.new("RGB", picture.size, "white")
-    canvas.paste(picture, mask=picture)
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
     # Transposing `original` would rewrite all its EXIF tags, which raises on a malformed one.
     canvas.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(canvas, in_place=True)
     return canvas
 
 
-def _read_orientation(picture: Image.Image) -> object:
+def _read_orientation(image: Image.Image) -> object:
     try:
-        return picture.getexif().get(ExifTags.Base.Orientation)
+        return image.getexif().get(ExifTags.Base.Orientation)
     except IndexError:  # Pillow raises it if the tag's value lies outside the EXIF block.
         return None
 
 
-def _convert_to_rgba(picture: Image.Image) -> Image.Image:
-    if picture.mode == "I;16":
+def _convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
         # Pillow clips 16-bit values in a conversion instead of scaling them.
-        picture = picture.point(lambda value: value / 256)
-    elif (profile := picture.info.get("icc_profile")) and picture.mode in {"RGB", "RGBA"}:
+        image = image.point(lambda value: value / 256)
+    elif (profile := image.info.get("icc_profile")) and image.mode in {"RGB", "RGBA"}:
         # Like browsers, treat the pixels as sRGB if the profile is unreadable.
         with suppress(ImageCms.PyCMSError):
             ImageCms.profileToProfile(
-                picture, BytesIO(profile), ImageCms.createProfile("sRGB"), inPlace=True
+                image, BytesIO(profile), ImageCms.createProfile("sRGB"), inPlace=True
             )
-    return picture.convert("RGBA")
+    return image.convert("RGBA")
 
 
-def _encode_jpeg(picture: Image.Image) -> bytes:
+def _encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
-    picture.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True, progressive=True)
+    image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True, progressive=True)
     return output.getvalue()

@@ -6,7 +6,7 @@ from django.utils.translation import gettext_lazy as _
 
 
 class Image(models.Model):
-    """A re-encoded picture in full and list size. Deleting the row deletes both files."""
+    """A re-encoded image in full and list size. Deleting the row deletes both files."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     file = models.FileField()

@@ -11,6 +11,6 @@ class PhotoSerializer(ApiSerializer):
     height = serializers.IntegerField()
 
 
-class IllustratedSerializer(ApiSerializer):
+class ImageUrlsSerializer(ApiSerializer):
     image_url = serializers.CharField(source="image.url", allow_null=True)
     thumbnail_url = serializers.CharField(source="image.thumbnail_url", allow_null=True)

@@ -10,7 +10,7 @@ from django.utils import timezone
 from ringsum.accounts.models import User
 from ringsum.feed.models import Post, PostStatus
 from ringsum.feed.selectors import select_posts
-from ringsum.feed.services import announce_removed_posts
+from ringsum.feed.services import broadcast_removed_posts
 from ringsum.moderation.hiding import withdraw_hidden_posts
 from ringsum.moderation.models import CaseStatus, ReportCase
 
@@ -38,7 +38,7 @@ def remove_post(post: Post, *, reason: str, editor: User, suspend_author: bool =
     post.save()
     status = CaseStatus.SUSPENDED if suspend_author else CaseStatus.REMOVED
     close_cases(post.report_cases.all(), status=status, editor=editor)
-    announce_removed_posts([post.id])
+    broadcast_removed_posts([post.id])
 
 
 def close_cases(cases: QuerySet[ReportCase], *, status: CaseStatus, editor: User) -> None:

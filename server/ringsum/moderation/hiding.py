@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from ringsum.feed.models import PostPhoto
-from ringsum.feed.services import announce_removed_posts
+from ringsum.feed.services import broadcast_removed_posts
 from ringsum.feed.tasks import revoke_photo_urls
 
 
@@ -19,4 +19,4 @@ def withdraw_hidden_posts(post_ids: Sequence[UUID]) -> None:
 
     # An unreachable broker is logged and does not fail the report or the decision.
     transaction.on_commit(enqueue_tasks, robust=True)
-    announce_removed_posts(post_ids)
+    broadcast_removed_posts(post_ids)

@@ -31,7 +31,7 @@ class CaseStatus(models.TextChoices):
 
 
 class ReportCase(models.Model):
-    """The reports about one target until an editor decides. The set key is named `target_type`."""
+    """One target's reports until an editor decides. `target_type` names the non-null key."""
 
     target_type = models.CharField(_("type"), max_length=10, choices=ReportTargetType)
     event = models.ForeignKey(Event, models.CASCADE, null=True, related_name="+")

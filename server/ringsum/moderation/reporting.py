@@ -10,7 +10,7 @@ from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
 
 from ringsum.accounts.models import User
-from ringsum.accounts.rate_limits import RateLimit, consume_all
+from ringsum.accounts.rate_limits import RateLimit, consume_limits
 from ringsum.accounts.services import ensure_not_suspended
 from ringsum.core.errors import ApiError
 from ringsum.events.selectors import select_public_events
@@ -29,7 +29,7 @@ from ringsum.moderation.selectors import get_main_reason
 HIDING_REPORT_COUNT = 3
 GUEST_REPORTS_PER_NETWORK = RateLimit("report.network", 10, timedelta(days=1))
 REPORTS_PER_MEMBER = RateLimit("report.member", 30, timedelta(days=1))
-# Sign-up needs no proof of the address, so one person can hold many accounts.
+# Sign-up does not verify the address, so one person can hold many accounts.
 MEMBER_REPORTS_PER_NETWORK = RateLimit("report.member.network", 30, timedelta(days=1))
 CRASH_REPORTS_PER_NETWORK = RateLimit("crash-report.network", 20, timedelta(days=1))
 
@@ -61,7 +61,9 @@ def create_report(
     if case.reports.filter(reporter=reporter, install_id=install_id).exists():
         return
     if reporter:
-        consume_all({MEMBER_REPORTS_PER_NETWORK: network_address, REPORTS_PER_MEMBER: reporter.id})
+        consume_limits(
+            {MEMBER_REPORTS_PER_NETWORK: network_address, REPORTS_PER_MEMBER: reporter.id}
+        )
     else:
         GUEST_REPORTS_PER_NETWORK.consume(network_address)
     case.reports.create(reason=reason, details=details, reporter=reporter, install_id=install_id)

@@ -12,4 +12,6 @@ def count_open_reports() -> int:
 def get_main_reason(case: ReportCase) -> ReportReason:
     """Return the most frequent reason of `case`; in a tie, the one that was reported first."""
     reason_counts = Counter(report.reason for report in case.reports.all())
-    return ReportReason(max(reason_counts, key=reason_counts.__getitem__, default="other"))
+    return ReportReason(
+        max(reason_counts, key=reason_counts.__getitem__, default=ReportReason.OTHER)
+    )

@@ -7,7 +7,7 @@ from rest_framework.views import APIView
 
 from ringsum.accounts.authentication import MemberView
 from ringsum.accounts.rate_limits import get_network_address
-from ringsum.core.request_body import parse_body
+from ringsum.core.request_parsing import parse_body
 from ringsum.moderation.reporting import create_crash_report, create_report
 from ringsum.moderation.serializers import CrashReportSerializer, ReportSerializer
 

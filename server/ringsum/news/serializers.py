@@ -1,11 +1,11 @@
 from rest_framework import serializers
 
-from ringsum.core.serializers import ApiSerializer
-from ringsum.media.serializers import IllustratedSerializer
+from ringsum.core.serializers import ApiSerializer, CityFilterField
+from ringsum.media.serializers import ImageUrlsSerializer
 from ringsum.news.models import PUBLIC_ARTICLE_STATUSES
 
 
-class NewsArticleSerializer(IllustratedSerializer):
+class NewsArticleSerializer(ImageUrlsSerializer):
     # `ringsum.news.summaries` builds the same representation without this class.
     id = serializers.UUIDField()
     status = serializers.ChoiceField(PUBLIC_ARTICLE_STATUSES)
@@ -18,4 +18,4 @@ class NewsArticleSerializer(IllustratedSerializer):
 
 
 class NewsQuerySerializer(ApiSerializer):
-    city_id = serializers.SlugField(required=False, max_length=50)
+    city_id = CityFilterField()

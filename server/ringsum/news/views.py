@@ -2,7 +2,7 @@ from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView, RetrieveAPIView
 
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_query
 from ringsum.news.models import NewsArticle
 from ringsum.news.selectors import select_listed_articles, select_public_articles
 from ringsum.news.serializers import NewsArticleSerializer, NewsQuerySerializer

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from ringsum.core.serializers import ApiSerializer, BoundedDateField
+from ringsum.core.serializers import ApiSerializer, BoundedDateField, CityFilterField
 from ringsum.events.models import EventCategory
 from ringsum.events.serializers import EventSummarySerializer
 from ringsum.news.serializers import NewsArticleSerializer
@@ -13,7 +13,7 @@ MAX_QUERY_LENGTH = 80
 
 class SearchQuerySerializer(ApiSerializer):
     query = serializers.CharField(min_length=MIN_QUERY_LENGTH, max_length=MAX_QUERY_LENGTH)
-    city_id = serializers.SlugField(required=False, max_length=50)
+    city_id = CityFilterField()
     date_from = BoundedDateField(
         required=False, help_text="A Berlin day. Ended events are found only if it is before today."
     )

@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from ringsum.core.expressions import IdIn
-from ringsum.core.serializers import parse_query
+from ringsum.core.request_parsing import parse_query
 from ringsum.events.selectors import select_public_events
 from ringsum.events.summaries import build_event_summaries, select_event_rows
 from ringsum.news.selectors import select_public_articles

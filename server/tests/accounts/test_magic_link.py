@@ -46,7 +46,7 @@ def test_link_signs_in_existing_member():
     assert client.get("/me").json()["email"] == "resi@example.org"
 
 
-def test_request_gives_one_reply_for_member_editor_and_unknown_address(api_client, admin_user):
+def test_request_gives_same_response_for_member_editor_and_unknown_address(api_client, admin_user):
     emails = [UserFactory().email, admin_user.email, "unknown@example.org"]
 
     responses = [api_client.post("/auth/magic", {"email": email}) for email in emails]
@@ -102,7 +102,7 @@ def test_token_stays_valid_after_profile_required():
     assert (session["profile"]["displayName"], session["wasPasswordCleared"]) == ("Resi", False)
 
 
-def test_first_proof_of_address_ends_earlier_sessions():
+def test_address_verification_ends_earlier_sessions():
     registrant = build_member_client(UserFactory(email=EMAIL, password=PASSWORD))
 
     redeem_link(request_token())
@@ -110,7 +110,7 @@ def test_first_proof_of_address_ends_earlier_sessions():
     assert registrant.get("/me").status_code == 401
 
 
-def test_first_proof_of_address_clears_password(api_client):
+def test_address_verification_clears_password(api_client):
     UserFactory(email=EMAIL, password=PASSWORD)
 
     session = redeem_link(request_token()).json()
@@ -119,7 +119,7 @@ def test_first_proof_of_address_clears_password(api_client):
     assert api_client.post("/auth/login", {"email": EMAIL, "password": PASSWORD}).status_code == 400
 
 
-def test_first_proof_of_address_stops_password_change_in_progress():
+def test_address_verification_stops_password_change_in_progress():
     authenticated_session = UserFactory(email=EMAIL, password=PASSWORD).sessions.create()
     redeem_link(request_token())
 

@@ -84,7 +84,7 @@ def test_log_in_ignores_case_and_spaces_in_address():
     assert log_in(email=" RESI@example.org ").status_code == 200
 
 
-def test_log_in_gives_one_reply_for_wrong_password_and_unknown_address():
+def test_log_in_gives_same_response_for_wrong_password_and_unknown_address():
     sign_up()
 
     response = log_in(password="wrong-password")

@@ -5,7 +5,8 @@ import time_machine
 from django.core.exceptions import ValidationError
 from django.db import OperationalError, connection
 
-from ringsum.core.errors import ApiError, handle_api_exception
+from ringsum.core.error_responses import handle_api_exception
+from ringsum.core.errors import ApiError
 from tests.responses import get_field_error_codes
 
 

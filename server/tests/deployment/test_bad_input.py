@@ -102,7 +102,7 @@ def test_nul_byte_in_url_gets_4xx(guest, url, expected_status):
 
 
 @pytest.mark.parametrize("value", ["0001-01-01", "9999-12-31", "2027-02-30", "10000-01-01"])
-def test_absurd_date_gets_400_that_names_the_parameter(guest, value):
+def test_invalid_date_gets_400_that_names_the_parameter(guest, value):
     invalid_names = [
         list(get_field_error_codes(guest.get(f"{url}{name}={value}")))
         for url, name in DATE_PARAMETERS
@@ -115,7 +115,7 @@ def test_absurd_date_gets_400_that_names_the_parameter(guest, value):
     "value",
     ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59", "2027-02-30T00:00:00Z", "\0"],
 )
-def test_absurd_instant_gets_400_that_names_the_parameter(guest, value):
+def test_invalid_instant_gets_400_that_names_the_parameter(guest, value):
     response = guest.get("/housing", params={"publishedAfter": value})
 
     assert list(get_field_error_codes(response)) == ["publishedAfter"]

@@ -110,9 +110,9 @@ def test_concurrent_posts_attach_photo_once(author):
 
 def test_retry_with_same_key_returns_same_post(author):
     photo_ids = create_upload_ids(author, 2)
-    first_reply = create_post(author, "draft-1", photoIds=photo_ids).json()
+    first_post = create_post(author, "draft-1", photoIds=photo_ids).json()
 
-    assert create_post(author, "draft-1", photoIds=photo_ids).json() == first_reply
+    assert create_post(author, "draft-1", photoIds=photo_ids).json() == first_post
 
 
 def test_retry_with_changed_text_edits_post(author):

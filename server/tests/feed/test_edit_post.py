@@ -34,10 +34,14 @@ def test_edit_changes_text_and_city_and_keeps_photos(time_machine):
     time_machine.move_to(datetime(2027, 1, 10, 12, tzinfo=UTC), tick=False)
     post = PostPhotoFactory(post=PostFactory()).post
 
-    reply = update_post(post, text="Dawn", cityId=CityFactory(id="passau").id).json()
+    edited_post = update_post(post, text="Dawn", cityId=CityFactory(id="passau").id).json()
 
-    assert (reply["text"], reply["cityId"], len(reply["photos"])) == ("Dawn", "passau", 1)
-    assert reply["editedAt"] == "2027-01-10T13:00:00+01:00"
+    assert (edited_post["text"], edited_post["cityId"], len(edited_post["photos"])) == (
+        "Dawn",
+        "passau",
+        1,
+    )
+    assert edited_post["editedAt"] == "2027-01-10T13:00:00+01:00"
 
 
 def test_edit_without_change_does_not_mark_post_as_edited():
@@ -48,9 +52,9 @@ def test_replacing_photo_deletes_its_files():
     post = PostPhotoFactory(post=PostFactory()).post
     new_id = str(PostPhotoFactory(uploader=post.author).pk)
 
-    reply = update_post(post, photoIds=[new_id]).json()
+    edited_post = update_post(post, photoIds=[new_id]).json()
 
-    assert [photo["id"] for photo in reply["photos"]] == [new_id]
+    assert [photo["id"] for photo in edited_post["photos"]] == [new_id]
     stem = new_id.replace("-", "")[-16:]
     assert list_media_files() == [f"{stem}-small.jpg", f"{stem}.jpg"]
 

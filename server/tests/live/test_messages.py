@@ -15,16 +15,18 @@ from tests.members import (
 pytestmark = pytest.mark.django_db
 
 
-def test_new_post_is_announced():
+def test_new_post_is_broadcast():
     author = UserFactory()
 
     with capture_live_messages() as messages:
-        reply = build_member_client(author).post("/posts", {"cityId": "passau", "text": "Servus"})
+        response = build_member_client(author).post(
+            "/posts", {"cityId": "passau", "text": "Servus"}
+        )
 
     assert messages == [
         {
             "type": "postCreated",
-            "id": reply.json()["id"],
+            "id": response.json()["id"],
             "cityId": "passau",
             "authorId": str(author.id),
         }
@@ -44,7 +46,7 @@ def test_new_post_is_announced():
         pytest.param(lambda post: suspend_member(post.author), id="author_suspended"),
     ],
 )
-def test_withdrawn_post_is_announced(withdraw_post):
+def test_withdrawn_post_is_broadcast(withdraw_post):
     post = PostFactory()
 
     with capture_live_messages() as messages:
@@ -53,7 +55,7 @@ def test_withdrawn_post_is_announced(withdraw_post):
     assert messages == [{"type": "postRemoved", "ids": [str(post.id)]}]
 
 
-def test_account_deletion_announces_all_posts_in_one_message():
+def test_account_deletion_broadcasts_all_posts_in_one_message():
     author = UserFactory()
     PostFactory.create_batch(3, author=author)
 
@@ -66,7 +68,7 @@ def test_account_deletion_announces_all_posts_in_one_message():
 @pytest.mark.parametrize(
     ("old_status", "new_status"), [("published", "cancelled"), ("cancelled", "published")]
 )
-def test_cancelled_or_reinstated_event_is_announced(old_status, new_status):
+def test_cancelled_or_reinstated_event_is_broadcast(old_status, new_status):
     event = EventFactory(status=old_status)
 
     with capture_live_messages() as messages:
@@ -75,7 +77,7 @@ def test_cancelled_or_reinstated_event_is_announced(old_status, new_status):
     assert messages == [{"type": "eventChanged", "ids": [str(event.id)]}]
 
 
-def test_moved_event_is_announced():
+def test_moved_event_is_broadcast():
     event = EventFactory()
 
     with capture_live_messages() as messages:
@@ -88,7 +90,7 @@ def test_moved_event_is_announced():
     ("status", "values"),
     [("published", {"title": "New title"}), ("draft", {"status": "published"})],
 )
-def test_other_event_changes_are_not_announced(status, values):
+def test_other_event_changes_are_not_broadcast(status, values):
     EventFactory(status=status)
 
     with capture_live_messages() as messages:

@@ -24,9 +24,9 @@ def test_rotated_photo_with_gps_is_upright_and_without_metadata():
     encoded = encode_image(photo)
 
     for content in (encoded.full_jpeg, encoded.thumbnail_jpeg):
-        picture = decode_jpeg(content)
-        assert picture.size == (60, 80)
-        assert [marker for marker, _ in picture.applist] == ["APP0"]
+        image = decode_jpeg(content)
+        assert image.size == (60, 80)
+        assert [marker for marker, _ in image.applist] == ["APP0"]
 
 
 def test_large_image_is_downscaled_to_full_and_list_size():
