@@ -10,7 +10,11 @@ def get_admin_url(instance, page="change"):
 
 def read_form_data(response):
     """Return what a browser would submit for the change form in `response`."""
-    form = BeautifulSoup(response.content, "html.parser").select_one("#content-main form[id]")
+    page = BeautifulSoup(response.content, "html.parser")
+    return read_form_values(page.select_one("#content-main form[id]"))
+
+
+def read_form_values(form):
     data = {}
     for element in form.select("input[name], textarea[name], select[name]"):
         if (value := _read_value(element)) is not None:

@@ -21,3 +21,7 @@ def fetch_all_results(api_client, url):
         results += page["results"]
         url = page["nextPageUrl"]
     return results
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]

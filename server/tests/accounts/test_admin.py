@@ -7,13 +7,10 @@ from ringsum.accounts.models import User
 from ringsum.feed.models import Post
 from tests.factories.accounts import UserFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    PASSWORD,
-    build_member_client,
-    list_media_files,
-    run_commit_hooks,
-)
+from tests.members import PASSWORD, build_member_client
 from tests.responses import get_result_values
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

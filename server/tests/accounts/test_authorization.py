@@ -2,12 +2,8 @@ import pytest
 
 from ringsum.feed.models import Post
 from tests.factories.feed import PostFactory
-from tests.members import (
-    PASSWORD,
-    build_member_client,
-    build_token_client,
-    get_error,
-)
+from tests.members import PASSWORD, build_member_client, build_token_client
+from tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -6,14 +6,10 @@ from ringsum.feed.models import Post
 from ringsum.moderation.models import Report, ReportCase
 from tests.factories.accounts import UserFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    build_member_client,
-    get_error,
-    get_mailed_token,
-    list_media_files,
-    report_as_guest,
-    run_commit_hooks,
-)
+from tests.members import build_member_client, get_mailed_token, report_as_guest
+from tests.responses import get_error
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

@@ -9,15 +9,9 @@ from ringsum.accounts.errors import SessionExpiredError
 from ringsum.accounts.models import EmailLink, User
 from ringsum.accounts.services import change_password
 from tests.factories.accounts import UserFactory
-from tests.members import (
-    PASSWORD,
-    build_member_client,
-    build_token_client,
-    get_error,
-    get_mailed_token,
-    send_concurrently,
-)
-from tests.responses import get_field_error_codes
+from tests.members import PASSWORD, build_member_client, build_token_client, get_mailed_token
+from tests.responses import get_error, get_field_error_codes
+from tests.transactions import send_concurrently
 
 pytestmark = pytest.mark.django_db
 

@@ -6,14 +6,9 @@ from django.core.mail.backends import locmem
 
 from ringsum.accounts.models import EmailLink
 from ringsum.accounts.tasks import send_email_link
-from tests.infrastructure import (
-    reserve_closed_port,
-    use_broker,
-)
-from tests.members import (
-    get_error,
-    get_mailed_token,
-)
+from tests.infrastructure import reserve_closed_port, use_broker
+from tests.members import get_mailed_token
+from tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

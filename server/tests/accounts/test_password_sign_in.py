@@ -6,14 +6,9 @@ from rest_framework.test import APIClient
 
 from ringsum.accounts.models import User
 from tests.factories.accounts import UserFactory
-from tests.members import (
-    PASSWORD,
-    build_member_client,
-    build_token_client,
-    get_error,
-    send_concurrently,
-)
-from tests.responses import get_field_error_codes
+from tests.members import PASSWORD, build_member_client, build_token_client
+from tests.responses import get_error, get_field_error_codes
+from tests.transactions import send_concurrently
 
 pytestmark = pytest.mark.django_db
 

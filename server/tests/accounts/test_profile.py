@@ -6,9 +6,7 @@ from ringsum.accounts.models import User
 from tests.factories.accounts import UserFactory
 from tests.factories.core import CityFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    build_member_client,
-)
+from tests.members import build_member_client
 from tests.responses import get_field_error_codes
 
 pytestmark = pytest.mark.django_db

@@ -15,12 +15,9 @@ from ringsum.accounts.rate_limits import (
     get_network_address,
 )
 from tests.factories.accounts import UserFactory
-from tests.members import (
-    PASSWORD,
-    build_member_client,
-    get_error,
-    send_concurrently,
-)
+from tests.members import PASSWORD, build_member_client
+from tests.responses import get_error
+from tests.transactions import send_concurrently
 
 pytestmark = pytest.mark.django_db
 

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from bs4 import BeautifulSoup
 
+from tests.admin_forms import read_form_values
 from tests.deployment.network import PUBLIC_URL
 from tests.members import PASSWORD
 
@@ -47,11 +48,7 @@ def parse_html(response):
 def submit_form(client, url, form_id, **changed_values):
     """Submit the form on the page `url` with its current values and `changed_values`."""
     form = parse_html(client.get(url)).find("form", id=form_id)
-    values = {field["name"]: field.text.strip() for field in form.select("textarea[name]")}
-    for field in form.select("input[name]:not([type=checkbox], [type=radio]), input[checked]"):
-        values[field["name"]] = field.get("value", "on" if field.has_attr("checked") else "")
-    for option in form.select("select[name] option[selected]"):
-        values[option.find_parent("select")["name"]] = option["value"]
+    values = read_form_values(form)
     response = client.post(
         url, values | changed_values, headers={"Origin": PUBLIC_URL}, allow_redirects=False
     )

@@ -1,10 +1,10 @@
-import re
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
 from tests.deployment.network import HOST, WAIT_TIMEOUT_SECONDS, find_free_port, wait_until
+from tests.members import parse_link_token
 
 
 class FakeSmtpServer:
@@ -35,7 +35,7 @@ class FakeSmtpServer:
 
     def wait_for_token(self, email):
         message = wait_until(lambda: self._messages.pop(email, None), f"a mail to {email}")
-        return re.search(r"\?token=([\w-]+)", message.get_body(["plain"]).get_content())[1]
+        return parse_link_token(message.get_body(["plain"]).get_content())
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.unknown_recipients:

@@ -7,8 +7,7 @@ import pytest
 
 from tests.deployment.network import APP_TIMEOUT_SECONDS, HOST, PROXY_HEADERS
 from tests.factories.media import build_image_file
-from tests.members import get_error
-from tests.responses import get_field_error_codes
+from tests.responses import get_error, get_field_error_codes
 
 DATE_PARAMETERS = [
     ("/events?", "date"),

@@ -13,7 +13,7 @@ from tests.deployment.actions import (
     request_magic_link,
 )
 from tests.deployment.network import connect_live_client, receive_post_id, wait_until
-from tests.members import get_error
+from tests.responses import get_error
 
 GUEST_URLS = [DAY_LIST_URL, "/cities", "/news", "/housing", "/posts", "/search?query=jazz"]
 # Retry delays are random, and the worker holds a task only while its delay lasts.

@@ -11,16 +11,10 @@ from tests.factories.accounts import UserFactory
 from tests.factories.core import CityFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
 from tests.factories.media import ImageFactory
-from tests.infrastructure import (
-    build_redis_channel_layers,
-    reserve_closed_port,
-)
-from tests.members import (
-    build_member_client,
-    get_error,
-    send_concurrently,
-)
-from tests.responses import get_field_error_codes, get_result_values
+from tests.infrastructure import build_redis_channel_layers, reserve_closed_port
+from tests.members import build_member_client
+from tests.responses import get_error, get_field_error_codes, get_result_values
+from tests.transactions import send_concurrently
 
 pytestmark = pytest.mark.django_db
 
@@ -101,11 +95,9 @@ def test_unavailable_photo_posts_nothing(author, create_photo):
 def test_concurrent_posts_attach_photo_once(author):
     photo_ids = create_upload_ids(author, 1)
 
-    assert send_concurrently(lambda _: create_post(author, photoIds=photo_ids), 3) == [
-        201,
-        400,
-        400,
-    ]
+    status_codes = send_concurrently(lambda _: create_post(author, photoIds=photo_ids), 3)
+
+    assert status_codes == [201, 400, 400]
 
 
 def test_retry_with_same_key_returns_same_post(author):

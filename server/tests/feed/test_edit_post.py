@@ -9,13 +9,10 @@ from ringsum.feed.tasks import purge_expired_records
 from ringsum.moderation.models import ReportCase
 from tests.factories.core import CityFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    build_member_client,
-    get_error,
-    list_media_files,
-    report_as_guest,
-    run_commit_hooks,
-)
+from tests.members import build_member_client, report_as_guest
+from tests.responses import get_error
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

@@ -5,9 +5,7 @@ from django.utils import timezone
 
 from tests.factories.accounts import UserFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    build_member_client,
-)
+from tests.members import build_member_client
 from tests.responses import fetch_all_results, get_result_values
 
 pytestmark = pytest.mark.django_db

@@ -13,13 +13,10 @@ from ringsum.feed.views import UPLOADS_PER_MEMBER
 from tests.factories.accounts import UserFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
 from tests.factories.media import build_image_file
-from tests.members import (
-    build_member_client,
-    get_error,
-    list_media_files,
-    run_commit_hooks,
-)
-from tests.responses import get_field_error_codes
+from tests.members import build_member_client
+from tests.responses import get_error, get_field_error_codes
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

@@ -1,18 +1,35 @@
+import json
+from contextlib import contextmanager
+
 import pytest
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
 
 from ringsum.core.content import update_entries
 from ringsum.events.models import Event
+from ringsum.live.broadcast import GROUP_NAME
 from ringsum.moderation.decisions import remove_post, suspend_member
 from tests.factories.accounts import UserFactory
 from tests.factories.events import EventFactory, VenueFactory
 from tests.factories.feed import PostFactory
-from tests.members import (
-    build_member_client,
-    capture_live_messages,
-    report_as_three_guests,
-)
+from tests.members import build_member_client, report_as_three_guests
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
+
+
+@contextmanager
+def capture_live_messages():
+    """Yield a list that holds the block's /live messages once the block has ended."""
+    layer = get_channel_layer()
+    async_to_sync(layer.group_add)(GROUP_NAME, "observer")
+    messages = []
+    with run_commit_hooks():
+        yield messages
+    async_to_sync(layer.send)("observer", {"type": "end"})
+    while (event := async_to_sync(layer.receive)("observer"))["type"] != "end":
+        messages.append(json.loads(event["text"]))
+    async_to_sync(layer.flush)()
 
 
 def test_new_post_is_broadcast():

@@ -8,14 +8,8 @@ from django.db import connections
 
 from config.asgi import application
 from tests.factories.core import CityFactory
-from tests.infrastructure import (
-    TEST_REDIS_URL,
-    build_redis_channel_layers,
-    requires_redis,
-)
-from tests.members import (
-    build_member_client,
-)
+from tests.infrastructure import TEST_REDIS_URL, build_redis_channel_layers, requires_redis
+from tests.members import build_member_client
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

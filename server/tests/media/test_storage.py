@@ -9,6 +9,8 @@ from ringsum.media.selectors import get_file_url_prefix
 from ringsum.media.tasks import delete_image_files, delete_unused_images
 from tests.factories.events import EventFactory
 from tests.factories.media import ImageFactory
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 
@@ -20,19 +22,17 @@ def test_image_is_served_uncompressed_with_a_long_cache_lifetime(client):
     assert response["Cache-Control"] == "public, max-age=604800, immutable"
 
 
-def test_files_are_deleted_only_when_the_deletion_commits(django_capture_on_commit_callbacks):
+def test_files_are_deleted_only_when_the_deletion_commits():
     image = ImageFactory()
 
-    with django_capture_on_commit_callbacks(execute=True):
+    with run_commit_hooks():
         image.delete()
-        assert len(default_storage.listdir("images")[1]) == 2
+        assert len(list_media_files()) == 2
 
-    assert default_storage.listdir("images") == ([], [])
+    assert list_media_files() == []
 
 
-def test_file_deletion_is_retried_after_a_storage_error(
-    monkeypatch, django_capture_on_commit_callbacks
-):
+def test_file_deletion_is_retried_after_a_storage_error(monkeypatch):
     image = ImageFactory()
 
     def fail_once(name):
@@ -40,10 +40,10 @@ def test_file_deletion_is_retried_after_a_storage_error(
         raise OSError("The storage is unavailable")
 
     monkeypatch.setattr(default_storage, "delete", fail_once)
-    with django_capture_on_commit_callbacks(execute=True):
+    with run_commit_hooks():
         image.delete()
 
-    assert default_storage.listdir("images") == ([], [])
+    assert list_media_files() == []
 
 
 def test_late_file_deletion_keeps_an_image_that_was_stored_again():

@@ -10,14 +10,10 @@ from tests.factories.accounts import UserFactory
 from tests.factories.events import EventFactory
 from tests.factories.feed import PostFactory, PostPhotoFactory
 from tests.factories.housing import HousingListingFactory
-from tests.members import (
-    build_member_client,
-    list_media_files,
-    report_as_guest,
-    report_as_three_guests,
-    run_commit_hooks,
-)
+from tests.members import build_member_client, report_as_guest, report_as_three_guests
 from tests.responses import get_result_values
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

@@ -2,12 +2,9 @@ import pytest
 
 from ringsum.moderation.decisions import suspend_member
 from tests.factories.feed import PostFactory, PostPhotoFactory
-from tests.members import (
-    build_member_client,
-    list_media_files,
-    report_as_three_guests,
-    run_commit_hooks,
-)
+from tests.members import build_member_client, report_as_three_guests
+from tests.storage import list_media_files
+from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
 

@@ -14,13 +14,9 @@ from tests.factories.accounts import UserFactory
 from tests.factories.events import EventFactory
 from tests.factories.feed import PostFactory
 from tests.factories.housing import HousingListingFactory
-from tests.members import (
-    build_member_client,
-    get_error,
-    report_as_guest,
-    send_concurrently,
-)
-from tests.responses import get_field_error_codes
+from tests.members import build_member_client, report_as_guest
+from tests.responses import get_error, get_field_error_codes
+from tests.transactions import send_concurrently
 
 pytestmark = pytest.mark.django_db
 
