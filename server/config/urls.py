@@ -12,7 +12,6 @@ urlpatterns = [
     path("", include("ringsum.accounts.urls")),
     path("", include("ringsum.feed.urls")),
     path("", include("ringsum.moderation.urls")),
-    path("", include("ringsum.imports.urls")),
     path("", include("ringsum.share.urls")),
     path("i18n/", include("django.conf.urls.i18n")),
     path("admin/", admin.site.urls),

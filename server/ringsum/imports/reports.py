@@ -73,11 +73,11 @@ def build_report(
     changes: Sequence[Change],
     row_numbers: Sequence[int | None],
     *,
-    lists_unchanged: bool,
+    include_unchanged: bool,
 ) -> Report:
     """List changes to existing content first, because a long report is cut off."""
     order = [Action.CANCELLED, Action.UPDATED, Action.WAITING, Action.CREATED, Action.SKIPPED]
-    if lists_unchanged:
+    if include_unchanged:
         order.append(Action.UNCHANGED)
     listed = sorted(
         (item for item in zip(changes, row_numbers, strict=True) if item[0].action in order),

@@ -15,7 +15,8 @@ from ringsum.imports.problems import Problem
 # Beat ticks are not exact, and a source that is due seconds after one would wait a whole tick.
 POLL_TOLERANCE = timedelta(minutes=1)
 MAX_SUGGESTION_COUNT = 4
-MIN_SUGGESTION_SIMILARITY = 70
+MIN_NAME_SIMILARITY = 70
+MIN_ADDRESS_SIMILARITY = 95
 
 
 @dataclass(frozen=True, slots=True)
@@ -97,13 +98,16 @@ def get_review_counts() -> ReviewCounts:
 def list_similar_venues(entry: ImportEntry) -> list[Venue]:
     venues = Venue.objects.filter(city_id=entry.city_id) if entry.city_id else Venue.objects.all()
     scores: dict[Venue, float] = {}
-    for field_name, location_name in [("name", "venue_name"), ("address", "address")]:
+    for field_name, location_name, min_similarity in [
+        ("name", "venue_name", MIN_NAME_SIMILARITY),
+        ("address", "address", MIN_ADDRESS_SIMILARITY),
+    ]:
         matches = process.extract(
             entry.location[location_name],
             {venue: getattr(venue, field_name) for venue in venues},
             scorer=fuzz.token_set_ratio,
             processor=fold_text,
-            score_cutoff=MIN_SUGGESTION_SIMILARITY if field_name == "name" else 95,
+            score_cutoff=min_similarity,
         )
         for _, score, venue in matches:
             scores[venue] = scores.get(venue, 0) + score

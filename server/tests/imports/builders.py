@@ -1,4 +1,4 @@
-"""Small files for the import tests. The clock stands at 1 March 2027."""
+"""Small files for the import tests. conftest.py sets the clock to 1 March 2027."""
 
 from io import BytesIO
 

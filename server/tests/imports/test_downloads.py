@@ -55,8 +55,8 @@ def test_relative_redirect_is_followed(web_server):
 
 
 def test_redirect_target_is_checked(web_server, monkeypatch):
-    verdicts = iter([True, False])
-    monkeypatch.setattr(downloads, "is_public_address", lambda address: next(verdicts))
+    check_results = iter([True, False])
+    monkeypatch.setattr(downloads, "is_public_address", lambda address: next(check_results))
     url = web_server.serve("/old", status=302, headers={"Location": web_server.serve("/private")})
 
     with pytest.raises(ImportRefusedError, match="not a public internet address"):

@@ -112,11 +112,3 @@ def test_different_flat_is_not_flagged(cities, cells):
     content = build_csv(LISTING_CELLS, {}, cells | {"Link": "https://b.example.org/2"})
 
     assert import_file("housing", content).counts == {"created": 2}
-
-
-def test_listing_that_is_available_now_is_unchanged_on_the_next_day(cities, time_machine):
-    content = build_csv(LISTING_CELLS, {"Frei ab": "sofort"})
-    import_file("housing", content)
-    time_machine.shift(24 * 60 * 60)
-
-    assert import_file("housing", content).counts == {"unchanged": 1}

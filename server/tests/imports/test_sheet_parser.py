@@ -1,11 +1,9 @@
-import json
 from datetime import date, datetime, time
 from decimal import Decimal
-from io import BytesIO, StringIO
+from io import BytesIO
 
 import openpyxl
 import pytest
-from django.core.management import CommandError, call_command
 
 from ringsum.imports.parsers.files import parse_file
 from ringsum.imports.problems import ImportRefusedError
@@ -172,20 +170,3 @@ def test_every_template_column_is_recognised(editor_client, kind, language):
 
     assert openpyxl.load_workbook(BytesIO(content)).active.max_column >= 5
     assert parse_file(kind, content).ignored_columns == []
-
-
-def test_preview_command_prints_api_field_names(tmp_path):
-    (tmp_path / "flats.csv").write_bytes(build_csv(LISTING_CELLS))
-    output = StringIO()
-
-    call_command("preview_import", "housing", tmp_path / "flats.csv", stdout=output)
-
-    [record] = json.loads(output.getvalue())
-    assert (record["cityId"], record["rentTotal"], record["deposit"]) == ("muenchen", 1050, None)
-
-
-def test_preview_command_fails_with_the_invalid_cells(tmp_path):
-    (tmp_path / "flats.csv").write_bytes(build_csv(LISTING_CELLS, {"Zimmer": ""}))
-
-    with pytest.raises(CommandError, match="Row 2, column “Zimmer”: A value is required"):
-        call_command("preview_import", "housing", tmp_path / "flats.csv", stdout=StringIO())

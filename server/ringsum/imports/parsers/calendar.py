@@ -1,7 +1,5 @@
 """Reads iCalendar files into one record per occurrence."""
 
-import re
-from collections import defaultdict
 from dataclasses import replace
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any, cast
@@ -13,6 +11,7 @@ from icalendar import Calendar, Component, vDDDTypes
 from ringsum.core.days import BERLIN, get_day_start
 from ringsum.events.models import LONG_RUNNING_THRESHOLD
 from ringsum.imports.limits import MAX_OCCURRENCE_COUNT, MAX_TITLE_LENGTH, RECURRENCE_MONTHS
+from ringsum.imports.parsers.calendar_loading import LIBRARY_ERRORS, group_by_uid, load_calendars
 from ringsum.imports.parsers.calendar_properties import (
     MAX_DAILY_REPETITIONS,
     get_property_values,
@@ -25,22 +24,15 @@ from ringsum.imports.parsers.calendar_properties import (
 from ringsum.imports.parsers.text import (
     build_key,
     clean_line,
-    decode_text,
     describe_error,
     fold_text,
     truncate_text,
 )
-from ringsum.imports.problems import (
-    ImportRefusedError,
-    InvalidValueError,
-    check_record_count,
-)
+from ringsum.imports.problems import ImportRefusedError, InvalidValueError
 from ringsum.imports.records import EventRecord, ParseResult
 
 # An earlier start makes a rule slow to expand, and a later end overflows in UTC.
 MIN_YEAR, MAX_YEAR = 1900, 2999
-# The parsers raise these for malformed properties, some only when the value is first read.
-LIBRARY_ERRORS = (ValueError, TypeError, KeyError, AttributeError, OverflowError)
 
 
 def parse_calendar(content: bytes, *, first_day: date, end_day: date) -> ParseResult[EventRecord]:
@@ -66,42 +58,6 @@ def parse_calendar(content: bytes, *, first_day: date, end_day: date) -> ParseRe
             add_problem(result, error, group_key, components)
     result.records.sort(key=lambda record: (record.starts_at, record.key))
     return result
-
-
-def load_calendars(content: bytes) -> list[Calendar]:
-    # Lines are folded after 75 octets, which can split a multi-byte character.
-    text = decode_text(re.sub(rb"\r?\n[ \t]", b"", content))
-    lines = [
-        line.rstrip() for line in re.split(r"\r\n|\r|\n", re.sub(r"(\r\n|\r|\n)[ \t]", "", text))
-    ]
-    markers = [line.upper() for line in lines]
-    if "BEGIN:VCALENDAR" not in markers:
-        raise ImportRefusedError(
-            gettext_noop("This is not an iCalendar file: “BEGIN:VCALENDAR” is missing.")
-        )
-    if markers.count("BEGIN:VCALENDAR") != markers.count("END:VCALENDAR"):
-        raise ImportRefusedError(
-            gettext_noop("The calendar is incomplete: “END:VCALENDAR” is missing.")
-        )
-    check_record_count(markers.count("BEGIN:VEVENT"))
-    end_index = len(markers) - markers[::-1].index("END:VCALENDAR")
-    calendar_text = "\r\n".join(lines[markers.index("BEGIN:VCALENDAR") : end_index])
-    try:
-        return Calendar.from_ical(calendar_text.encode(), multiple=True)
-    except LIBRARY_ERRORS as error:
-        raise ImportRefusedError(
-            gettext_noop("The calendar is damaged (%(detail)s)."), detail=describe_error(error)
-        ) from error
-
-
-def group_by_uid(calendar: Calendar) -> dict[str, list[Component]]:
-    groups: dict[str, list[Component]] = defaultdict(list)
-    for component in calendar.walk("VEVENT"):
-        if not get_text(component, "UID"):
-            identity = [get_text(component, name) for name in ("SUMMARY", "LOCATION", "DTSTART")]
-            component["UID"] = build_key(*identity)
-        groups[build_key(get_text(component, "UID"))].append(component)
-    return groups
 
 
 def expand_group(

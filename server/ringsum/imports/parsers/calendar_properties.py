@@ -7,9 +7,9 @@ from django.utils.translation import gettext_noop
 from icalendar import Component, vCategory, vGeo, vRecur
 
 from ringsum.imports.limits import MAX_DESCRIPTION_LENGTH, MAX_LOCATION_LENGTH, MAX_TITLE_LENGTH
+from ringsum.imports.parsers.markup import convert_to_plain_text
 from ringsum.imports.parsers.text import (
     clean_line,
-    convert_to_plain_text,
     is_web_url,
     truncate_text,
 )

@@ -12,10 +12,10 @@ from feedparser.api import parse as parse_document
 
 from ringsum.core.days import VALID_YEARS
 from ringsum.imports.limits import MAX_TEASER_LENGTH, MAX_TITLE_LENGTH
+from ringsum.imports.parsers.markup import convert_to_plain_text
 from ringsum.imports.parsers.text import (
     build_key,
     clean_line,
-    convert_to_plain_text,
     describe_error,
     is_web_url,
     truncate_text,

@@ -24,6 +24,7 @@ from ringsum.imports.records import ParseResult, Record
 from ringsum.imports.reports import Report, build_report
 from ringsum.imports.sync.entries import match_records
 from ringsum.imports.sync.plan import (
+    Plan,
     acquire_import_lock,
     build_plan,
     synchronize_entries,
@@ -62,10 +63,17 @@ def preview_upload(upload: Upload) -> Report:
         parsed = parse_content(upload, bytes(upload.content))
     except ImportRefusedError as error:
         return Report(error=error.problem)
-    source = find_sender(upload)
-    matches = match_records(source, upload, parsed)
-    plan = build_plan(source, [entry for entry, _ in matches], lock=False)
-    return build_report(parsed, plan.changes, [row for _, row in matches], lists_unchanged=True)
+    _, report = plan_import(find_sender(upload), upload, parsed, is_preview=True)
+    return report
+
+
+def plan_import(
+    source: Source, options: ImportOptions, parsed: ParseResult[Record], *, is_preview: bool
+) -> tuple[Plan, Report]:
+    matches = match_records(source, options, parsed)
+    plan = build_plan(source, [entry for entry, _ in matches], lock=not is_preview)
+    row_numbers = [row_number for _, row_number in matches]
+    return plan, build_report(parsed, plan.changes, row_numbers, include_unchanged=is_preview)
 
 
 def execute_run(run: ImportRun) -> None:
@@ -104,15 +112,13 @@ def apply_records(
     download: Download | None = None,
 ) -> None:
     acquire_import_lock()
-    matches = match_records(run.source, options, parsed)
-    plan = build_plan(run.source, [entry for entry, _ in matches], lock=True)
+    plan, report = plan_import(run.source, options, parsed, is_preview=False)
     if download:
         Source.objects.filter(id=run.source_id).update(
             etag=download.etag,
             last_modified=download.last_modified,
             last_imported_at=timezone.now(),
         )
-    report = build_report(parsed, plan.changes, [row for _, row in matches], lists_unchanged=False)
     finish_run(run, RunStatus.SUCCEEDED, report)
     write_plan(plan)
     if options.kind == ImportKind.VENUES:

@@ -57,7 +57,8 @@ def match_records(
         entry.source = source
         update_entry(entry, record, options, categories)
         pairs.append((entry, record.row))
-    return pairs + [(entry, None) for entry in cancel_withdrawn(source, stored.values(), parsed)]
+    withdrawn = cancel_withdrawn_entries(source, stored.values(), parsed)
+    return pairs + [(entry, None) for entry in withdrawn]
 
 
 def index_by_fallback_key(entries: Iterable[ImportEntry]) -> dict[str, ImportEntry]:
@@ -71,7 +72,7 @@ def load_category_labels(source: Source) -> dict[str, str]:
     return {fold_text(mapping.label): mapping.category for mapping in mappings}
 
 
-def cancel_withdrawn(
+def cancel_withdrawn_entries(
     source: Source, unmatched: Iterable[ImportEntry], parsed: ParseResult[Record]
 ) -> list[ImportEntry]:
     """Cancel upcoming calendar entries that the file no longer lists.

@@ -22,7 +22,7 @@ from ringsum.imports.models import (
     Source,
 )
 from ringsum.imports.sync.targets import ADAPTERS, TargetAdapter
-from ringsum.imports.sync.values import Values, assign_values, merge_values
+from ringsum.imports.sync.values import assign_values, merge_values
 
 IMPORT_LOCK_ID = 7_421_001
 
@@ -53,7 +53,7 @@ def build_plan(source: Source, entries: Sequence[ImportEntry], *, lock: bool) ->
     """Update `entries` and their content in memory. `lock` locks the content for `write_plan`."""
     adapter = ADAPTERS[source.kind](entries)
     targets = adapter.load_targets(
-        [item.target_id for item in entries if item.target_id], lock=lock
+        [entry.target_id for entry in entries if entry.target_id], lock=lock
     )
     changes = []
     for entry in entries:
@@ -87,7 +87,8 @@ def plan_creation(adapter: TargetAdapter, entry: ImportEntry) -> Change:
     if state := adapter.get_blocking_state(entry, values):
         entry.state = state
         return Change(entry, Action.WAITING if state in WAITING_STATES else Action.SKIPPED)
-    target = build_target(adapter, values)
+    target: Any = adapter.model()
+    assign_values(target, values)
     if adapter.duplicates:
         if entry.duplicate_decision != DuplicateDecision.DISTINCT:
             entry.duplicate_id = adapter.duplicates.find_id(target)
@@ -97,12 +98,6 @@ def plan_creation(adapter: TargetAdapter, entry: ImportEntry) -> Change:
         adapter.duplicates.add(target)
     entry.state, entry.target_id, entry.applied_values = EntryState.IMPORTED, target.pk, values
     return Change(entry, Action.CREATED, target)
-
-
-def build_target(adapter: TargetAdapter, values: Values) -> Any:
-    target = adapter.model()
-    assign_values(target, values)
-    return target
 
 
 @transaction.atomic

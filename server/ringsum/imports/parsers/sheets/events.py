@@ -9,6 +9,7 @@ from django.utils.translation import gettext_noop
 from ringsum.core.days import BERLIN
 from ringsum.imports.limits import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH
 from ringsum.imports.parsers.labels import EVENT_STATUS_LABELS, SHEET_CATEGORY_LABELS
+from ringsum.imports.parsers.markup import convert_to_plain_text
 from ringsum.imports.parsers.sheets.columns import EVENT_COLUMNS
 from ringsum.imports.parsers.sheets.dates import (
     combine_local,
@@ -19,7 +20,7 @@ from ringsum.imports.parsers.sheets.dates import (
 from ringsum.imports.parsers.sheets.rows import CityLookup, Row, parse_rows
 from ringsum.imports.parsers.sheets.values import parse_choice, parse_line, parse_price, parse_url
 from ringsum.imports.parsers.sheets.venues import read_location
-from ringsum.imports.parsers.text import convert_to_plain_text, fold_text, truncate_text
+from ringsum.imports.parsers.text import fold_text, truncate_text
 from ringsum.imports.problems import InvalidValueError, Problem
 from ringsum.imports.records import EventRecord, ParseResult
 

@@ -54,9 +54,9 @@ class Row:
 
     def build_keys(self, *identity: object) -> dict[str, Any]:
         """Key by the ID column if filled, and otherwise by `identity`."""
-        if self.texts.get("id"):
-            return {"key": build_key(self.texts["id"]), "fallback_key": build_key(*identity)}
-        return {"key": build_key(*identity), "fallback_key": build_key(*identity)}
+        identity_key = build_key(*identity)
+        key = build_key(self.texts["id"]) if self.texts.get("id") else identity_key
+        return {"key": key, "fallback_key": identity_key}
 
     def add_problem(self, name: str, problem: Problem) -> None:
         params = {
