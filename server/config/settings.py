@@ -264,6 +264,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "ringsum.housing.tasks.expire_listings",
         "schedule": crontab(minute="5"),
     },
+    "revoke-photo-urls": {
+        "task": "ringsum.feed.tasks.enqueue_url_revocations",
+        "schedule": crontab(minute="*/5"),
+    },
     "delete-unused-images": {
         "task": "ringsum.media.tasks.delete_unused_images",
         "schedule": crontab(hour="4", minute="15"),

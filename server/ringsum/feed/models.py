@@ -92,10 +92,19 @@ class PostPhoto(models.Model):
     uploader = models.ForeignKey(User, models.CASCADE, related_name="photos")
     post = models.ForeignKey(Post, models.CASCADE, null=True, related_name="photos")
     position = models.PositiveSmallIntegerField(default=0)
+    # True from the hiding of the post until the files have new names.
+    needs_new_url = models.BooleanField(default=False, db_default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         default_permissions = ()
+        indexes = [
+            models.Index(
+                name="post_photo_needs_new_url",
+                fields=["image"],
+                condition=models.Q(needs_new_url=True),
+            ),
+        ]
         ordering = ["position"]
 
     def __str__(self) -> str:

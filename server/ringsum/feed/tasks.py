@@ -5,7 +5,6 @@ from celery import shared_task
 from django.db import transaction
 from django.utils import timezone
 
-from ringsum.accounts.models import User
 from ringsum.feed.models import Post, PostPhoto, PostStatus
 from ringsum.feed.services import POST_LIMIT_WINDOW
 from ringsum.media.services import rename_image_files
@@ -13,16 +12,22 @@ from ringsum.media.services import rename_image_files
 UNATTACHED_PHOTO_RETENTION = timedelta(hours=24)
 
 
-# Storage backends share no exception class.
-@shared_task(autoretry_for=(Exception,), max_retries=10, retry_backoff=30)
+@shared_task
+def enqueue_url_revocations() -> None:
+    """Enqueue every pending revocation. Also scheduled, which retries after any failure."""
+    for photo_id in PostPhoto.objects.filter(needs_new_url=True).values_list("pk", flat=True):
+        revoke_photo_url.apply_async((photo_id,), retry=False)
+
+
+@shared_task
 @transaction.atomic
-def revoke_photo_urls(post_id: UUID) -> None:
-    """Give the post's photos new URLs. Files are served to anyone who knows their URL."""
-    # Every deletion of a photo holds one of these two locks, so it sees the current file names.
-    User.objects.filter(posts=post_id).select_for_update(of=["self"], no_key=True).first()
-    if post := Post.objects.select_for_update(no_key=True).filter(id=post_id).first():
-        for image in post.images:
-            rename_image_files(image)
+def revoke_photo_url(photo_id: UUID) -> None:
+    """Rename the photo's files, which are served to anyone who knows their URL."""
+    # A concurrent deletion waits for this lock, and then reads the new file names.
+    photos = PostPhoto.objects.filter(pk=photo_id, needs_new_url=True)
+    if photo := photos.select_for_update(no_key=True).first():
+        rename_image_files(photo.image)
+        photos.update(needs_new_url=False)
 
 
 @shared_task

@@ -52,7 +52,7 @@ def suspend_member(user: User) -> None:
     """Hide the member's posts, and refuse their posts, uploads and reports until it is lifted."""
     # The update waits for the author's lock, so the query below includes a post in progress.
     if User.objects.filter(id=user.id, suspended_at=None).update(suspended_at=timezone.now()):
-        visible_posts = user.posts.filter(status=PostStatus.VISIBLE)
+        visible_posts = user.posts.filter(status=PostStatus.VISIBLE).select_for_update(no_key=True)
         withdraw_hidden_posts(list(visible_posts.values_list("id", flat=True)))
 
 

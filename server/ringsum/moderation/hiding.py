@@ -5,18 +5,12 @@ from django.db import transaction
 
 from ringsum.feed.models import PostPhoto
 from ringsum.feed.services import broadcast_removed_posts
-from ringsum.feed.tasks import revoke_photo_urls
+from ringsum.feed.tasks import enqueue_url_revocations
 
 
 def withdraw_hidden_posts(post_ids: Sequence[UUID]) -> None:
-    """After the commit, remove the posts from open apps and invalidate their photos' URLs."""
-    photos = PostPhoto.objects.filter(post_id__in=post_ids)
-    ids_with_photos = set(photos.values_list("post_id", flat=True))
-
-    def enqueue_tasks() -> None:
-        for post_id in ids_with_photos:
-            revoke_photo_urls.delay(post_id)
-
-    # An unreachable broker is logged and does not fail the report or the decision.
-    transaction.on_commit(enqueue_tasks, robust=True)
+    """After the commit, remove the locked posts from open apps and revoke their photos' URLs."""
+    if PostPhoto.objects.filter(post_id__in=post_ids).update(needs_new_url=True):
+        # An unreachable broker is logged and does not fail the report or the decision.
+        transaction.on_commit(enqueue_url_revocations.run, robust=True)
     broadcast_removed_posts(post_ids)
