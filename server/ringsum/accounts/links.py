@@ -12,7 +12,7 @@ from kombu.exceptions import OperationalError as BrokerError
 
 from ringsum.accounts.errors import InvalidLinkError
 from ringsum.accounts.models import EmailLink, LinkPurpose, MemberSession, User
-from ringsum.accounts.rate_limits import consume_mail_limits
+from ringsum.accounts.rate_limits import consume_mail_limits, refund_hits
 from ringsum.accounts.services import delete_account, replace_password
 from ringsum.accounts.tasks import send_email_link
 from ringsum.accounts.tokens import select_valid_links
@@ -32,12 +32,15 @@ def request_link(*, email: str, purpose: LinkPurpose, network_address: str) -> N
 
     The worker looks up the account, so neither the reply nor its timing reveals whether one exists.
     """
-    consume_mail_limits(email=email, network_address=network_address)
+    hits = consume_mail_limits(email=email, network_address=network_address)
     link = EmailLink.objects.create(email=email, purpose=purpose, language=str(get_language()))
     try:
         send_email_link.apply_async((link.id,), retry=False)
     except BrokerError:
         logger.exception("Cannot queue the mail of EmailLink %d", link.id)
+        # Without its row, a task that did reach the broker sends nothing.
+        link.delete()
+        refund_hits(hits)
         raise ApiError(
             _("We can’t send mail right now. Please try again later."),
             code="mail_unavailable",

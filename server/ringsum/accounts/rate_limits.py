@@ -1,7 +1,7 @@
 """Sliding-window rate limits, counted in PostgreSQL so that they are exact across processes."""
 
 import ipaddress
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
@@ -64,12 +64,16 @@ def consume_limits(subjects: Mapping[RateLimit, object]) -> list[RateLimitHit]:
     return [rate_limit.consume(subject) for rate_limit, subject in subjects.items()]
 
 
+def refund_hits(hits: Iterable[RateLimitHit]) -> None:
+    RateLimitHit.objects.filter(pk__in=[hit.pk for hit in hits]).delete()
+
+
 @contextmanager
 def limit_failures(subjects: Mapping[RateLimit, object]) -> Iterator[None]:
     """Count an attempt before the block runs, and refund it unless the block raises."""
     hits = consume_limits(subjects)
     yield
-    RateLimitHit.objects.filter(pk__in=[hit.pk for hit in hits]).delete()
+    refund_hits(hits)
 
 
 def limit_failed_logins(*, email: str, network_address: str) -> AbstractContextManager[None]:
@@ -83,8 +87,8 @@ def limit_failed_logins(*, email: str, network_address: str) -> AbstractContextM
     )
 
 
-def consume_mail_limits(*, email: str, network_address: str) -> None:
-    consume_limits(
+def consume_mail_limits(*, email: str, network_address: str) -> list[RateLimitHit]:
+    return consume_limits(
         {
             MAILS_PER_NETWORK: network_address,
             MAILS_PER_EMAIL_AND_NETWORK: (email, network_address),

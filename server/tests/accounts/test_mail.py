@@ -83,3 +83,12 @@ def test_link_request_fails_clearly_while_redis_is_down(api_client):
         response = api_client.post("/auth/magic", {"email": EMAIL})
 
     assert get_error(response) == (503, "mail_unavailable")
+
+
+def test_link_requests_that_failed_while_redis_was_down_are_not_counted(api_client):
+    with reserve_closed_port() as port, use_broker(f"redis://127.0.0.1:{port}"):
+        for _ in range(5):
+            api_client.post("/auth/magic", {"email": EMAIL})
+
+    assert api_client.post("/auth/magic", {"email": EMAIL}).status_code == 204
+    assert EmailLink.objects.count() == 1
