@@ -7,6 +7,7 @@ from dev.demo.records import Record, build_id, build_url, load_records
 from ringsum.core.content import save_entries
 from ringsum.core.days import BERLIN, get_berlin_today, get_day_end, get_day_start
 from ringsum.events.models import Event, EventStatus, Venue
+from ringsum.events.selectors import select_public_events
 from ringsum.events.services import save_venues
 
 # With three programmes, no title occurs twice between Friday and Sunday.
@@ -29,7 +30,11 @@ def seed_events(images: ImageRegistry) -> None:
         programme = programmes[day.toordinal() % len(programmes)]
         events += [_build_occurrence(record, day, images) for record in programme]
         events += [_build_occurrence(record, day, images, is_daily=True) for record in exhibitions]
-    save_entries(events)
+    # A public event cannot become a draft again, so a draft that was published is skipped.
+    public_ids = set(select_public_events().values_list("id", flat=True))
+    save_entries(
+        event for event in events if event.status != EventStatus.DRAFT or event.id not in public_ids
+    )
 
 
 def _build_special(record: Record, today: date, images: ImageRegistry) -> Event:

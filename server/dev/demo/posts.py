@@ -20,6 +20,7 @@ def seed_posts(images: ImageRegistry, members: Sequence[User]) -> None:
                 "text": record["text"],
                 "status": PostStatus.VISIBLE,
                 "review_reason": "",
+                "edited_at": None,
                 "created_at": timezone.now() - timedelta(hours=record["hours_ago"]),
             },
         )

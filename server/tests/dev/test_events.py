@@ -3,6 +3,7 @@ from datetime import UTC, date, timedelta
 import pytest
 
 from dev.demo.events import seed_events
+from ringsum.core.content import update_entries
 from ringsum.core.days import BERLIN, get_day_start
 from ringsum.events.models import Event
 from ringsum.events.selectors import select_day_events, select_listed_events
@@ -70,3 +71,13 @@ def test_rerun_on_next_day_keeps_ids_and_times_of_series(time_machine):
     seed_events(FakeImageRegistry())
 
     assert list(sunday_series.values_list("id", "starts_at")) == rows_before
+
+
+def test_rerun_keeps_a_draft_that_an_editor_has_published():
+    [event_id] = update_entries(
+        Event.objects.filter(status="draft"), status="published"
+    ).updated_ids
+
+    seed_events(FakeImageRegistry())
+
+    assert Event.objects.get(id=event_id).status == "published"
