@@ -155,7 +155,11 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
-SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=90), "CHECK_REVOKE_TOKEN": True}
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(days=90),
+    "AUTH_TOKEN_CLASSES": ["ringsum.accounts.session_tokens.SessionToken"],
+    "CHECK_REVOKE_TOKEN": True,
+}
 
 # Language and time
 

@@ -6,7 +6,7 @@ from uuid import uuid4
 from django.core import mail
 from rest_framework.test import APIClient
 
-from ringsum.accounts.authentication import encode_session_token
+from ringsum.accounts.session_tokens import encode_session_token
 from tests.factories.accounts import UserFactory
 
 PASSWORD = "brezn-mit-butter"

@@ -7,18 +7,11 @@ from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.views import APIView
 from rest_framework_simplejwt.authentication import JWTAuthentication
-from rest_framework_simplejwt.tokens import AccessToken, Token
+from rest_framework_simplejwt.tokens import Token
 
 from ringsum.accounts.errors import SessionExpiredError
 from ringsum.accounts.models import MemberSession, User
-
-SESSION_ID_CLAIM = "sid"
-
-
-def encode_session_token(session: MemberSession) -> str:
-    token = AccessToken.for_user(session.user)
-    token[SESSION_ID_CLAIM] = str(session.id)
-    return str(token)
+from ringsum.accounts.session_tokens import SESSION_ID_CLAIM
 
 
 class MemberAuthentication(JWTAuthentication):

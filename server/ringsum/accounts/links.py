@@ -11,11 +11,11 @@ from django.utils.translation import gettext as _
 from kombu.exceptions import OperationalError as BrokerError
 
 from ringsum.accounts.errors import InvalidLinkError
+from ringsum.accounts.link_tokens import select_valid_links
 from ringsum.accounts.models import EmailLink, LinkPurpose, MemberSession, User
 from ringsum.accounts.rate_limits import consume_mail_limits, refund_hits
 from ringsum.accounts.services import delete_account, replace_password
 from ringsum.accounts.tasks import send_email_link
-from ringsum.accounts.tokens import select_valid_links
 from ringsum.core.errors import ApiError
 
 logger = logging.getLogger(__name__)

@@ -5,8 +5,8 @@ from django.urls import reverse
 from django.utils import translation
 from django.utils.translation import gettext_lazy as _
 
+from ringsum.accounts.link_tokens import LINK_LIFETIME_MINUTES
 from ringsum.accounts.models import EmailLink, LinkPurpose
-from ringsum.accounts.tokens import LINK_LIFETIME_MINUTES
 
 PAGE_NAMES = {
     LinkPurpose.SIGN_IN: "open-magic-link",

@@ -10,9 +10,9 @@ from django.views.decorators.http import require_http_methods, require_safe
 from ringsum.accounts import links
 from ringsum.accounts.errors import InvalidLinkError
 from ringsum.accounts.forms import DeletionRequestForm
+from ringsum.accounts.link_tokens import LINK_LIFETIME_MINUTES, select_valid_links
 from ringsum.accounts.models import LinkPurpose
 from ringsum.accounts.rate_limits import get_network_address
-from ringsum.accounts.tokens import LINK_LIFETIME_MINUTES, select_valid_links
 from ringsum.core.errors import ApiError
 
 

@@ -4,8 +4,8 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from ringsum.accounts.authentication import encode_session_token
 from ringsum.accounts.models import MemberSession, UserManager
+from ringsum.accounts.session_tokens import encode_session_token
 from ringsum.core.serializers import ApiSerializer, CityField
 
 # Control characters other than NUL (which has its own error), zero-width spaces and bidirectional

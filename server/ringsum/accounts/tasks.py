@@ -3,11 +3,11 @@ from datetime import timedelta
 from celery import shared_task
 from django.contrib.sessions.backends.db import SessionStore
 from django.utils import timezone
-from rest_framework_simplejwt.tokens import AccessToken
 
+from ringsum.accounts.link_tokens import issue_token
 from ringsum.accounts.mail import build_link_mail
 from ringsum.accounts.models import EmailLink, LinkPurpose, MemberSession, RateLimitHit, User
-from ringsum.accounts.tokens import issue_token
+from ringsum.accounts.session_tokens import SessionToken
 from ringsum.core.errors import DATABASE_ERRORS
 
 # Longer than all delivery retries (under one hour) plus the link's lifetime.
@@ -40,7 +40,7 @@ def send_email_link(link_id: int) -> None:
 def purge_expired_records() -> None:
     now = timezone.now()
     EmailLink.objects.filter(created_at__lt=now - LINK_RETENTION).delete()
-    MemberSession.objects.filter(created_at__lt=now - AccessToken.lifetime).delete()
+    MemberSession.objects.filter(created_at__lt=now - SessionToken.lifetime).delete()
     RateLimitHit.objects.filter(expires_at__lt=now).delete()
     SessionStore.clear_expired()
 

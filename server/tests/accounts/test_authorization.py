@@ -1,6 +1,9 @@
+import jwt
 import pytest
 
+from ringsum.accounts.session_tokens import encode_session_token
 from ringsum.feed.models import Post
+from tests.factories.accounts import UserFactory
 from tests.factories.feed import PostFactory
 from tests.members import PASSWORD, build_member_client, build_token_client
 from tests.responses import get_error
@@ -79,3 +82,12 @@ def test_profile_and_password_changes_leave_other_member_untouched():
 
     profile = other_client.get("/me").json()
     assert (profile["displayName"], profile["hasPassword"]) == ("Vroni", False)
+
+
+def test_token_with_another_signing_key_is_refused():
+    token = encode_session_token(UserFactory().sessions.create())
+    claims = jwt.decode(token, options={"verify_signature": False})
+
+    client = build_token_client(jwt.encode(claims, jwt.Key.load("another-key-" * 4, "HS256")))
+
+    assert get_error(client.get("/me")) == (401, "session_expired")
