@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
-
-import { TextLink } from './TextLink';
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslator();

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RequestErrorNotice } from '@/components/form/RequestErrorNotice';
 import { Button } from '@/components/ui/Button';
+import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/theme';
 import { usePasswordSignIn } from '@/hooks/usePasswordSignIn';
 import { useServerForm } from '@/hooks/useServerForm';
@@ -10,7 +11,6 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { logInSchema, signUpSchema } from '@/utils/accountSchemas';
 
 import { DisplayNameField, EmailField, PasswordField, TermsField } from './fields';
-import { TextLink } from './TextLink';
 
 /** Carries the typed address from one way of signing in to the next. */
 export interface SharedEmailProps {

@@ -8,15 +8,14 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/form/FieldError';
 import { FormTextField, type FormTextFieldProps } from '@/components/form/FormTextField';
+import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
-
-import { TextLink } from './TextLink';
 
 type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'label'> & {
   label?: string;

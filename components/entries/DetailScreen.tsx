@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HeaderRow } from '@/components/ui/HeaderRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +54,7 @@ export function DetailScreen({
       {isFocused && !isHeaderSolid && <StatusBar style="light" />}
       <View style={[styles.header, isHeaderSolid && styles.solidHeader]}>
         <View style={[{ height: insets.top }, !isHeaderSolid && styles.statusBarScrim]} />
-        <View style={styles.controls}>
+        <HeaderRow>
           <IconButton
             icon="chevron-left"
             variant={variant}
@@ -78,7 +79,7 @@ export function DetailScreen({
             onPress={() => shareEntry(entry, shareSummary)}
           />
           <SaveButton entry={entry} title={title} variant={variant} />
-        </View>
+        </HeaderRow>
       </View>
       <ScrollView
         onScroll={({ nativeEvent }) =>
@@ -106,14 +107,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'auto',
   },
   statusBarScrim: { backgroundColor: colors.scrim, opacity: 0.5 },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   title: { flex: 1, pointerEvents: 'none' },
   content: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -2,11 +2,11 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { TextLink } from '@/components/account/TextLink';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';

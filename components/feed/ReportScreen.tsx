@@ -3,13 +3,13 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { DiscardPrompt } from '@/components/form/DiscardPrompt';
-import { FieldError } from '@/components/form/FieldError';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { RequestErrorNotice } from '@/components/form/RequestErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldError } from '@/components/ui/FieldError';
 import { OptionList } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';

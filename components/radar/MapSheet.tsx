@@ -1,14 +1,14 @@
 import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { SheetBackground, SheetHandle } from '@/components/ui/SheetParts';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { SHARED_SHEET_PROPS } from '@/components/ui/SheetParts';
 import { Text } from '@/components/ui/Text';
 import { floatingShadow, MAX_CONTROL_FONT_SCALE, radius, spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStylesHook } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 
 interface MapSheetProps extends BottomSheetProps {
   onClose: () => void;
@@ -17,29 +17,13 @@ interface MapSheetProps extends BottomSheetProps {
 /** A sheet without a backdrop, so the map stays usable. It is open while it is mounted. */
 export function MapSheet(props: MapSheetProps): ReactElement {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  const closeSheet = useEffectEvent(props.onClose);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useHardwareBack(props.onClose, useIsFocused());
 
   return (
     <BottomSheet
+      {...SHARED_SHEET_PROPS}
       enablePanDownToClose
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
       {...props}
     />
   );
@@ -55,7 +39,6 @@ interface MapSheetHeaderProps {
 
 export function MapSheetHeader(props: MapSheetHeaderProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslator();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
   return (
     <View style={styles.header}>
@@ -70,12 +53,7 @@ export function MapSheetHeader(props: MapSheetHeaderProps): ReactElement {
         )}
       </View>
       {props.children}
-      <IconButton
-        icon="close"
-        variant="plain"
-        accessibilityLabel={t('common.close')}
-        onPress={props.onClose}
-      />
+      <CloseButton onPress={props.onClose} />
     </View>
   );
 }
@@ -88,7 +66,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: floatingShadow,
   },
-  handle: { width: 40, backgroundColor: colors.border },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CloseButton } from '@/components/ui/CloseButton';
 import type { EmptyStateAction } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { type ColorName, spacing } from '@/constants/theme';
-import { useTranslator } from '@/hooks/useTranslator';
 
 export interface StatusMessageProps {
   icon: IconName;
@@ -21,7 +20,6 @@ export interface StatusMessageProps {
 
 /** An empty or error state that is compact enough to leave the map visible. */
 export function StatusMessage(props: StatusMessageProps): ReactElement {
-  const { t } = useTranslator();
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
@@ -31,12 +29,7 @@ export function StatusMessage(props: StatusMessageProps): ReactElement {
         </Text>
         {props.onClose && (
           <View style={styles.close}>
-            <IconButton
-              icon="close"
-              variant="plain"
-              accessibilityLabel={t('common.close')}
-              onPress={props.onClose}
-            />
+            <CloseButton onPress={props.onClose} />
           </View>
         )}
       </View>

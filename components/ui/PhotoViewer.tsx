@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Photo } from '@/store/api/generated';
 
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { PhotoPager } from './PhotoPager';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -50,12 +50,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           )}
         />
         <View style={[styles.close, { top: insets.top + spacing.sm }]}>
-          <IconButton
-            icon="close"
-            variant="overlay"
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
+          <CloseButton variant="overlay" onPress={onClose} />
         </View>
       </GestureHandlerRootView>
     </Modal>

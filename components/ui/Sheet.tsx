@@ -1,16 +1,16 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStylesHook } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { SheetLayer } from './SheetLayers';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SHARED_SHEET_PROPS, SheetBackdrop } from './SheetParts';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -22,7 +22,6 @@ interface SheetProps {
 /** A modal bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslator();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -45,34 +44,22 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     if (isMounted.current) onClose();
   }
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   // A link or a reminder can open another screen, which the sheet would cover.
   useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <BottomSheetModal
+      {...SHARED_SHEET_PROPS}
       ref={modalRef}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.xl}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
       containerComponent={SheetLayer}
       backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -84,12 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <Text variant="heading" accessibilityRole="header" style={styles.title}>
               {title}
             </Text>
-            <IconButton
-              icon="close"
-              variant="plain"
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
+            <CloseButton onPress={onClose} />
           </View>
           {children}
         </View>
@@ -100,7 +82,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   background: { backgroundColor: colors.card, borderRadius: radius.sheet },
-  handle: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },

@@ -9,6 +9,8 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+
 const DECORATIVE = {
   accessible: false,
   accessibilityRole: null,
@@ -22,10 +24,20 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, { pointerEvents: 'none' }]} />;
 }
 
-export function SheetHandle(props: BottomSheetHandleProps): ReactElement {
-  return <BottomSheetHandle {...props} {...DECORATIVE} />;
+function SheetHandle(props: BottomSheetHandleProps): ReactElement {
+  const indicatorStyle = { width: 40, backgroundColor: useTheme().colors.border };
+  return <BottomSheetHandle {...props} {...DECORATIVE} indicatorStyle={indicatorStyle} />;
 }
+
+export const SHARED_SHEET_PROPS = {
+  // An accessible container would hide its children from VoiceOver.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+};

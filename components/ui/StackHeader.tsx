@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { goBack } from '@/utils/navigation';
 
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ interface StackHeaderProps {
 export function StackHeader({ title, isModal, children }: StackHeaderProps): ReactElement {
   const { t } = useTranslator();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton
         icon={isModal ? 'close' : 'chevron-left'}
         accessibilityLabel={t(isModal ? 'common.close' : 'common.back')}
@@ -37,17 +38,10 @@ export function StackHeader({ title, isModal, children }: StackHeaderProps): Rea
         </Text>
       )}
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   title: { flex: 1, marginLeft: spacing.xs },
 });

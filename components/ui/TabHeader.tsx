@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 
+import { HeaderRow } from './HeaderRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,7 +48,7 @@ export function TabHeader({
     </>
   );
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       {titleAction ? (
         <Touchable {...titleAction} style={styles.titles}>
           {titles}
@@ -56,18 +57,11 @@ export function TabHeader({
         <View style={styles.titles}>{titles}</View>
       )}
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   titles: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },

@@ -2,23 +2,19 @@ import { type ComponentType, type ReactElement, type Ref, useState } from 'react
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { fonts, radius, spacing, typography } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { fonts, spacing, typography } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 
+import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface TextFieldProps extends TextInputProps {
-  label: string;
+interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
   /** A unit after the value, such as "€". */
   suffix?: string;
-  /** Shown below the field unless there is an `error`. */
-  hint?: string;
-  error?: string;
   /** Pass `BottomSheetTextInput` inside a sheet, so that the sheet moves with the keyboard. */
   Input?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
@@ -40,70 +36,43 @@ export function TextField({
   const { t } = useTranslator();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const note = error ?? hint;
-  useAnnouncement(error);
 
   return (
-    <View style={styles.field}>
-      <Text variant="captionStrong" aria-hidden>
-        {label}
-      </Text>
-      <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
-        {icon && <Icon name={icon} size={20} color="secondaryText" />}
-        <Input
-          {...props}
-          accessibilityLabel={label}
-          accessibilityHint={note}
-          secureTextEntry={secureTextEntry && !isRevealed}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.accent}
-          onFocus={(event) => {
-            setIsFocused(true);
-            props.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            props.onBlur?.(event);
-          }}
-          style={[styles.input, props.multiline && styles.multiline, props.style]}
-        />
-        {suffix !== undefined && <Text color="secondaryText">{suffix}</Text>}
-        {secureTextEntry && (
-          <View style={styles.reveal}>
-            <IconButton
-              variant="plain"
-              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-              accessibilityLabel={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
-              onPress={() => setIsRevealed(!isRevealed)}
-            />
-          </View>
-        )}
-      </View>
-      {note !== undefined && (
-        <Text variant="caption" color={error ? 'danger' : 'secondaryText'}>
-          {note}
-        </Text>
+    <Field label={label} hint={hint} error={error} isFocused={isFocused}>
+      {icon && <Icon name={icon} size={20} color="secondaryText" />}
+      <Input
+        {...props}
+        accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
+        secureTextEntry={secureTextEntry && !isRevealed}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.accent}
+        onFocus={(event) => {
+          setIsFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline, props.style]}
+      />
+      {suffix !== undefined && <Text color="secondaryText">{suffix}</Text>}
+      {secureTextEntry && (
+        <View style={styles.reveal}>
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            accessibilityLabel={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        </View>
       )}
-    </View>
+    </Field>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: spacing.xs },
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.thumbnail,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-/** The error of a control that is not a `TextField`. */
+import { Text } from './Text';
+
+/** Shows `message` below a control, and announces it to screen readers. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
   if (message === undefined) return null;
