@@ -17,7 +17,7 @@ interface ArticleLabels {
 export function useArticleLabels(article: NewsArticle): ArticleLabels {
   const translator = useTranslator();
   const age = formatAge(article.publishedAt, useAppSelector(selectNowMs), translator);
-  const cityName = useCityName(article.cityId) ?? translator.t('news.stateWide');
+  const cityName = useCityName(article.cityId) ?? translator.t('common.stateWide');
   return {
     byline: joinParts([article.sourceName, age, cityName]),
     withdrawal: article.status === 'published' ? null : translator.t('events.status.unavailable'),

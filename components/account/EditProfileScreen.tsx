@@ -47,7 +47,7 @@ export function EditProfileScreen({ profile }: { profile: Profile }): ReactEleme
         )}
       />
       <RequestErrorNotice error={error} />
-      <Button label={t('account.save')} isBusy={isPending} onPress={submit} />
+      <Button label={t('common.save')} isBusy={isPending} onPress={submit} />
       <DiscardPrompt hasChanges={form.formState.isDirty && !isSaved} />
     </FormScreen>
   );

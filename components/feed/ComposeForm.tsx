@@ -51,7 +51,7 @@ export function ComposeForm({ initialDraft, notice }: ComposeFormProps): ReactEl
       )}
       <RequestErrorNotice error={error} />
       <Button
-        label={t(isNew ? 'feed.compose.publish' : 'account.save')}
+        label={t(isNew ? 'feed.compose.publish' : 'common.save')}
         isBusy={isPublishing}
         isDisabled={isOffline || isSuspended || composer.isAddingPhotos}
         onPress={composer.publish}

@@ -21,7 +21,7 @@ export function DraftPrompt({ hasChanges, onDiscard }: DraftPromptProps): ReactE
       <Text color="secondaryText">{t('feed.compose.discardMessage')}</Text>
       <Button
         variant="danger"
-        label={t('account.discard.confirm')}
+        label={t('common.discard.confirm')}
         onPress={() => {
           onDiscard();
           leave();

@@ -16,9 +16,9 @@ export function DiscardPrompt({ hasChanges, onDiscard }: DiscardPromptProps): Re
   if (!isAsking) return null;
   return (
     <ConfirmSheet
-      title={t('account.discard.title')}
-      message={t('account.discard.message')}
-      confirmLabel={t('account.discard.confirm')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
       onConfirm={() => {
         onDiscard?.();
         leave();

@@ -14,7 +14,7 @@ import { SavedSearchesSheet } from './SavedSearchesSheet';
 
 export function HousingHeader({ totalCount }: { totalCount: number | undefined }): ReactElement {
   const { t, formatNumber } = useTranslator();
-  const area = useCityName(useAppSelector(selectCityId)) ?? t('news.stateWide');
+  const area = useCityName(useAppSelector(selectCityId)) ?? t('common.stateWide');
   const newCount = useAppSelector(selectNewListingCount);
   const [openSheet, setOpenSheet] = useState<'filters' | 'searches' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

@@ -54,7 +54,7 @@ function NoListings({ onRefresh }: { onRefresh: () => void }): ReactElement {
   const { t } = useTranslator();
   const hasCriteria = useAppSelector(selectHasHousingCriteria);
   const hasCity = useAppSelector(selectCityId) !== null;
-  let action = { label: t('news.refresh'), onPress: onRefresh };
+  let action = { label: t('common.refresh'), onPress: onRefresh };
   if (hasCity)
     action = { label: t('events.empty.showAllCities'), onPress: () => dispatch(setCityId(null)) };
   if (hasCriteria)

@@ -61,7 +61,7 @@ export function NewsScreen(): ReactElement {
             icon="newspaper-variant-outline"
             title={t('news.emptyTitle')}
             message={t('news.emptyMessage')}
-            action={{ label: t('news.refresh'), onPress: query.refetch }}
+            action={{ label: t('common.refresh'), onPress: query.refetch }}
           />
         }
       />

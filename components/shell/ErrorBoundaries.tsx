@@ -42,23 +42,23 @@ function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
       <EmptyState
         icon="alert-circle-outline"
         color="danger"
-        title={t('account.crash.title')}
-        message={t('account.crash.message')}
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: retry }}
       />
       <RequestErrorNotice error={report.error} />
       {report.isSuccess ? (
-        <Notice color="success" icon="check-circle-outline" message={t('account.crash.sent')} />
+        <Notice color="success" icon="check-circle-outline" message={t('common.crash.sent')} />
       ) : (
         <Button
           variant="secondary"
-          label={t('account.crash.send')}
+          label={t('common.crash.send')}
           isBusy={report.isLoading}
           onPress={sendReport}
         />
       )}
       <Text variant="caption" color="secondaryText" style={styles.hint}>
-        {t('account.crash.hint')}
+        {t('common.crash.hint')}
       </Text>
     </>
   );

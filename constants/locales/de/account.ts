@@ -10,7 +10,6 @@ export const account = {
   readTerms: 'Nutzungsregeln lesen',
   terms: 'Nutzungsregeln',
   privacy: 'Datenschutz',
-  save: 'Speichern',
   signIn: {
     title: 'Teile deine Eindrücke',
     reason:
@@ -97,18 +96,6 @@ export const account = {
     label: 'Tippe zur Bestätigung %{word}',
     submit: 'Konto endgültig löschen',
     done: 'Dein Konto ist gelöscht.',
-  },
-  discard: {
-    title: 'Änderungen verwerfen?',
-    message: 'Was du eingegeben hast, geht verloren.',
-    confirm: 'Verwerfen',
-  },
-  crash: {
-    title: 'Da ist etwas schiefgelaufen',
-    message: 'Deine Merkliste und deine Entwürfe sind noch da.',
-    send: 'Bericht senden',
-    hint: 'Der Bericht enthält den Fehler, App-Version, Betriebssystem und eine zufällige Kennung dieser Installation.',
-    sent: 'Danke, dein Bericht ist angekommen.',
   },
   error: {
     unreachable: 'Ringsum ist nicht erreichbar. Prüf deine Verbindung und versuch es noch einmal.',

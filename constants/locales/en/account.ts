@@ -12,7 +12,6 @@ export const account: typeof german = {
   readTerms: 'Read the terms of use',
   terms: 'Terms of use',
   privacy: 'Privacy',
-  save: 'Save',
   signIn: {
     title: 'Share your impressions',
     reason:
@@ -99,18 +98,6 @@ export const account: typeof german = {
     label: 'Type %{word} to confirm',
     submit: 'Delete account for good',
     done: 'Your account is deleted.',
-  },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered will be lost.',
-    confirm: 'Discard',
-  },
-  crash: {
-    title: 'Something went wrong',
-    message: 'Your saved list and your drafts are still here.',
-    send: 'Send report',
-    hint: 'The report holds the error, the app version, the operating system and a random id of this installation.',
-    sent: 'Thank you, your report has arrived.',
   },
   error: {
     unreachable: 'Ringsum cannot be reached. Check your connection, then try again.',
