@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { CitySheet } from '@/components/ui/CitySheet';
-import { useCityName } from '@/hooks/useCityName';
+import { useCityFilterLabel } from '@/hooks/useCityName';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectCityId, setCityId } from '@/store/slices/browse';
@@ -17,7 +17,7 @@ export function HousingChips(): ReactElement {
   const { t } = translator;
   const filters = useAppSelector(selectHousingFilters);
   const cityId = useAppSelector(selectCityId);
-  const city = useCityName(cityId) ?? t('common.allCities');
+  const city = useCityFilterLabel(cityId);
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
 
   return (

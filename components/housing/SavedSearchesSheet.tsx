@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useCityName } from '@/hooks/useCityName';
+import { useCityFilterLabel } from '@/hooks/useCityName';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectIsSearchSaved } from '@/store/selectors/housing';
@@ -30,7 +30,7 @@ function SavedSearchRow({
   const dispatch = useAppDispatch();
   const translator = useTranslator();
   const { t } = translator;
-  const city = useCityName(search.cityId) ?? t('common.allCities');
+  const city = useCityFilterLabel(search.cityId);
   const criteria = joinParts(getFilterLabels(search.filters, translator).map(({ label }) => label));
   return (
     <Card contentStyle={styles.row}>

@@ -8,7 +8,7 @@ import { CitySheet } from '@/components/ui/CitySheet';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { floatingShadow, radius, spacing } from '@/constants/theme';
-import { useCityName } from '@/hooks/useCityName';
+import { useCityFilterLabel } from '@/hooks/useCityName';
 import type { NearMe } from '@/hooks/useNearMe';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -34,7 +34,7 @@ export function RadarControls(props: RadarControlsProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isOffline = useAppSelector(selectIsOffline);
   const cityId = useAppSelector((state) => (nearMe.fix ? null : selectCityId(state)));
-  const cityName = useCityName(cityId) ?? t('common.allCities');
+  const cityName = useCityFilterLabel(cityId);
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
 
   function selectCity(selectedCityId: string | null): void {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { CitySheet } from '@/components/ui/CitySheet';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { useCityName } from '@/hooks/useCityName';
+import { useCityFilterLabel } from '@/hooks/useCityName';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { setCityId } from '@/store/slices/browse';
@@ -12,7 +12,7 @@ export function DefaultCityRow(): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
   const { defaultCityId } = useAppSelector(selectSettings);
-  const cityName = useCityName(defaultCityId) ?? t('common.allCities');
+  const cityName = useCityFilterLabel(defaultCityId);
   const [isOpen, setIsOpen] = useState(false);
 
   function setDefaultCity(cityId: string | null): void {

@@ -9,7 +9,7 @@ import { DateSheet } from '@/components/ui/DateSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
-import { useCityName } from '@/hooks/useCityName';
+import { useCityFilterLabel } from '@/hooks/useCityName';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectDayWindow } from '@/store/selectors/events';
@@ -22,7 +22,7 @@ export function StartHeader(): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const cityId = useAppSelector(selectCityId);
-  const city = useCityName(cityId) ?? t('common.allCities');
+  const city = useCityFilterLabel(cityId);
   const today = useAppSelector(selectToday);
   const { dates } = useAppSelector(selectDayWindow);
   const [openSheet, setOpenSheet] = useState<'city' | 'date' | null>(null);
