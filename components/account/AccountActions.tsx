@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { RequestErrorNotice } from '@/components/form/RequestErrorNotice';
 import { Card } from '@/components/ui/Card';
@@ -23,26 +22,22 @@ export function AccountActions({ profile }: { profile: Profile }): ReactElement 
     <View style={styles.actions}>
       <Card>
         <InfoRow icon="email-outline" title={t('account.email')} subtitle={profile.email} />
-        <Divider />
         <InfoRow
           icon="lock-outline"
           title={t(`account.passwordChange.${profile.hasPassword ? 'title' : 'setTitle'}`)}
           onPress={() => router.push('/profile/password')}
         />
-        <Divider />
         <InfoRow
           icon="tray-arrow-down"
           title={t('account.profile.export')}
           subtitle={t(accountExport.isPending ? 'common.loading' : 'account.profile.exportHint')}
           onPress={accountExport.run}
         />
-        <Divider />
         <InfoRow
           icon="account-cancel-outline"
           title={t('feed.block.title')}
           onPress={() => router.push('/settings/blocked-authors')}
         />
-        <Divider />
         <InfoRow
           icon="trash-can-outline"
           color="danger"

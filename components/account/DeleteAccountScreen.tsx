@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Divider } from 'react-native-paper';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { RequestErrorNotice } from '@/components/form/RequestErrorNotice';
@@ -44,14 +43,12 @@ export function DeleteAccountScreen(): ReactElement {
           title={t('account.delete.profile')}
           subtitle={t('account.delete.profileHint')}
         />
-        <Divider />
         <InfoRow
           icon="image-off-outline"
           color="danger"
           title={t('account.delete.posts')}
           subtitle={t('account.delete.postsHint')}
         />
-        <Divider />
         <InfoRow
           icon="heart-outline"
           color="success"

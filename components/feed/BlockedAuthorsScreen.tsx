@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,11 +55,8 @@ export function BlockedAuthorsScreen(): ReactElement {
         <>
           <Text color="secondaryText">{t('feed.block.message')}</Text>
           <Card>
-            {entries.map(([id, displayName], index) => (
-              <Fragment key={id}>
-                {index > 0 && <Divider />}
-                <BlockedAuthorRow author={{ id, displayName }} />
-              </Fragment>
+            {entries.map(([id, displayName]) => (
+              <BlockedAuthorRow key={id} author={{ id, displayName }} />
             ))}
           </Card>
         </>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -44,10 +43,7 @@ export function PostActions({ post, onDelete, onClose }: PostActionsProps): Reac
     return (
       <Card>
         {post.status !== 'removed' && (
-          <>
-            <InfoRow icon="pencil-outline" title={t('feed.menu.edit')} onPress={openEditor} />
-            <Divider />
-          </>
+          <InfoRow icon="pencil-outline" title={t('feed.menu.edit')} onPress={openEditor} />
         )}
         <InfoRow
           icon="trash-can-outline"
@@ -67,7 +63,6 @@ export function PostActions({ post, onDelete, onClose }: PostActionsProps): Reac
         subtitle={t('feed.menu.reportHint')}
         onPress={openReport}
       />
-      <Divider />
       <InfoRow
         icon="account-cancel-outline"
         color="danger"
