@@ -86,6 +86,22 @@ def test_placeholder_or_future_date_counts_as_missing(text):
     assert parse_file("feed", build_feed(build_item(pubDate=text))).records[0].published_at is None
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Mon, 01 Mar 2027 08:00:00 CET",
+        "Mon, 01 Mar 2027 08:00:00 MEZ",
+        "Mon, 01 Mar 2027 09:00:00 CEST",
+        "Mon, 01 Mar 2027 09:00:00 MESZ",
+        "Mon, 01 Mar 2027 08:00:00 +0100 (CET)",
+    ],
+)
+def test_date_in_central_european_time_is_read(text):
+    [record] = parse_file("feed", build_feed(build_item(pubDate=text))).records
+
+    assert record.published_at.isoformat() == "2027-03-01T07:00:00+00:00"
+
+
 def test_web_page_is_refused():
     with pytest.raises(ImportRefusedError, match="not an RSS or Atom feed"):
         parse_file("feed", b"<html><body>Not found</body></html>")

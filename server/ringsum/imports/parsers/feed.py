@@ -1,5 +1,6 @@
 """Reads RSS and Atom feeds."""
 
+import re
 from collections import Counter
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
@@ -26,6 +27,9 @@ from ringsum.imports.records import ArticleRecord, ParseResult
 FeedItem = dict[str, Any]
 MAX_CLOCK_SKEW = timedelta(days=1)
 TRACKING_PIXEL_SIZES = {"0", "1"}
+# feedparser reads these zones as UTC.
+UTC_OFFSET_HOURS = {"CET": 1, "MEZ": 1, "CEST": 2, "MESZ": 2}
+ZONE_ABBREVIATION = re.compile(rf":\d\d ({'|'.join(UTC_OFFSET_HOURS)})$")
 
 
 def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleRecord]:
@@ -45,10 +49,8 @@ def parse_feed(content: bytes, *, base_url: str = "") -> ParseResult[ArticleReco
     result: ParseResult[ArticleRecord] = ParseResult()
     items_by_identity: dict[tuple[str, str], FeedItem] = {}
     for item in feed.entries:
-        title, link = (
-            read_text(item.get("title", "")),
-            clean_line(item.get("link", "")).replace(" ", "%20"),
-        )
+        title = read_text(item.get("title", ""))
+        link = clean_line(item.get("link", "")).replace(" ", "%20")
         if title:
             items_by_identity.setdefault((title, link), item)
         else:
@@ -84,14 +86,17 @@ def read_text(markup: str) -> str:
 
 def read_publication_time(item: FeedItem) -> datetime | None:
     """Ignore placeholder dates, and future ones that would pin the article to the top of News."""
-    for name in ("published_parsed", "updated_parsed"):
-        # A plain dict, because feedparser warns when a missing "updated" is looked up.
-        if parsed := dict(item.items()).get(name):
+    # A plain dict, because feedparser warns when a missing "updated" is looked up.
+    values = dict(item.items())
+    for name in ("published", "updated"):
+        parsed = values.get(f"{name}_parsed")
+        if parsed and parsed.tm_year in VALID_YEARS:
             year, month, day, hour, minute, second = parsed[:6]
-            if year in VALID_YEARS:
-                instant = datetime(year, month, day, hour, minute, min(second, 59), tzinfo=UTC)
-                if instant <= timezone.now() + MAX_CLOCK_SKEW:
-                    return instant
+            instant = datetime(year, month, day, hour, minute, min(second, 59), tzinfo=UTC)
+            if zone := ZONE_ABBREVIATION.search(values[name]):
+                instant -= timedelta(hours=UTC_OFFSET_HOURS[zone[1]])
+            if instant <= timezone.now() + MAX_CLOCK_SKEW:
+                return instant
     return None
 
 
