@@ -9,6 +9,7 @@ from ringsum.imports.limits import MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_RECOR
 FILE_SIZE_MESSAGE = gettext_noop(
     "The file is larger than %(limit)s MB. Split it into smaller files."
 )
+END_BEFORE_START_MESSAGE = gettext_noop("The end is before the start.")
 
 
 @dataclass(frozen=True, slots=True)

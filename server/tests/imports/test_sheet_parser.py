@@ -54,6 +54,9 @@ def test_price_is_read(text, expected):
     ("start", "end", "expected_end"),
     [
         ("10.04.2027 22:00", "03:00", "2027-04-11T01:00:00+00:00"),
+        ("28.03.2027 22:00", "02:00", "2027-03-29T00:00:00+00:00"),
+        ("10.04.2027 19:00", "22.30", "2027-04-10T20:30:00+00:00"),
+        ("10.04.2027 19:00", "22.10 Uhr", "2027-04-10T20:10:00+00:00"),
         ("10.04.2027 19 Uhr", "24:00", "2027-04-10T22:00:00+00:00"),
         ("17.09.2027", "20.09.2027", "2027-09-20T22:00:00+00:00"),
         ("17.09.2027", "", "2027-09-17T22:00:00+00:00"),
@@ -73,7 +76,10 @@ def test_end_is_read(start, end, expected_end):
         ("Beginn", "04/05/2027", "In “04/05/2027”, day and month are ambiguous."),
         ("Beginn", "28.03.2027 02:30", "28.03.2027 02:30 does not exist"),
         ("Beginn", "19:00", "The date is missing."),
+        ("Beginn", "0001-01-01 00:00", "“0001-01-01 00:00” is not a date."),
+        ("Ende", "31.12.9999 24:00", "“31.12.9999 24:00” is not a date."),
         ("Ende", "09.04.2027", "The end is before the start."),
+        ("Ende", "12.04", "“12.04” can be a time or a date."),
         ("Stadt", "Hamburg", "“Hamburg” is unknown. Use one of: München"),
         ("Preis", "günstig", "“günstig” is not a price"),
         ("Link", "javascript:run()", "“javascript:run()” is not a link"),
@@ -83,10 +89,36 @@ def test_end_is_read(start, end, expected_end):
 def test_invalid_cell_names_row_column_and_cause(column, text, cause):
     result = parse_event({column: text})
 
+    [problem] = result.problems
     assert result.records == []
-    assert [
-        str(problem).startswith(f"Row 2, column “{column}”: {cause}") for problem in result.problems
-    ] == [True]
+    assert str(problem).startswith(f"Row 2, column “{column}”: {cause}")
+
+
+@pytest.mark.parametrize("cells", [{"Datum": "11.04.2027"}, {"Uhrzeit": "20:00"}])
+def test_contradicting_start_columns_are_reported(cells):
+    [problem] = parse_event(cells).problems
+
+    assert str(problem) == "Row 2, column “Beginn”: Another column gives a different date or time."
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"Datum": "10.04.2027", "Beginn": "20.10"},
+        {"Datum": "10.04.2027 00:00", "Beginn": "20:10"},
+        {"Beginn": "10.04.2027 00:00", "Uhrzeit": "20:10"},
+        {"Beginn": "10.04.2027 20:10", "Datum": "10.04.2027", "Uhrzeit": "20:10"},
+    ],
+)
+def test_start_is_combined_from_its_columns(cells):
+    assert parse_event(cells).records[0].starts_at.isoformat() == "2027-04-10T18:10:00+00:00"
+
+
+@pytest.mark.parametrize("text", ["3 Monate", "3"])
+def test_deposit_in_monthly_rents_is_reported(text):
+    [problem] = parse_listing({"Kaution": text}).problems
+
+    assert problem.cause == f"“{text}” looks like a number of monthly rents. Write it in euros."
 
 
 def test_temporary_listing_needs_minimum_months():

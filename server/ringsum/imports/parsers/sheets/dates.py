@@ -14,6 +14,7 @@ CLOCK_TIME = re.compile(
     r"(?P<hour>\d{1,2})(?:[:.](?P<minute>\d{2})(?::\d{2})?)?\s*(?P<suffix>uhr|h|am|pm)?",
     re.IGNORECASE,
 )
+DAY_AND_MONTH = re.compile(r"(0?[1-9]|[12]\d|3[01])\.(0[1-9]|1[0-2])")
 DATE_AND_TIME = re.compile(
     r"(?:[a-z]{2,10}\.?, ?|[a-z]{2}\.? )??"  # Weekday
     r"(?P<date>\d{4}[-/.]\d{1,2}[-/.]\d{1,2}"
@@ -39,7 +40,7 @@ DATE_PARSER = parser.parser(BilingualParserInfo())
 
 def parse_date_or_datetime(text: str) -> date | datetime:
     """Return a date, or an aware datetime if `text` has a clock time."""
-    with suppress(ValueError):
+    with suppress(ValueError, OverflowError):
         value = read_date_or_datetime(text)
         if value.year in VALID_YEARS:
             return value
@@ -91,7 +92,13 @@ def parse_time(text: str) -> time:
     )
 
 
-def parse_date_or_time(text: str) -> date | datetime | time:
+def parse_date_or_time(text: str, *, is_day_known: bool) -> date | datetime | time:
+    """Unless another column gives the day, "12.04" can mean 12:04 or 12 April."""
+    if not is_day_known and DAY_AND_MONTH.fullmatch(text):
+        raise InvalidValueError(
+            gettext_noop("“%(value)s” can be a time or a date. Write it like 19:30 or 28.03.2027."),
+            value=text,
+        )
     return parse_time(text) if CLOCK_TIME.fullmatch(text) else parse_date_or_datetime(text)
 
 

@@ -13,15 +13,15 @@ from ringsum.imports.parsers.markup import convert_to_plain_text
 from ringsum.imports.parsers.sheets.columns import EVENT_COLUMNS
 from ringsum.imports.parsers.sheets.dates import (
     combine_local,
+    parse_date_or_datetime,
     parse_date_or_time,
-    parse_day,
     parse_time,
 )
 from ringsum.imports.parsers.sheets.rows import CityLookup, Row, parse_rows
 from ringsum.imports.parsers.sheets.values import parse_choice, parse_line, parse_price, parse_url
 from ringsum.imports.parsers.sheets.venues import read_location
 from ringsum.imports.parsers.text import fold_text, truncate_text
-from ringsum.imports.problems import InvalidValueError, Problem
+from ringsum.imports.problems import END_BEFORE_START_MESSAGE, InvalidValueError, Problem
 from ringsum.imports.records import EventRecord, ParseResult
 
 ONE_DAY = timedelta(days=1)
@@ -82,18 +82,23 @@ def read_times(row: Row) -> dict[str, Any]:
 
 def read_day_and_time(row: Row, name: str) -> tuple[date | None, time | None]:
     """Read the combined column `name` and its separate date and time columns."""
-    day = row.read_value(f"{name}_date", parse_day)
-    clock_time = row.read_value(f"{name}_time", parse_time)
-    for column_name in (name, f"{name}_date") if day else (name,):
-        value = row.read_value(column_name, parse_date_or_time)
-        if isinstance(value, datetime):
-            local = value.astimezone(BERLIN)
-            day, clock_time = local.date(), clock_time or local.time()
-        elif isinstance(value, date):
-            day = value
-        elif isinstance(value, time):
-            clock_time = value
-    return day, clock_time
+    date_value = row.read_value(f"{name}_date", parse_date_or_datetime)
+    values = [
+        date_value,
+        row.read_value(f"{name}_time", parse_time),
+        row.read_value(name, partial(parse_date_or_time, is_day_known=date_value is not None)),
+    ]
+    local_values = [value.astimezone(BERLIN) for value in values if isinstance(value, datetime)]
+    days = {value.date() for value in local_values}
+    days |= {value for value in values if type(value) is date}
+    clock_times = {value.time() for value in local_values}
+    if separate_times := {value for value in values if isinstance(value, time)}:
+        # Spreadsheets export a plain date with the time 00:00.
+        clock_times = (clock_times - {time.min}) | separate_times
+    if len(days) > 1 or len(clock_times) > 1:
+        message = gettext_noop("Another column gives a different date or time.")
+        row.add_problem(name if row.texts.get(name) else f"{name}_date", Problem(message))
+    return next(iter(days), None), next(iter(clock_times), None)
 
 
 def combine_times(
@@ -105,13 +110,13 @@ def combine_times(
     starts_at = combine_local(start_day, start_time or time.min)
     ends_at = None
     if end_time is not None:
-        ends_at = combine_local(end_day or start_day, end_time)
-        if not end_day and ends_at < starts_at:
-            ends_at = combine_local(start_day + ONE_DAY, end_time)
+        is_overnight = end_time < (start_time or time.min)
+        implied_end_day = start_day + ONE_DAY if is_overnight else start_day
+        ends_at = combine_local(end_day or implied_end_day, end_time)
     elif start_time is None or end_day not in {None, start_day}:
         ends_at = combine_local((end_day or start_day) + ONE_DAY, time.min)
     if ends_at and (ends_at < starts_at or (end_day or start_day) < start_day):
-        raise InvalidValueError(gettext_noop("The end is before the start."))
+        raise InvalidValueError(END_BEFORE_START_MESSAGE)
     return {
         "starts_at": starts_at,
         "ends_at": None if ends_at == starts_at else ends_at,

@@ -1,6 +1,7 @@
 """Reads housing sheets."""
 
 from datetime import date
+from decimal import Decimal
 from functools import partial
 
 from django.utils.translation import gettext_noop
@@ -18,11 +19,12 @@ from ringsum.imports.parsers.sheets.values import (
     parse_urls,
 )
 from ringsum.imports.parsers.text import fold_text
-from ringsum.imports.problems import Problem
+from ringsum.imports.problems import InvalidValueError, Problem
 from ringsum.imports.records import ListingRecord, ParseResult
 
 MAX_DISTRICT_LENGTH = 80
 MAX_PHOTO_COUNT = 10
+MAX_DEPOSIT_MONTH_COUNT = 12
 IMMEDIATE_WORDS = {"sofort", "ab sofort", "now", "immediately"}
 
 parse_type = partial(
@@ -30,7 +32,6 @@ parse_type = partial(
 )
 parse_rent = partial(parse_number, minimum=1, maximum=20_000, decimal_places=2)
 parse_extras = partial(parse_number, minimum=0, maximum=5_000, decimal_places=2)
-parse_deposit = partial(parse_number, minimum=0, maximum=60_000, decimal_places=2)
 parse_size = partial(parse_number, minimum=1, maximum=999, decimal_places=1)
 parse_room_count = partial(parse_number, minimum=1, maximum=30, decimal_places=1)
 
@@ -72,6 +73,16 @@ def build_listing_record(row: Row) -> ListingRecord:
         image_urls=(row.read_value("image_url", parse_urls) or ())[:MAX_PHOTO_COUNT],
         **row.build_keys(*identity),
     )
+
+
+def parse_deposit(text: str) -> Decimal:
+    deposit = parse_number(text, minimum=0, maximum=60_000, decimal_places=2)
+    if 0 < deposit <= MAX_DEPOSIT_MONTH_COUNT:
+        raise InvalidValueError(
+            gettext_noop("“%(value)s” looks like a number of monthly rents. Write it in euros."),
+            value=text,
+        )
+    return deposit
 
 
 def parse_availability(text: str) -> date | None:
