@@ -69,10 +69,44 @@ def test_endless_series_stops_after_12_months():
 
 @pytest.mark.parametrize(
     ("rule", "expected"),
-    [("FREQ=DAILY", True), ("FREQ=WEEKLY;BYDAY=TU,WE,TH,FR,SA,SU", True), ("FREQ=WEEKLY", False)],
+    [
+        ("FREQ=DAILY", True),
+        ("FREQ=WEEKLY;BYDAY=TU,WE,TH,FR,SA,SU", True),
+        ("FREQ=WEEKLY", False),
+        ("FREQ=DAILY;COUNT=3", False),
+        ("FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1", False),
+    ],
 )
 def test_opening_hours_are_a_daily_series(rule, expected):
     assert parse_vevents(build_vevent(rrule=rule)).records[0].is_daily_series is expected
+
+
+def test_opening_hours_stay_a_daily_series_on_their_last_day():
+    vevent = build_vevent(dtstart="20270220T190000", rrule="FREQ=DAILY;UNTIL=20270301T230000")
+
+    assert [record.is_daily_series for record in parse_vevents(vevent).records] == [True]
+
+
+def test_events_that_share_a_uid_are_all_read():
+    result = parse_vevents(build_vevent(), build_vevent(dtstart="20270411T190000"))
+
+    assert list_starts(result) == ["10.04. 19:00", "11.04. 19:00"]
+    assert len({record.key for record in result.records}) == 2
+
+
+def test_only_the_latest_revision_of_a_uid_is_read():
+    result = parse_vevents(build_vevent(sequence=1, dtstart="20270411T190000"), build_vevent())
+
+    assert list_starts(result) == ["11.04. 19:00"]
+
+
+def test_time_zone_definition_with_two_ids_is_read():
+    observance = "DTSTART:20270101T000000\r\nTZOFFSETFROM:+0100\r\nTZOFFSETTO:+0100"
+    lines = ["BEGIN:STANDARD", observance, "END:STANDARD"]
+    vtimezone = ["BEGIN:VTIMEZONE", "TZID:Africa/Lagos", *lines, "TZID:Europe/Berlin", *lines]
+    vevent = build_vevent("DTSTART;TZID=Europe/Berlin:20270410T190000")
+
+    assert list_starts(parse_vevents(*vtimezone, "END:VTIMEZONE", vevent)) == ["10.04. 19:00"]
 
 
 def test_html_description_becomes_plain_text():
@@ -123,6 +157,8 @@ def test_private_event_is_left_out():
     [
         ("DTSTART:tomorrow", "The date or the recurrence rule is invalid"),
         ("DTEND:99991231T235959", "The date or the recurrence rule is invalid"),
+        ("DTEND:20270410T020000", "The end is before the start."),
+        ("DURATION:-PT1H", "The end is before the start."),
         ("RRULE:FREQ=SOMETIMES", "The date or the recurrence rule is invalid"),
         ("DTSTART;TZID=Isar/Ufer:20270410T190000", "The time zone “Isar/Ufer” is unknown."),
         ("RRULE:FREQ=SECONDLY", "The event repeats more than 24 times a day."),

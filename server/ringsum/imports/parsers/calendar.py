@@ -28,7 +28,7 @@ from ringsum.imports.parsers.text import (
     fold_text,
     truncate_text,
 )
-from ringsum.imports.problems import ImportRefusedError, InvalidValueError
+from ringsum.imports.problems import END_BEFORE_START_MESSAGE, ImportRefusedError, InvalidValueError
 from ringsum.imports.records import EventRecord, ParseResult
 
 # An earlier start makes a rule slow to expand, and a later end overflows in UTC.
@@ -101,11 +101,20 @@ def check_component(component: Component) -> None:
             gettext_noop("The time zone “%(value)s” is unknown."),
             value=clean_line(str(start.params["TZID"])),
         )
+    if ends_before_start(component):
+        raise InvalidValueError(END_BEFORE_START_MESSAGE)
     if any(is_too_frequent(rule) for rule in get_rules(component)):
         raise InvalidValueError(
             gettext_noop("The event repeats more than %(limit)s times a day."),
             limit=MAX_DAILY_REPETITIONS,
         )
+
+
+def ends_before_start(component: Any) -> bool:
+    """recurring-ical-events would swap the two, and so move the start."""
+    if "DTEND" in component:
+        return convert_to_local(component["DTEND"].dt) < convert_to_local(component["DTSTART"].dt)
+    return "DURATION" in component and component["DURATION"].dt < timedelta()
 
 
 def check_occurrence_count(occurrence_count: int) -> None:
@@ -125,13 +134,11 @@ def build_records(
     is_recurring = any(
         component.get(name) for component in components for name in ("RRULE", "RDATE")
     ) or any("RECURRENCE-ID" in component for component in components)
-    is_daily_series = len(occurrences) > LONG_RUNNING_THRESHOLD.days and any(
-        is_daily(rule) for component in components for rule in get_rules(component)
-    )
     instances: list[Any] = [
         item.as_component(keep_recurrence_attributes=False) for item in occurrences
     ]
     original_starts = [convert_to_local(instance["RECURRENCE-ID"].dt) for instance in instances]
+    is_daily_series = has_opening_hours(components, original_starts)
     # Keyed by day where possible, so a series that moves from 19:00 to 20:00 keeps its events.
     has_one_per_day = len({start.date() for start in original_starts}) == len(original_starts)
     # Unmodified occurrences share their descriptive fields, which are read once.
@@ -159,6 +166,16 @@ def build_records(
             )
         )
     return records
+
+
+def has_opening_hours(components: list[Any], original_starts: list[datetime]) -> bool:
+    """The length counts from DTSTART, so that the result holds until the series' last day."""
+    return any(
+        start - convert_to_local(component["DTSTART"].dt) >= LONG_RUNNING_THRESHOLD
+        for component in components
+        if any(map(is_daily, get_rules(component)))
+        for start in original_starts
+    )
 
 
 def read_times(occurrence: recurring_ical_events.Occurrence) -> dict[str, Any]:

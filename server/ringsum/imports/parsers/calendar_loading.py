@@ -15,7 +15,7 @@ LIBRARY_ERRORS = (ValueError, TypeError, KeyError, AttributeError, OverflowError
 
 
 def load_calendars(content: bytes) -> list[Calendar]:
-    lines = read_content_lines(content)
+    lines = remove_repeated_time_zone_ids(read_content_lines(content))
     markers = [line.upper() for line in lines]
     if "BEGIN:VCALENDAR" not in markers:
         raise ImportRefusedError(
@@ -45,11 +45,41 @@ def read_content_lines(content: bytes) -> list[str]:
     return [line.rstrip() for line in re.split(r"\r\n|\r|\n", text)]
 
 
+def remove_repeated_time_zone_ids(lines: list[str]) -> list[str]:
+    """WordPress's The Events Calendar writes several TZIDs into one VTIMEZONE; icalendar fails."""
+    kept_lines = []
+    has_id = False
+    for line in lines:
+        is_id = line.startswith("TZID:")
+        if not (is_id and has_id):
+            kept_lines.append(line)
+        has_id = (has_id or is_id) and line.upper() != "END:VTIMEZONE"
+    return kept_lines
+
+
 def group_by_uid(calendar: Calendar) -> dict[str, list[Component]]:
-    groups: dict[str, list[Component]] = defaultdict(list)
+    """Return the VEVENTs by group key. A missing or reused UID is replaced by a derived one."""
+    components_by_uid: dict[str, list[Component]] = defaultdict(list)
     for component in calendar.walk("VEVENT"):
-        if not get_text(component, "UID"):
-            identity = [get_text(component, name) for name in ("SUMMARY", "LOCATION", "DTSTART")]
-            component["UID"] = build_key(*identity)
-        groups[build_key(get_text(component, "UID"))].append(component)
+        components_by_uid[get_text(component, "UID")].append(component)
+    groups: dict[str, list[Component]] = defaultdict(list)
+    for uid, components in components_by_uid.items():
+        needs_derived_uid = not uid or are_separate_events(components)
+        for component in components:
+            if needs_derived_uid:
+                component["UID"] = build_identity_key(component)
+            groups[build_key(get_text(component, "UID"))].append(component)
     return groups
+
+
+def are_separate_events(components: list[Component]) -> bool:
+    """Whether `components`, which share a UID, are neither overrides nor revisions of one event."""
+    return (
+        len(components) > 1
+        and len({get_text(component, "SEQUENCE") or "0" for component in components}) == 1
+        and not any("RECURRENCE-ID" in component for component in components)
+    )
+
+
+def build_identity_key(component: Component) -> str:
+    return build_key(*(get_text(component, name) for name in ("SUMMARY", "LOCATION", "DTSTART")))

@@ -47,8 +47,13 @@ def is_too_frequent(rule: vRecur) -> bool:
 
 def is_daily(rule: vRecur) -> bool:
     """Detect opening hours: every day, or nearly every day of the week."""
-    day_count = len(rule.get("BYDAY", range(7 if rule["FREQ"][0].upper() == "DAILY" else 1)))
-    return rule.get("INTERVAL", [1])[0] == 1 and day_count >= MIN_OPENING_DAYS_PER_WEEK
+    frequency = rule["FREQ"][0].upper()
+    day_count = len(rule.get("BYDAY", range(7 if frequency == "DAILY" else 1)))
+    return (
+        frequency in {"DAILY", "WEEKLY"}
+        and rule.get("INTERVAL", [1])[0] == 1
+        and day_count >= MIN_OPENING_DAYS_PER_WEEK
+    )
 
 
 def read_descriptive_fields(component: Component) -> dict[str, Any]:
