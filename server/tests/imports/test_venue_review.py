@@ -105,7 +105,7 @@ def test_venue_sheet_resolves_waiting_events():
     assert Event.objects.get().venue.address == "Hofweg 1"
 
 
-@pytest.mark.parametrize("coordinates", ["", "11.58, 48.14"])
+@pytest.mark.parametrize("coordinates", ["", "11.58, 48.14", "47.80, 13.04"])
 def test_venue_row_waits_without_coordinates_in_bavaria(coordinates):
     report = import_file("venues", f"{VENUE_HEADER}Rathaus;Hofweg 1;{coordinates}".encode())
 
