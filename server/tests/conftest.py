@@ -1,10 +1,32 @@
+from datetime import datetime
+
+import hypothesis
 import pytest
 from django.contrib.auth.models import Group
 from django.core.cache import caches
+from django.utils import translation
 from rest_framework.test import APIClient
 
+from ringsum.core.days import BERLIN
 from ringsum.core.signals import content_changed
 from tests.factories.accounts import UserFactory
+
+START_TIME = datetime(2027, 1, 11, 12, tzinfo=BERLIN)
+
+# Every run generates the same examples, and a busy machine fails no test.
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
+
+
+@pytest.fixture(autouse=True)
+def _set_start_time(time_machine):
+    """Makes each test independent of the date and the hour at which it runs. The clock ticks."""
+    time_machine.move_to(START_TIME)
 
 
 @pytest.fixture(autouse=True)
@@ -12,6 +34,8 @@ def _isolate_process_state(settings, tmp_path):
     settings.MEDIA_ROOT = str(tmp_path / "media")
     for cache in caches.all():
         cache.clear()
+    # LocaleMiddleware leaves the language of the last request active.
+    translation.deactivate()
 
 
 @pytest.fixture

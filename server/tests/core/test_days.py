@@ -1,14 +1,13 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-from hypothesis import example, given, seed, settings
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from ringsum.core.days import get_berlin_date, get_day_end, get_day_start
 from ringsum.core.serializers import MAX_DATE, MIN_DATE
 
-SEED = 20270111
-property_settings = settings(database=None, deadline=None, max_examples=300)
+property_settings = settings(max_examples=300)
 days = st.dates(MIN_DATE, MAX_DATE)
 
 
@@ -32,7 +31,6 @@ def test_thursday_at_one_in_summer_is_thursday_although_utc_is_wednesday():
     assert get_berlin_date(datetime(2027, 6, 30, 23, tzinfo=UTC)) == date(2027, 7, 1)
 
 
-@seed(SEED)
 @property_settings
 @given(days)
 @example(date(2027, 3, 28))
@@ -44,7 +42,6 @@ def test_day_includes_its_start_and_excludes_its_end(day):
     assert [(get_berlin_date(instant) - day).days for instant in instants] == [-1, 0, 0, 1]
 
 
-@seed(SEED)
 @property_settings
 @given(days, st.timedeltas(timedelta(0), timedelta(days=1)), st.timezones())
 def test_instant_in_any_time_zone_is_within_the_bounds_of_its_date(day, offset, time_zone):
@@ -55,7 +52,6 @@ def test_instant_in_any_time_zone_is_within_the_bounds_of_its_date(day, offset, 
     assert start <= instant < end
 
 
-@seed(SEED)
 @property_settings
 @given(st.integers(MIN_DATE.year, MAX_DATE.year), st.sampled_from([3, 10]), st.integers(18, 31))
 def test_only_the_last_sundays_of_march_and_october_differ_from_24_hours(year, month, day_number):

@@ -1,7 +1,6 @@
 from datetime import UTC, datetime
 
 import pytest
-import time_machine
 from django.core.exceptions import ValidationError
 from django.db import OperationalError, connection
 
@@ -60,8 +59,8 @@ def test_database_outage_gets_a_503(api_client, url):
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
 
 
-@time_machine.travel(datetime(2027, 5, 8, 10, tzinfo=UTC), tick=False)
-def test_retry_time_is_in_the_body_and_the_header():
+def test_retry_time_is_in_the_body_and_the_header(time_machine):
+    time_machine.move_to(datetime(2027, 5, 8, 10, tzinfo=UTC), tick=False)
     retry_at = datetime(2027, 5, 8, 10, 1, tzinfo=UTC)
 
     response = handle_api_exception(

@@ -4,6 +4,8 @@ import sys
 import pytest
 from django.conf import settings
 
+from config.celery import app as celery_app
+
 PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
 PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": "0123456789abcdefghijklmnopqrstuvwxyz" * 2,
@@ -53,3 +55,11 @@ def test_only_the_web_process_has_a_statement_timeout(module_name, expected_opti
     )
 
     assert output.strip() == expected_options
+
+
+def test_every_scheduled_task_exists():
+    celery_app.loader.import_default_modules()
+
+    task_names = {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()}
+
+    assert task_names - celery_app.tasks.keys() == set()

@@ -11,6 +11,11 @@ from tests.infrastructure import TEST_REDIS_URL
 MIN_OPEN_FILE_LIMIT = 4096
 
 
+@pytest.fixture(autouse=True)
+def _set_start_time():
+    """Overrides the parent fixture, because the deployment's processes use the real clock."""
+
+
 @pytest.fixture(scope="package")
 def shared_deployment(tmp_path_factory):
     if not TEST_REDIS_URL:

@@ -73,9 +73,13 @@ def test_worker_survives_redis_restart_while_a_mail_awaits_its_retry(deployment,
 
 
 def test_open_live_connection_receives_posts_after_redis_restart(deployment, member):
+    post_ids = []
+
+    # Posts are lost until `live` has resubscribed, and a message can outlast its attempt's timeout.
     def is_post_received():
         deployment.reset_rate_limits()
-        return create_post(member) == receive_post_id(live_client, timeout=3)
+        post_ids.append(create_post(member))
+        return receive_post_id(live_client, timeout=3) in post_ids
 
     with connect_live_client(deployment.live_port) as live_client:
         with deployment.redis_proxy.refuse_connections():

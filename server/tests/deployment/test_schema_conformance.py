@@ -3,7 +3,7 @@
 import pytest
 import schemathesis
 from django.conf import settings as django_settings
-from hypothesis import HealthCheck, Phase, given, seed, settings
+from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
@@ -17,7 +17,6 @@ from tests.deployment.actions import create_post
 from tests.deployment.network import PUBLIC_URL
 from tests.members import PASSWORD
 
-SEED = 20270111
 EXAMPLE_COUNT = 15
 CHECKS = [
     not_a_server_error,
@@ -59,11 +58,8 @@ def check_operation(deployment, client, operation, existing_id):
     }
     cases = st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode])
 
-    @seed(SEED)
     @settings(
         max_examples=EXAMPLE_COUNT,
-        database=None,
-        deadline=None,
         phases=[Phase.generate],
         suppress_health_check=list(HealthCheck),
     )

@@ -1,7 +1,8 @@
+from contextlib import closing
+from http.client import HTTPConnection
 from io import BytesIO
 
 import PIL.Image
-import requests
 
 from tests.deployment.actions import (
     DAY_LIST_URL,
@@ -11,7 +12,13 @@ from tests.deployment.actions import (
     request_magic_link,
     submit_form,
 )
-from tests.deployment.network import HOST, PUBLIC_HOST, connect_live_client, receive_post_id
+from tests.deployment.network import (
+    APP_TIMEOUT_SECONDS,
+    HOST,
+    PUBLIC_HOST,
+    connect_live_client,
+    receive_post_id,
+)
 from tests.factories.media import build_image_file
 
 
@@ -65,11 +72,10 @@ def test_edit_shows_on_next_request_in_every_web_process(deployment, editor):
 
 
 def test_plain_http_redirects_to_https(deployment):
-    url = f"http://{HOST}:{deployment.web_ports[0]}/cities"
+    with closing(HTTPConnection(HOST, deployment.web_ports[0], APP_TIMEOUT_SECONDS)) as connection:
+        connection.request("GET", "/cities", headers={"Host": PUBLIC_HOST})
 
-    response = requests.get(url, headers={"Host": PUBLIC_HOST}, allow_redirects=False)
-
-    assert response.headers["Location"] == "https://ringsum.example/cities"
+        assert connection.getresponse().headers["Location"] == "https://ringsum.example/cities"
 
 
 def test_every_process_is_running(deployment):

@@ -5,6 +5,7 @@ import PIL.Image
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
+from PIL import ExifTags
 from rest_framework.test import APIClient
 
 from ringsum.feed.models import PostPhoto
@@ -19,10 +20,6 @@ from tests.storage import list_media_files
 from tests.transactions import run_commit_hooks
 
 pytestmark = pytest.mark.django_db
-
-MAKE_TAG = 0x010F
-ORIENTATION_TAG = 0x0112
-GPS_TAG = 0x8825
 
 
 def upload_photo(file, user=None):
@@ -43,8 +40,8 @@ def test_upload_stores_full_and_list_size(image_format):
 
 def test_upload_is_rotated_upright_and_loses_metadata():
     exif = PIL.Image.Exif()
-    exif[ORIENTATION_TAG] = 6
-    exif[GPS_TAG] = {1: "N", 2: (48.0, 8.0, 14.0)}
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {1: "N", 2: (48.0, 8.0, 14.0)}
 
     image = download_image(upload_photo(build_image_file((80, 60), exif=exif)).json()["url"])
 
@@ -53,8 +50,8 @@ def test_upload_is_rotated_upright_and_loses_metadata():
 
 def test_upload_with_malformed_exif_tag_is_rotated_upright():
     exif = PIL.Image.Exif()
-    exif[ORIENTATION_TAG] = 6
-    exif[MAKE_TAG] = "Camera"
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
     # Renumbers the text tag Make to XResolution, which must be a rational number.
     malformed_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
 
@@ -66,7 +63,7 @@ def test_upload_with_malformed_exif_tag_is_rotated_upright():
 @pytest.mark.filterwarnings("ignore:.*tag 274:UserWarning:PIL.TiffImagePlugin")
 def test_upload_with_unreadable_orientation_is_not_rotated():
     exif = PIL.Image.Exif()
-    exif[ORIENTATION_TAG] = 6
+    exif[ExifTags.Base.Orientation] = 6
     # Changes the tag's type from SHORT to RATIONAL, whose value would lie outside the block.
     malformed_exif = exif.tobytes().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
 
