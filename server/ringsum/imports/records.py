@@ -7,6 +7,11 @@ from typing import Generic, TypeVar
 
 from ringsum.imports.problems import Problem
 
+ENERGY_FIELDS = (
+    *("energy_certificate_type", "energy_issued_on", "final_energy", "primary_energy"),
+    *("heating_source", "construction_year", "energy_class"),
+)
+
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class Record:
@@ -73,6 +78,13 @@ class ListingRecord(Record):
     min_months: int | None = None
     max_months: int | None = None
     provider_url: str
+    energy_certificate_type: str = ""
+    energy_issued_on: date | None = None
+    final_energy: Decimal | None = None
+    primary_energy: Decimal | None = None
+    heating_source: str = ""
+    construction_year: int | None = None
+    energy_class: str = ""
 
 
 RecordT_co = TypeVar("RecordT_co", bound=Record, covariant=True)

@@ -5,6 +5,7 @@ from io import BytesIO
 from openpyxl import Workbook
 
 from ringsum.imports.models import Upload
+from ringsum.imports.parsers.files import parse_file
 from ringsum.imports.reports import Report
 from ringsum.imports.services.runs import execute_run, preview_upload
 from ringsum.imports.services.scheduling import confirm_upload
@@ -77,6 +78,10 @@ def build_workbook(*rows):
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()
+
+
+def parse_listing(cells):
+    return parse_file("housing", build_csv(LISTING_CELLS, cells))
 
 
 def build_upload(kind, content, **options):

@@ -7,13 +7,15 @@ import pytest
 
 from ringsum.imports.parsers.files import parse_file
 from ringsum.imports.problems import ImportRefusedError
-from tests.imports.builders import EVENT_CELLS, LISTING_CELLS, build_csv, build_workbook
+from tests.imports.builders import (
+    EVENT_CELLS,
+    LISTING_CELLS,
+    build_csv,
+    build_workbook,
+    parse_listing,
+)
 
 pytestmark = pytest.mark.usefixtures("cities")
-
-
-def parse_listing(cells):
-    return parse_file("housing", build_csv(LISTING_CELLS, cells))
 
 
 def parse_event(cells):

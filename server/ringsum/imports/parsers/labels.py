@@ -43,4 +43,13 @@ HOUSING_TYPE_LABELS = index_labels(
         "temporary": "Auf Zeit, Wohnen auf Zeit, Zwischenmiete, befristet, Sublet",
     }
 )
+ENERGY_CERTIFICATE_LABELS = index_labels(
+    {
+        "demand": "Bedarfsausweis, Energiebedarfsausweis, Bedarf, Demand certificate",
+        "consumption": "Verbrauchsausweis, Energieverbrauchsausweis, Verbrauch, "
+        "Consumption certificate",
+        "none": "liegt nicht vor, nicht vorhanden, keiner, nein, No certificate",
+        "exempt": "nicht erforderlich, befreit",
+    }
+)
 ENGLISH_CITY_LABELS = index_labels({"muenchen": "Munich", "nuernberg": "Nuremberg"})

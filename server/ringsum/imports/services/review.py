@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from ringsum.events.models import Event, EventCategory, Venue
 from ringsum.events.services import save_venues
+from ringsum.housing.models import HousingListing
 from ringsum.imports.models import (
     Action,
     DuplicateDecision,
@@ -17,6 +18,7 @@ from ringsum.imports.models import (
     ImportEntry,
     VenueAlias,
 )
+from ringsum.imports.records import ENERGY_FIELDS
 from ringsum.imports.selectors import list_series_duplicates
 from ringsum.imports.sync.plan import Change, acquire_import_lock, synchronize_entries
 from ringsum.imports.sync.targets import ADAPTERS
@@ -95,6 +97,8 @@ def fill_empty_fields(target: Model, values: Values) -> None:
         is_same_start = convert_to_json(target.starts_at) == values["starts_at"]
         if is_same_start and target.ends_at is None and not values["is_all_day"]:
             names.append("ends_at")
+    if isinstance(target, HousingListing) and not target.energy_certificate_type:
+        names += ENERGY_FIELDS
     assign_values(target, {name: values[name] for name in names})
 
 

@@ -13,6 +13,7 @@ from ringsum.imports.models import ImportEntry, ImportOptions, Source
 from ringsum.imports.parsers.labels import CATEGORY_LABELS
 from ringsum.imports.parsers.text import build_key, fold_text
 from ringsum.imports.records import (
+    ENERGY_FIELDS,
     ArticleRecord,
     EventRecord,
     ListingRecord,
@@ -30,6 +31,7 @@ EVENT_FIELDS = (
 LISTING_FIELDS = (
     *("type", "city_id", "district", "rent_base", "rent_extras", "deposit", "size_sqm", "rooms"),
     *("available_from", "min_months", "max_months", "provider_url"),
+    *ENERGY_FIELDS,
 )
 
 

@@ -8,6 +8,8 @@ from uuid import UUID
 
 from django.db.models import Model
 
+from ringsum.imports.records import ENERGY_FIELDS
+
 Values = dict[str, Any]
 
 # Not a model field: the image ids of a listing's photos, set as an attribute on the instance.
@@ -18,6 +20,7 @@ COUPLED_FIELDS = (
     ("is_free", "price_min"),
     ("type", "min_months", "max_months"),
     ("lat", "lon"),
+    ENERGY_FIELDS,
 )
 
 

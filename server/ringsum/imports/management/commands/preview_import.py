@@ -12,9 +12,10 @@ from ringsum.imports.limits import MAX_FILE_BYTES
 from ringsum.imports.models import ImportKind
 from ringsum.imports.parsers.files import parse_file
 from ringsum.imports.problems import ImportRefusedError
-from ringsum.imports.records import ArticleRecord, EventRecord, ListingRecord, Record
+from ringsum.imports.records import ENERGY_FIELDS, ArticleRecord, EventRecord, ListingRecord, Record
 
 INTERNAL_FIELDS = {"key", "fallback_key", "group_key", "row", "is_recurring", "is_daily_series"}
+API_ENERGY_NAMES = {"energy_certificate_type": "type", "energy_issued_on": "issued_on"}
 
 
 class Command(BaseCommand):
@@ -63,8 +64,16 @@ def serialize_record(record: Record) -> dict[str, Any]:
     if isinstance(record, ListingRecord):
         del values["title"]
         values |= {"rent_total": record.rent_base + record.rent_extras, "photos": image_urls}
+        certificate = {API_ENERGY_NAMES.get(name, name): values.pop(name) for name in ENERGY_FIELDS}
+        values["energy_certificate"] = (
+            serialize_values(certificate) if certificate["type"] else None
+        )
     elif isinstance(record, EventRecord | ArticleRecord):
         values["image_url"] = next(iter(image_urls), None)
+    return serialize_values(values)
+
+
+def serialize_values(values: dict[str, Any]) -> dict[str, Any]:
     return {convert_to_camel_case(name): serialize_value(value) for name, value in values.items()}
 
 

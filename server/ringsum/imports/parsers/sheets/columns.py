@@ -16,6 +16,8 @@ class Column:
     is_required: bool = False
     # A column that satisfies `is_required` in place of this one.
     substitute_name: str = ""
+    # A column without which this one is ignored.
+    prerequisite_name: str = ""
 
     @property
     def label(self) -> str:
@@ -30,7 +32,7 @@ class Column:
 def fold_header(header: str) -> str:
     """Ignore case, spacing, punctuation and a unit: "Kaltmiete (in €)" equals "kaltmiete"."""
     folded = fold_text(re.sub(r"[(\[][^()\[\]]*[)\]]", "", header))
-    return re.sub(r"( in)?( (eur|euro|m2|qm))?$", "", folded, count=1).replace(" ", "")
+    return re.sub(r"( in)?( (eur|euro|m2|qm|kwh.*))?$", "", folded, count=1).replace(" ", "")
 
 
 def find_column(header: str, columns: tuple[Column, ...]) -> Column | None:
@@ -84,6 +86,49 @@ VENUE_COLUMNS = (
     ID,
 )
 
+ENERGY_COLUMNS = (
+    Column(
+        "energy_certificate_type",
+        "Energieausweis",
+        "Energy certificate",
+        "Energieausweistyp, Ausweisart, Art des Ausweises, Art des Energieausweises",
+    ),
+    Column(
+        "energy_issued_on",
+        "Ausstellungsdatum",
+        "Date of issue",
+        "Ausgestellt am, Issued on",
+        prerequisite_name="energy_certificate_type",
+    ),
+    Column(
+        "final_energy",
+        "Endenergie",
+        "Final energy",
+        "Endenergiebedarf, Endenergieverbrauch, Energiebedarf, Energieverbrauch, Energiekennwert",
+    ),
+    Column("primary_energy", "Primärenergie", "Primary energy", "Primärenergiebedarf"),
+    Column(
+        "heating_source",
+        "Energieträger",
+        "Heating source",
+        "Wesentlicher Energieträger, Energy source",
+        prerequisite_name="energy_certificate_type",
+    ),
+    Column(
+        "construction_year",
+        "Baujahr",
+        "Year of construction",
+        "Year built",
+        prerequisite_name="energy_certificate_type",
+    ),
+    Column(
+        "energy_class",
+        "Energieklasse",
+        "Energy class",
+        "Effizienzklasse, Energieeffizienzklasse, Efficiency class",
+    ),
+)
+
 HOUSING_COLUMNS = (
     Column("type", "Art", "Type", "Typ, Wohnungsart, Angebotsart", is_required=True),
     Column("city", "Stadt", "City", f"{CITY.synonyms}, Ort"),
@@ -98,5 +143,6 @@ HOUSING_COLUMNS = (
     Column("max_months", "Höchstmonate", "Maximum months", "Höchstmietdauer, Maximalmonate"),
     Column("link", "Link", "Link", "providerUrl, URL, Website, Exposé", is_required=True),
     Column("image_url", "Bild-Links", "Image links", "Bild, Bilder, Bild-URL, Fotos, Photos"),
+    *ENERGY_COLUMNS,
     ID,
 )

@@ -9,11 +9,12 @@ from django.utils.translation import gettext_noop
 from ringsum.imports.parsers.labels import HOUSING_TYPE_LABELS
 from ringsum.imports.parsers.sheets.columns import HOUSING_COLUMNS
 from ringsum.imports.parsers.sheets.dates import parse_day
+from ringsum.imports.parsers.sheets.energy import read_energy_certificate
 from ringsum.imports.parsers.sheets.rows import CityLookup, Row, parse_rows
 from ringsum.imports.parsers.sheets.values import (
     parse_choice,
+    parse_integer,
     parse_line,
-    parse_month_count,
     parse_number,
     parse_url,
     parse_urls,
@@ -34,6 +35,7 @@ parse_rent = partial(parse_number, minimum=1, maximum=20_000, decimal_places=2)
 parse_extras = partial(parse_number, minimum=0, maximum=5_000, decimal_places=2)
 parse_size = partial(parse_number, minimum=1, maximum=999, decimal_places=1)
 parse_room_count = partial(parse_number, minimum=1, maximum=30, decimal_places=1)
+parse_month_count = partial(parse_integer, minimum=1, maximum=120)
 
 
 def parse_housing_sheet(content: bytes, cities: CityLookup) -> ParseResult[ListingRecord]:
@@ -71,6 +73,7 @@ def build_listing_record(row: Row) -> ListingRecord:
         max_months=max_months,
         provider_url=provider_url,
         image_urls=(row.read_value("image_url", parse_urls) or ())[:MAX_PHOTO_COUNT],
+        **read_energy_certificate(row),
         **row.build_keys(*identity),
     )
 

@@ -81,7 +81,9 @@ def parse_rows(
     headers |= {name: table.header[index] for name, index in indexes.items()}
     result: ParseResult[RecordT] = ParseResult(
         ignored_columns=[
-            header for header in table.header if header and not find_column(header, columns)
+            header
+            for index, header in enumerate(table.header)
+            if header and index not in indexes.values()
         ]
     )
     row_numbers_by_key: dict[str, int] = {}
@@ -136,4 +138,9 @@ def map_column_indexes(header: list[str], columns: tuple[Column, ...]) -> dict[s
         raise ImportRefusedError(
             gettext_noop("These columns are missing: %(names)s."), names=", ".join(missing_labels)
         )
-    return indexes
+    return {
+        column.name: indexes[column.name]
+        for column in columns
+        if column.name in indexes
+        and (not column.prerequisite_name or column.prerequisite_name in indexes)
+    }

@@ -42,6 +42,16 @@ HINTS = {
     "available_from": ("01.07.2027 oder sofort", "2027-07-01 or now"),
     "min_months": ("3 (Pflicht bei „Auf Zeit“)", "3 (required for Temporary)"),
     "max_months": ("12", "12"),
+    "energy_certificate_type": (
+        "Bedarfsausweis, Verbrauchsausweis, liegt nicht vor, nicht erforderlich",
+        "Demand certificate, Consumption certificate, No certificate, Exempt",
+    ),
+    "energy_issued_on": ("03.06.2021", "2021-06-03"),
+    "final_energy": ("95,5 (kWh pro m² und Jahr)", "95.5 (kWh per m² and year)"),
+    "primary_energy": ("110 (kWh pro m² und Jahr)", "110 (kWh per m² and year)"),
+    "heating_source": ("Fernwärme", "Fernwärme"),
+    "construction_year": ("1972", "1972"),
+    "energy_class": ("A+ bis H", "A+ to H"),
 }
 REQUIRED_FILL = PatternFill("solid", fgColor="1559E0")
 OPTIONAL_FILL = PatternFill("solid", fgColor="5D6575")

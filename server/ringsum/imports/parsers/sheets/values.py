@@ -13,6 +13,7 @@ from ringsum.imports.limits import MAX_URL_LENGTH
 from ringsum.imports.parsers.text import clean_line, fold_text
 from ringsum.imports.problems import InvalidValueError
 
+UNKNOWN_CHOICE_MESSAGE = gettext_noop("“%(value)s” is unknown. Use one of: %(examples)s.")
 UNKNOWN_PRICE_WORDS = {"spende", "auf spendenbasis", "unbekannt", "k a", "donation", "unknown"}
 FREE_WORDS = {
     fold_text(word)
@@ -48,8 +49,8 @@ def parse_number(text: str, *, minimum: int, maximum: int, decimal_places: int) 
     return number.quantize(Decimal(10) ** -decimal_places, ROUND_HALF_UP)
 
 
-def parse_month_count(text: str) -> int:
-    number = parse_number(text, minimum=1, maximum=120, decimal_places=2)
+def parse_integer(text: str, *, minimum: int, maximum: int) -> int:
+    number = parse_number(text, minimum=minimum, maximum=maximum, decimal_places=2)
     if number != int(number):
         raise InvalidValueError(gettext_noop("“%(value)s” is not a whole number."), value=text)
     return int(number)
@@ -82,11 +83,7 @@ def parse_choice(text: str, *, choices: Mapping[str, str], examples: str) -> str
     try:
         return choices[fold_text(text)]
     except KeyError:
-        raise InvalidValueError(
-            gettext_noop("“%(value)s” is unknown. Use one of: %(examples)s."),
-            value=text,
-            examples=examples,
-        ) from None
+        raise InvalidValueError(UNKNOWN_CHOICE_MESSAGE, value=text, examples=examples) from None
 
 
 def parse_url(text: str) -> str:
