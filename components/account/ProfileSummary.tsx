@@ -16,7 +16,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
   const { t, language } = useTranslator();
   const cityName = useCityName(profile.homeCityId);
   const joinDate = getBerlinDate(Date.parse(profile.createdAt));
-  const date = formatDatePattern(joinDate, 'MMMM YYYY', language);
+  const date = formatDatePattern(joinDate, 'MMMM\u00A0YYYY', language);
   return (
     <Card contentStyle={styles.summary}>
       <Avatar author={{ id: profile.userId, displayName: profile.displayName }} size={64} />

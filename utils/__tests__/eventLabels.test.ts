@@ -71,8 +71,11 @@ test.each([
 });
 
 test.each([
-  [{ endsAt: null }, { days: 'Heute, 12. Mai', hours: '21:00 Uhr' }],
-  [{ endsAt: '2027-05-13T03:00:00+02:00' }, { days: 'Heute, 12. Mai', hours: '21:00 – 03:00 Uhr' }],
+  [{ endsAt: null }, { days: 'Heute, 12.\u00A0Mai', hours: '21:00 Uhr' }],
+  [
+    { endsAt: '2027-05-13T03:00:00+02:00' },
+    { days: 'Heute, 12.\u00A0Mai', hours: '21:00 – 03:00 Uhr' },
+  ],
   [
     { isAllDay: true, startsAt: '2027-05-15T00:00:00+02:00', endsAt: '2027-05-17T00:00:00+02:00' },
     { days: 'Sa., 15. Mai – So., 16. Mai', hours: 'Ganztägig' },

@@ -48,7 +48,7 @@ test('Share sends title, time, venue and the link to the share page', async () =
   await pressControl('Share');
 
   expect(phone.services.sharing.shareText.mock.calls[0][0].message).toBe(
-    'Jazznacht am Fluss\nWednesday, 12 May, 21:00\nIsarbühne\nhttps://api.ringsum.test/share/events/jazz',
+    'Jazznacht am Fluss\nWednesday, 12\u00A0May, 21:00\nIsarbühne\nhttps://api.ringsum.test/share/events/jazz',
   );
 });
 

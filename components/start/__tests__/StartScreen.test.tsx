@@ -122,8 +122,8 @@ test('the weekend has a header for each day with events', async () => {
   await pressControl('Weekend');
 
   expect(screen.getAllByText(/day, \d+ May$/).map((header) => header.props.children)).toEqual([
-    'Friday, 14 May',
-    'Sunday, 16 May',
+    'Friday, 14\u00A0May',
+    'Sunday, 16\u00A0May',
   ]);
 });
 

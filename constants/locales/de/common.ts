@@ -55,10 +55,10 @@ export const common = {
     hoursAgo: 'vor %{count} Std.',
   },
   dateFormat: {
-    long: 'dddd, D. MMMM',
+    long: 'dddd, D.\u00A0MMMM',
     weekday: 'dd.',
     weekdayShort: 'dd., D. MMM',
-    dayMonth: 'D. MMMM',
+    dayMonth: 'D.\u00A0MMMM',
     short: 'D. MMM',
     shortWithYear: 'D. MMM YYYY',
   },

@@ -57,10 +57,10 @@ export const common: typeof german = {
     hoursAgo: '%{count} h ago',
   },
   dateFormat: {
-    long: 'dddd, D MMMM',
+    long: 'dddd, D\u00A0MMMM',
     weekday: 'ddd',
     weekdayShort: 'ddd D MMM',
-    dayMonth: 'D MMMM',
+    dayMonth: 'D\u00A0MMMM',
     short: 'D MMM',
     shortWithYear: 'D MMM YYYY',
   },
