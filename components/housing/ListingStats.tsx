@@ -39,6 +39,6 @@ export function ListingStats({ listing, moveInDate }: ListingStatsProps): ReactE
 
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, minWidth: '30%' },
   stat: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

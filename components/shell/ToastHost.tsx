@@ -100,5 +100,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: floatingShadow,
   },
   message: { flex: 1, paddingVertical: spacing.lg },
-  undo: { justifyContent: 'center' },
+  undo: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
@@ -31,7 +31,14 @@ export function Chip({
       mode="outlined"
       selected={isSelected}
       showSelectedCheck={false}
-      icon={icon && (() => <Icon name={icon} size={18} color={color} />)}
+      icon={
+        icon &&
+        (() => (
+          <View style={styles.icon}>
+            <Icon name={icon} size={18} color={color} />
+          </View>
+        ))
+      }
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel ?? label}
       hitSlop={spacing.sm}
@@ -70,6 +77,7 @@ export function ChipRow({
 const useStyles = createStylesHook(({ colors }) => ({
   chip: { borderRadius: radius.pill, backgroundColor: colors.card, borderColor: colors.border },
   selectedChip: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
+  icon: { marginLeft: spacing.xs, marginRight: -2 },
   label: { ...typography.captionStrong, letterSpacing: 0, marginVertical: 9 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

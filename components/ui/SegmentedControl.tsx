@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             accessibilityLabel={label}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={styles.segment}
+            style={[styles.segment, segments.length === 2 && styles.half]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text
@@ -60,6 +60,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segment: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  // Three segments keep their own widths, which 320 pt needs.
+  half: { flexBasis: 0 },
   pill: {
     flexGrow: 1,
     alignItems: 'center',

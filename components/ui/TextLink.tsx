@@ -26,4 +26,4 @@ export function TextLink(props: TextLinkProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ link: { alignItems: 'flex-end', justifyContent: 'center' } });
