@@ -32,6 +32,7 @@ export function OptionList<Value>({
     <View accessibilityRole="radiogroup">
       {options.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
+        const iconColor = isSelected ? 'accent' : 'secondaryText';
         return (
           <Touchable
             key={String(value)}
@@ -41,7 +42,7 @@ export function OptionList<Value>({
             onPress={() => onSelect(value)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            {icon && <Icon name={icon} color={isSelected ? 'accent' : 'secondaryText'} />}
+            {icon && <Icon name={icon} color={iconColor} />}
             <Text
               variant={isSelected ? 'strong' : 'body'}
               color={isSelected ? 'accent' : 'text'}
@@ -49,7 +50,7 @@ export function OptionList<Value>({
             >
               {label}
             </Text>
-            {isSelected && <Icon name="check" color="accent" />}
+            <Icon name={isSelected ? 'check-circle' : 'radiobox-blank'} color={iconColor} />
           </Touchable>
         );
       })}
