@@ -40,6 +40,7 @@ export const ListingCard = memo(function ListingCard({
         onPress={() => openEntry(entry)}
       >
         <ListingPicture
+          type={listing.type}
           url={listing.photos[0]?.thumbnailUrl}
           coverIconSize={48}
           style={styles.picture}

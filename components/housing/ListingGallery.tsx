@@ -6,15 +6,16 @@ import { PhotoPager } from '@/components/ui/PhotoPager';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { Photo } from '@/store/api/generated';
+import type { HousingListing } from '@/store/api/generated';
 
 import { ListingPicture } from './ListingPicture';
 
-export function ListingGallery({ photos }: { photos: Photo[] }): ReactElement {
+export function ListingGallery({ listing }: { listing: HousingListing }): ReactElement {
+  const { photos, type } = listing;
   const { t } = useTranslator();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   if (photos.length === 0)
-    return <ListingPicture url={null} coverIconSize={72} style={styles.picture} />;
+    return <ListingPicture type={type} url={null} coverIconSize={72} style={styles.picture} />;
   return (
     <>
       <PhotoPager
@@ -28,6 +29,7 @@ export function ListingGallery({ photos }: { photos: Photo[] }): ReactElement {
             onPress={() => setViewedIndex(index)}
           >
             <ListingPicture
+              type={type}
               url={photo.url}
               previewUrl={photo.thumbnailUrl}
               coverIconSize={72}

@@ -2,9 +2,22 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Picture } from '@/components/ui/Picture';
 import { coverGradients } from '@/constants/theme';
+import type { HousingType } from '@/store/api/generated';
 
-export function ListingPicture(
-  props: Omit<ComponentProps<typeof Picture>, 'coverIcon'>,
-): ReactElement {
-  return <Picture {...props} coverIcon="home-city" coverGradient={coverGradients.exhibition} />;
+const COVERS = {
+  flat: { coverIcon: 'home-city', coverGradient: coverGradients.exhibition },
+  shared_room: { coverIcon: 'bed', coverGradient: coverGradients.concert },
+  temporary: { coverIcon: 'bag-suitcase', coverGradient: coverGradients.fleamarket },
+} as const;
+
+interface ListingPictureProps extends Omit<
+  ComponentProps<typeof Picture>,
+  'coverIcon' | 'coverGradient'
+> {
+  type: HousingType;
+}
+
+/** A `Picture` whose cover shows the listing's `type`. */
+export function ListingPicture({ type, ...props }: ListingPictureProps): ReactElement {
+  return <Picture {...props} {...COVERS[type]} />;
 }

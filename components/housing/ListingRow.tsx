@@ -21,7 +21,13 @@ export const ListingRow = memo(function ListingRow({
   return (
     <EntryRow
       entry={{ itemType: 'housing', snapshot: listing }}
-      thumbnail={<ListingPicture url={listing.photos[0]?.thumbnailUrl} style={styles.picture} />}
+      thumbnail={
+        <ListingPicture
+          type={listing.type}
+          url={listing.photos[0]?.thumbnailUrl}
+          style={styles.picture}
+        />
+      }
       lead={rent}
       context={t('housing.perMonth')}
       title={location}

@@ -57,7 +57,7 @@ function ListingDetail({ listing }: { listing: HousingListing }): ReactElement {
       entry={{ itemType: 'housing', snapshot: listing }}
       title={labels.title}
       shareSummary={`${labels.title}\n${joinParts([`${labels.rent} ${t('housing.perMonth')}`, labels.size])}`}
-      hero={<ListingGallery photos={listing.photos} />}
+      hero={<ListingGallery listing={listing} />}
       footer={
         providerUrl !== null && <LinkBar label={t('housing.detail.provider')} url={providerUrl} />
       }
