@@ -7,8 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -25,6 +24,7 @@ import { saveCurrentSearch } from '@/store/thunks/savedSearches';
 
 import { HousingHeader } from './HousingHeader';
 import { ListingCard } from './ListingCard';
+import { ListingSkeleton } from './ListingSkeleton';
 
 function renderItem({ item }: ListRenderItemInfo<HousingListing>): ReactElement {
   return <ListingCard listing={item} />;
@@ -83,17 +83,7 @@ export function HousingScreen(): ReactElement {
         renderItem={renderItem}
         ListHeaderComponent={SaveSearchPrompt}
         emptyState={<NoListings onRefresh={query.refetch} />}
-        skeleton={
-          <Skeleton>
-            {[0, 1, 2].map((index) => (
-              <Card key={index} contentStyle={styles.skeletonCard}>
-                <SkeletonBlock height={156} borderRadius={radius.thumbnail} />
-                <SkeletonBlock width="45%" height={20} />
-                <SkeletonBlock width="80%" height={14} />
-              </Card>
-            ))}
-          </Skeleton>
-        }
+        skeleton={<ListingSkeleton />}
       />
     </Screen>
   );
@@ -101,5 +91,4 @@ export function HousingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   prompt: { marginBottom: spacing.md },
-  skeletonCard: { gap: spacing.sm, padding: spacing.md },
 });

@@ -18,6 +18,8 @@ import { joinParts } from '@/utils/text';
 import { ListingPicture } from './ListingPicture';
 import { RentLine } from './RentLine';
 
+export const CARD_PICTURE_HEIGHT = 168;
+
 export const ListingCard = memo(function ListingCard({
   listing,
 }: {
@@ -68,7 +70,7 @@ export const ListingCard = memo(function ListingCard({
 });
 
 const styles = StyleSheet.create({
-  picture: { height: 168, alignItems: 'flex-start', padding: spacing.md },
+  picture: { height: CARD_PICTURE_HEIGHT, alignItems: 'flex-start', padding: spacing.md },
   rentRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
