@@ -42,7 +42,9 @@ export function HousingHeader({ totalCount }: { totalCount: number | undefined }
       </TabHeader>
       <HousingChips />
       {openSheet === 'filters' && <HousingFilterSheet onClose={closeSheet} />}
-      {openSheet === 'searches' && <SavedSearchesSheet onClose={closeSheet} />}
+      {openSheet === 'searches' && (
+        <SavedSearchesSheet onOpenFilters={() => setOpenSheet('filters')} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useCityFilterLabel } from '@/hooks/useCityName';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
-import { selectIsSearchSaved } from '@/store/selectors/housing';
+import { selectHasHousingCriteria, selectIsSearchSaved } from '@/store/selectors/housing';
+import { selectCityId } from '@/store/slices/browse';
 import { type SavedSearch, selectSavedSearches } from '@/store/slices/savedSearches';
 import {
   deleteSavedSearch,
@@ -57,11 +58,23 @@ function SavedSearchRow({
   );
 }
 
-export function SavedSearchesSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface SavedSearchesSheetProps {
+  onOpenFilters: () => void;
+  onClose: () => void;
+}
+
+export function SavedSearchesSheet({
+  onOpenFilters,
+  onClose,
+}: SavedSearchesSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
   const searches = useAppSelector(selectSavedSearches);
-  const isSearchSaved = useAppSelector(selectIsSearchSaved);
+  const isSavable = useAppSelector(
+    (state) =>
+      (selectHasHousingCriteria(state) || selectCityId(state) !== null) &&
+      !selectIsSearchSaved(state),
+  );
 
   function openSearch(search: SavedSearch): void {
     void dispatch(openSavedSearch(search));
@@ -74,11 +87,18 @@ export function SavedSearchesSheet({ onClose }: { onClose: () => void }): ReactE
       {searches.map((search) => (
         <SavedSearchRow key={search.id} search={search} onOpen={() => openSearch(search)} />
       ))}
-      {!isSearchSaved && (
+      {isSavable ? (
         <Button
           icon="bell-plus-outline"
           label={t('housing.searches.save')}
           onPress={() => dispatch(saveCurrentSearch())}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="tune-variant"
+          label={t('housing.searches.setFilters')}
+          onPress={onOpenFilters}
         />
       )}
     </Sheet>

@@ -91,6 +91,26 @@ test('the detail splits the rent into base and extras', async () => {
   ]);
 });
 
+test('without a city or a filter, the saved searches lead to the filters', async () => {
+  await openHousing();
+  await pressControl('Saved searches');
+
+  await pressControl('Set filters');
+
+  expect(screen.getByLabelText('Maximum rent')).toBeOnTheScreen();
+});
+
+test('a city alone can be saved as a search', async () => {
+  await openHousing();
+  await pressControl(/^Choose a city/);
+  await pressControl('München');
+  await pressControl('Saved searches');
+
+  await pressControl('Save this search');
+
+  expect(screen.getByLabelText('München · All listings')).toBeOnTheScreen();
+});
+
 test('the Housing tab carries the number of new listings of a saved search', async () => {
   await relaunchWithNewListings();
 

@@ -37,6 +37,7 @@ export const housing = {
       other: 'Gespeicherte Suchen, %{count} neue Angebote',
     },
     save: 'Diese Suche speichern',
+    setFilters: 'Filter einstellen',
     saveHint: 'Wir zeigen dir, was neu dazukommt.',
     saved: 'Suche gespeichert',
     removed: 'Suche entfernt',

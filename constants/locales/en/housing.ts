@@ -36,6 +36,7 @@ export const housing: typeof german = {
     title: 'Saved searches',
     open: { one: 'Saved searches, 1 new listing', other: 'Saved searches, %{count} new listings' },
     save: 'Save this search',
+    setFilters: 'Set filters',
     saveHint: 'We will show you what is new.',
     saved: 'Search saved',
     removed: 'Search removed',
