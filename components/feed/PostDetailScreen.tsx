@@ -34,7 +34,7 @@ function PostContent({ post }: { post: Post }): ReactElement {
         icon="account-cancel-outline"
         title={t('feed.block.hiddenTitle')}
         message={t('feed.block.done', { name })}
-        action={{ label: t('feed.block.unblock'), onPress: () => dispatch(unblockAuthor(id)) }}
+        action={{ label: t('feed.block.hiddenAction'), onPress: () => dispatch(unblockAuthor(id)) }}
       />
     );
   }

@@ -72,6 +72,7 @@ export const feed = {
     undone: '%{name} ist nicht mehr blockiert.',
     emptyTitle: 'Niemand blockiert',
     emptyMessage: 'Über die drei Punkte an einem Beitrag blendest du eine Person aus.',
+    hiddenAction: 'Blockierung aufheben',
     hiddenTitle: 'Beitrag ausgeblendet',
   },
   report: {

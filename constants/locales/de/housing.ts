@@ -18,7 +18,7 @@ export const housing = {
     type: 'Art',
     maxRent: 'Warmmiete bis',
     minSize: 'Fläche ab',
-    anyValue: 'beliebig',
+    anyValue: 'Beliebig',
     invalidNumber: 'Bitte eine ganze Zahl eingeben.',
     moveIn: 'Einzug bis',
     chooseDate: 'Datum wählen',

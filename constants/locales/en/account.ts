@@ -14,8 +14,7 @@ export const account: typeof german = {
   privacy: 'Privacy',
   signIn: {
     title: 'Share your impressions',
-    reason:
-      'You need an account only for your own posts and your profile. Everything else works without one.',
+    reason: 'You need an account only for your own posts and profile. The rest works without one.',
     expired: 'Your session has expired. Sign in to carry on where you were.',
     logIn: 'Sign in',
     signUp: 'Sign up',

@@ -73,6 +73,7 @@ export const feed: typeof german = {
     undone: '%{name} is no longer blocked.',
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'The three dots on a post let you hide its author.',
+    hiddenAction: 'Unblock',
     hiddenTitle: 'Post hidden',
   },
   report: {

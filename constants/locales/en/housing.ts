@@ -20,7 +20,7 @@ export const housing: typeof german = {
     type: 'Type',
     maxRent: 'Maximum rent',
     minSize: 'Minimum size',
-    anyValue: 'any',
+    anyValue: 'Any',
     invalidNumber: 'Please enter a whole number.',
     moveIn: 'Move in by',
     chooseDate: 'Choose a date',
