@@ -19,11 +19,18 @@ export const selectHighlights = createSelector([selectFilteredEvents], (events) 
   toCarouselEvents(events.filter(({ event }) => event.isHighlight)),
 );
 
-/** Empty under "Free only", where the row would repeat the list below it. */
+/**
+ * Highlights come last, since they already show above the row. Empty under "Free only", where the
+ * row would repeat the list below it.
+ */
 export const selectFreeEvents = createSelector(
   [selectFilteredEvents, selectEventFilters],
   (events, { price }) =>
-    price === 'free' ? [] : toCarouselEvents(events.filter(({ event }) => event.isFree)),
+    price === 'free'
+      ? []
+      : toCarouselEvents(events.filter(({ event }) => event.isFree)).sort(
+          (first, second) => Number(first.isHighlight) - Number(second.isHighlight),
+        ),
 );
 
 const selectQuickIdeaDates = createSelector([selectToday], (today) => [today, addDays(today, 1)]);

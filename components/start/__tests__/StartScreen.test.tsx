@@ -73,6 +73,26 @@ test('a category filter also applies to the highlights', async () => {
   expect(screen.queryByText('Highlights')).toBeNull();
 });
 
+test('the Free row starts with the events that are not highlights', async () => {
+  const free = { isFree: true, priceMin: null };
+  await renderWithEvents([
+    buildEvent({
+      ...free,
+      title: 'Hoffest',
+      isHighlight: true,
+      startsAt: '2027-05-12T21:00:00+02:00',
+    }),
+    buildEvent({ ...free, title: 'Chorprobe', startsAt: '2027-05-12T22:00:00+02:00' }),
+  ]);
+
+  const freeCards = screen.getAllByLabelText(/Isarbühne · Free$/);
+
+  expect(freeCards.map((card) => card.props.accessibilityLabel.split(' · ')[0])).toEqual([
+    'Chorprobe',
+    'Hoffest',
+  ]);
+});
+
 test('the heading of the list names the active filters', async () => {
   await renderWithEvents([buildEvent({ category: 'family', isFree: true, priceMin: null })]);
 
