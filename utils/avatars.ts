@@ -1,5 +1,7 @@
 import type { ColorName } from '@/constants/theme';
 
+import { pickByChecksum } from './checksum';
+
 const AVATAR_COLORS: ColorName[] = [
   'concert',
   'exhibition',
@@ -20,6 +22,5 @@ export function getInitials(displayName: string): string {
 }
 
 export function getAvatarColor(userId: string): ColorName {
-  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? 'accent';
+  return pickByChecksum(userId, AVATAR_COLORS) ?? 'accent';
 }

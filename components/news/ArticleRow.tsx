@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { SaveButton } from '@/components/entries/SaveButton';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
@@ -12,6 +11,8 @@ import { useArticleLabels } from '@/hooks/useArticleLabels';
 import type { NewsArticle } from '@/store/api/generated';
 import { openEntry } from '@/utils/navigation';
 import { joinParts } from '@/utils/text';
+
+import { ArticlePicture } from './ArticlePicture';
 
 interface ArticleRowProps {
   article: NewsArticle;
@@ -32,10 +33,11 @@ export const ArticleRow = memo(function ArticleRow({
         onPress={() => openEntry(entry)}
       >
         {isLead && (
-          <Picture
+          <ArticlePicture
+            sourceName={article.sourceName}
             url={article.imageUrl}
             previewUrl={article.thumbnailUrl}
-            coverIcon="newspaper-variant"
+
             coverIconSize={56}
             style={styles.leadPicture}
           />
@@ -51,9 +53,10 @@ export const ArticleRow = memo(function ArticleRow({
             </Text>
           </View>
           {!isLead && (
-            <Picture
+            <ArticlePicture
+              sourceName={article.sourceName}
               url={article.thumbnailUrl}
-              coverIcon="newspaper-variant"
+
               style={styles.thumbnail}
             />
           )}

@@ -5,7 +5,6 @@ import { DetailPlaceholder } from '@/components/entries/DetailPlaceholder';
 import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
 import { LinkBar } from '@/components/entries/LinkBar';
 import { Notice } from '@/components/ui/Notice';
-import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useArticleLabels } from '@/hooks/useArticleLabels';
 import { useEntry } from '@/hooks/useEntry';
@@ -14,6 +13,7 @@ import { contentApi } from '@/store/api/contentApi';
 import type { NewsArticle } from '@/store/api/generated';
 import { getHttpsUrl } from '@/utils/links';
 
+import { ArticlePicture } from './ArticlePicture';
 import { MoreArticles } from './MoreArticles';
 
 function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
@@ -26,10 +26,11 @@ function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
       title={article.title}
       shareSummary={article.title}
       hero={
-        <Picture
+        <ArticlePicture
+          sourceName={article.sourceName}
           url={article.imageUrl}
           previewUrl={article.thumbnailUrl}
-          coverIcon="newspaper-variant"
+
           coverIconSize={72}
           style={styles.hero}
         />
