@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonPictureCard } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -24,7 +25,6 @@ import { saveCurrentSearch } from '@/store/thunks/savedSearches';
 
 import { HousingHeader } from './HousingHeader';
 import { ListingCard } from './ListingCard';
-import { ListingSkeleton } from './ListingSkeleton';
 
 function renderItem({ item }: ListRenderItemInfo<HousingListing>): ReactElement {
   return <ListingCard listing={item} />;
@@ -83,7 +83,13 @@ export function HousingScreen(): ReactElement {
         renderItem={renderItem}
         ListHeaderComponent={SaveSearchPrompt}
         emptyState={<NoListings onRefresh={query.refetch} />}
-        skeleton={<ListingSkeleton />}
+        skeleton={
+          <Skeleton>
+            <SkeletonPictureCard />
+            <SkeletonPictureCard />
+            <SkeletonPictureCard />
+          </Skeleton>
+        }
       />
     </Screen>
   );

@@ -18,8 +18,6 @@ import { joinParts } from '@/utils/text';
 import { ListingPicture } from './ListingPicture';
 import { RentLine } from './RentLine';
 
-export const CARD_PICTURE_HEIGHT = 168;
-
 export const ListingCard = memo(function ListingCard({
   listing,
 }: {
@@ -70,7 +68,7 @@ export const ListingCard = memo(function ListingCard({
 });
 
 const styles = StyleSheet.create({
-  picture: { height: CARD_PICTURE_HEIGHT, alignItems: 'flex-start', padding: spacing.md },
+  picture: { height: 168, alignItems: 'flex-start', padding: spacing.md },
   rentRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,9 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonPictureCard, SkeletonRows } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { radius } from '@/constants/theme';
 import { useCityName } from '@/hooks/useCityName';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useAppSelector } from '@/hooks/useStore';
@@ -52,8 +51,8 @@ export function NewsScreen(): ReactElement {
         getItemType={(_article, index) => (index === 0 ? 'lead' : 'row')}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={300} borderRadius={radius.card} />
-            <SkeletonRows />
+            <SkeletonPictureCard />
+            <SkeletonRows isThumbnailLast />
           </Skeleton>
         }
         emptyState={

@@ -52,22 +52,46 @@ export function SkeletonBlock({
   );
 }
 
+function SkeletonLines(): ReactElement {
+  return (
+    <View style={styles.lines}>
+      <SkeletonBlock width="55%" height={12} />
+      <SkeletonBlock width="85%" height={16} />
+      <SkeletonBlock width="40%" height={18} />
+    </View>
+  );
+}
+
+interface SkeletonRowsProps {
+  rowCount?: number;
+  isThumbnailLast?: boolean;
+}
+
 /** Cards with a thumbnail and three lines, the shape of most list rows. */
-export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElement[] {
+export function SkeletonRows({ rowCount = 4, isThumbnailLast }: SkeletonRowsProps): ReactElement[] {
   return Array.from({ length: rowCount }, (_, index) => (
-    <Card key={index} contentStyle={styles.row}>
+    <Card key={index} contentStyle={[styles.row, isThumbnailLast && styles.reversed]}>
       <SkeletonBlock width={76} height={76} borderRadius={radius.thumbnail} />
-      <View style={styles.lines}>
-        <SkeletonBlock width="55%" height={12} />
-        <SkeletonBlock width="85%" height={16} />
-        <SkeletonBlock width="40%" height={18} />
-      </View>
+      <SkeletonLines />
     </Card>
   ));
+}
+
+/** A card with a full-width picture above three lines. */
+export function SkeletonPictureCard(): ReactElement {
+  return (
+    <Card>
+      <SkeletonBlock height={176} borderRadius={0} />
+      <View style={styles.row}>
+        <SkeletonLines />
+      </View>
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  reversed: { flexDirection: 'row-reverse' },
   lines: { flex: 1, gap: spacing.sm },
 });
