@@ -39,9 +39,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'sign-in-expired',
     route: '/profile',
-    async setUp(page) {
-      await signInToApp(page);
+    setUp: signInToApp,
+    async steps(page) {
       await stubApiError(page, '/me', 401, 'session_expired');
+      await page.reload();
     },
   },
   { name: 'sign-up', route: '/sign-in', steps: openSignUp },
@@ -52,6 +53,11 @@ export const scenarios: Scenario[] = [
       await openSignUp(page);
       await getButton(page, /Konto erstellen|Create account/).click();
     },
+  },
+  {
+    name: 'password-reset',
+    route: '/sign-in',
+    steps: (page) => getButton(page, /vergessen|Forgot/).click(),
   },
   { name: 'link-request', route: '/sign-in?method=link' },
   {

@@ -4,7 +4,7 @@ import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
 import { openApp } from '../support/browser';
 import { getServerUrl } from '../support/environment';
 import { addPhotos, DEMO_MEMBER, getButton, signInToApp, stubApiError } from '../support/members';
-import { fetchJson } from '../support/network';
+import { fetchJson, overrideFields } from '../support/network';
 
 interface Post {
   id: string;
@@ -42,19 +42,13 @@ async function blockFirstAuthor(page: Page): Promise<void> {
   await getButton(page, /blockieren ·|^Block /).click();
 }
 
-/** Changes the reply for the post of `getPostRoute`. */
-async function stubPost(page: Page, changes: object): Promise<void> {
-  const post = await fetchOwnPost();
-  const json = { ...post, ...changes };
-  await page.route(getServerUrl(`/posts/${post?.id}`), (route) => route.fulfill({ json }));
-}
-
 async function writeDraft(page: Page, photoCount: number): Promise<void> {
   await page
     .getByRole('textbox')
     .fill('Soundcheck am Ufer läuft schon. Kommt früh, die Wiese füllt sich!');
   await getButton(page, /^(Stadt|City): /).click();
   await page.getByRole('radio', { name: 'München' }).click();
+  await page.getByRole('radiogroup').waitFor({ state: 'detached' });
   if (photoCount === 0) return;
   const photos = (await fetchPosts()).flatMap((post) => post.photos).slice(0, photoCount);
   const files = photos.map(async ({ url }, index) => {
@@ -98,7 +92,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'under-review',
     route: getPostRoute,
-    setUp: (page) => stubPost(page, { status: 'hidden', reviewReason: 'spam' }),
+    setUp: (page) => overrideFields(page, '/posts/*', { status: 'hidden', reviewReason: 'spam' }),
   },
   { name: 'compose', route: '/compose', states: ['loaded', 'offline'], setUp: signInToApp },
   {
@@ -107,6 +101,7 @@ export const scenarios: Scenario[] = [
     setUp: signInToApp,
     steps: (page) => writeDraft(page, 4),
   },
+  { name: 'compose-invalid', route: '/compose', setUp: signInToApp, steps: publishDraft },
   {
     name: 'compose-upload',
     route: '/compose',
@@ -163,7 +158,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'crash',
     route: getPostRoute,
-    setUp: (page) => stubPost(page, { author: null }),
+    setUp: (page) => overrideFields(page, '/posts/*', { author: null }),
     // Hides the development bundle's error overlay.
     steps: async (page) =>
       void (await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' })),

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { ALL_STATES, type Scenario } from '../screenshot-runner/types';
+import { fetchJson, overrideFields } from '../support/network';
 import { scrollDown } from '../support/scroll';
-import { fetchJson } from '../support/network';
 
 async function getListingRoute(): Promise<string> {
   const { results } = await fetchJson<{ results: [{ id: string }] }>('/housing?type=flat');
@@ -50,10 +50,16 @@ export const scenarios: Scenario[] = [
   { name: 'list', route: '/housing', states: ALL_STATES },
   { name: 'filters', route: '/housing', steps: openFilters },
   { name: 'filtered', route: '/housing', steps: filterByRent },
+  { name: 'no-saved-searches', route: '/housing', steps: showSavedSearches },
   { name: 'saved-searches', route: '/housing', setUp: storeSavedSearch, steps: showSavedSearches },
   { name: 'new-listings', route: '/housing', setUp: storeSavedSearch, steps: openSavedSearch },
   { name: 'badge', route: '/', setUp: storeSavedSearch },
   { name: 'listing', route: getListingRoute, states: ALL_STATES },
+  {
+    name: 'listing-let',
+    route: getListingRoute,
+    setUp: (page) => overrideFields(page, '/housing/*', { status: 'let', photos: [] }),
+  },
   { name: 'listing-scrolled', route: getListingRoute, steps: scrollDown },
   { name: 'photo', route: getListingRoute, steps: openPhoto },
 ];

@@ -71,6 +71,21 @@ export const scenarios: Scenario[] = [
     steps: turnOnNearMe,
   },
   {
+    name: 'near-me-services-off',
+    route: '/radar',
+    async setUp(page) {
+      await page.addInitScript('delete Navigator.prototype.geolocation');
+    },
+    steps: turnOnNearMe,
+  },
+  {
+    name: 'near-me-no-signal',
+    route: '/radar',
+    contextOptions: { permissions: ['geolocation'] },
+    setUp: (page) => page.context().setGeolocation(null),
+    steps: turnOnNearMe,
+  },
+  {
     name: 'near-me-disabled',
     route: '/radar',
     async setUp(page) {

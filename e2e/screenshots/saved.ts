@@ -45,5 +45,11 @@ export const scenarios: Scenario[] = [
   { name: 'undo', route: SAVED_LIST_ROUTE, setUp: saveEntries, steps: removeFirstEntry },
   { name: 'cancelled', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries },
   { name: 'past', route: SAVED_LIST_ROUTE, setUp: saveWithdrawnEntries, steps: scrollDown },
+  {
+    name: 'clear',
+    route: '/settings',
+    setUp: saveEntries,
+    steps: (page) => page.getByRole('button', { name: /^(Merkliste leeren|Clear saved)/ }).click(),
+  },
   { name: 'nothing-saved', route: SAVED_LIST_ROUTE },
 ];

@@ -9,6 +9,14 @@ export async function fetchJson<Body>(route: string): Promise<Body> {
   return response.json();
 }
 
+/** Overwrites fields of the server's replies to `path`, which may hold glob patterns. */
+export async function overrideFields(page: Page, path: string, fields: object): Promise<void> {
+  await page.route(getServerUrl(path), async (route) => {
+    const body = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...body, ...fields } });
+  });
+}
+
 /** From the next page load on, the device is offline. Only the bundler stays reachable. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(getServerUrl('/**'), (route) => route.abort('internetdisconnected'));
