@@ -24,8 +24,8 @@ def sign_up_member(client):
     return client
 
 
-def create_post(member):
-    response = member.post("/posts", json={"cityId": "muenchen", "text": "Servus"})
+def create_post(member, **fields):
+    response = member.post("/posts", json={"cityId": "muenchen", "text": "Servus", **fields})
     assert response.status_code == 201
     return response.json()["id"]
 

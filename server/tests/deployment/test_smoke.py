@@ -1,6 +1,7 @@
 from contextlib import closing
 from http.client import HTTPConnection
 from io import BytesIO
+from uuid import uuid4
 
 import PIL.Image
 
@@ -18,6 +19,7 @@ from tests.deployment.network import (
     PUBLIC_HOST,
     connect_live_client,
     receive_post_id,
+    wait_until,
 )
 from tests.factories.media import build_image_file
 
@@ -44,6 +46,17 @@ def test_uploaded_photo_is_served_by_another_web_process(deployment, member):
     response = deployment.build_web_clients()[1].get(photo["url"])
 
     assert PIL.Image.open(BytesIO(response.content)).size == (80, 60)
+
+
+def test_worker_revokes_the_photo_url_of_a_hidden_post(member, guest):
+    photo = member.post("/media", files={"file": build_image_file()}).json()
+    post_id = create_post(member, photoIds=[photo["id"]])
+    report = {"targetType": "post", "targetId": post_id, "reason": "spam"}
+
+    for _ in range(3):
+        guest.post("/reports", json={**report, "installId": str(uuid4())})
+
+    assert wait_until(lambda: guest.get(photo["url"]).status_code == 404, "404 for the old URL")
 
 
 def test_mailed_link_signs_in(deployment, guest):
