@@ -137,6 +137,14 @@ def test_windows_file_with_title_rows_counts_rows_as_excel_does():
     assert (result.records[0].city_id, result.problems[0].row) == ("muenchen", 5)
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+@pytest.mark.parametrize("title", ["€", "Café <meta charset=windows-1252>"])
+def test_text_is_read_in_each_encoding(title, encoding):
+    content = f"Titel;Beginn\n{title};1.4.2027".encode(encoding)
+
+    assert parse_file("events", content).records[0].title == title
+
+
 def test_english_file_with_commas_is_read():
     content = b'Title,City,Date,Time,Price (EUR)\n"Rock, live",Nuremberg,2027-04-10,7:30 PM,9.50'
 

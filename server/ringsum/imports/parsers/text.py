@@ -1,6 +1,7 @@
 """Text handling that the parsers share."""
 
 import hashlib
+import math
 import re
 import unicodedata
 from functools import lru_cache
@@ -12,16 +13,18 @@ from django.utils.translation import gettext_noop
 from ringsum.imports.limits import MAX_URL_LENGTH
 from ringsum.imports.problems import ImportRefusedError
 
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ud800-\udfff\ufeff]"
 )
 
 
 def decode_text(content: bytes) -> str:
-    # The default threshold rejects valid text that has many symbols.
-    match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0
-    ).best()
+    """Use the first of `ENCODINGS` in which `content` is valid, however unusual its text is."""
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None:
         raise ImportRefusedError(
             gettext_noop("The file is not a text file in UTF-8 or Windows encoding.")
