@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
@@ -7,6 +7,10 @@ import type { EventDetail } from '@/store/api/generated';
 
 import { NOW } from './factories';
 import { createTestPhone, type TestPhone } from './testPhone';
+
+// Loads every route on import. On a cold cache, transpiling them would exceed the first test's timeout.
+const routes = getMockContext('./app');
+routes.keys().forEach((routePath) => routes(routePath));
 
 /** Advances the fake clock and lets requests, storage and rendering finish. */
 export async function advanceTime(durationMs = 100) {
