@@ -1,14 +1,15 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Post } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
 import { selectBlockedAuthors } from '@/store/slices/blockedAuthors';
 import { selectUserId } from '@/store/slices/session';
 import { findMissedPosts } from '@/store/thunks/postCache';
+import type { LiveMessage } from '@/utils/liveMessages';
 
 import type { PagedQuery } from './usePagedList';
+import { usePushEffect } from './usePushEffect';
 import { useReconnectEffect } from './useReconnectEffect';
-import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface PostList {
@@ -21,7 +22,6 @@ interface PostList {
 /** Loads the posts of `cityId`. Newer posts are announced, and never inserted unasked. */
 export function usePostList(cityId: string | null): PostList {
   const dispatch = useAppDispatch();
-  const { push } = useServices();
   const userId = useAppSelector(selectUserId);
   const blockedAuthors = useAppSelector(selectBlockedAuthors);
   const arg = cityId === null ? {} : { cityId };
@@ -35,20 +35,18 @@ export function usePostList(cityId: string | null): PostList {
     setAnnouncedIds((ids) => ids.filter((id) => !postIds.includes(id)));
   }
 
-  const handleMessage = useEffectEvent<Parameters<typeof push.onMessage>[0]>((message) => {
+  function handleMessage(message: LiveMessage): void {
     if (message.type === 'postRemoved') withdrawPosts(message.ids);
     if (message.type !== 'postCreated' || message.authorId === userId) return;
     if (cityId === null || cityId === message.cityId) announcePost(message.id, message.authorId);
-  });
+  }
   async function checkMissedPosts(): Promise<void> {
     if (!query.currentData) return void query.refetch();
     const posts = await dispatch(findMissedPosts(arg));
     posts.forEach((post) => announcePost(post.id, post.author.id));
   }
-  const handlePushReconnect = useEffectEvent(checkMissedPosts);
 
-  useEffect(() => push.onMessage((message) => handleMessage(message)), [push]);
-  useEffect(() => push.onReconnect(() => void handlePushReconnect()), [push]);
+  usePushEffect({ onMessage: handleMessage, onReconnect: () => void checkMissedPosts() });
   useReconnectEffect(() => void checkMissedPosts());
 
   async function refetch(): Promise<{ isSuccess: boolean }> {

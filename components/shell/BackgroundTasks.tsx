@@ -3,8 +3,9 @@ import { useConnectivity } from '@/hooks/useConnectivity';
 import { useDayLists } from '@/hooks/useDayLists';
 import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
 import { useFavouriteUpdates } from '@/hooks/useFavouriteUpdates';
-import { useMemberLifecycle } from '@/hooks/useMemberLifecycle';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useReminderNavigation } from '@/hooks/useReminderNavigation';
+import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { useSyncEffect } from '@/hooks/useSyncEffect';
 import { countNewListings } from '@/store/thunks/savedSearches';
 
@@ -15,8 +16,9 @@ export function BackgroundTasks(): null {
   useDayLists();
   useDeviceLanguage();
   useFavouriteUpdates();
-  useMemberLifecycle();
+  useLiveUpdates();
   useReminderNavigation();
+  useSessionLifecycle();
   useSyncEffect(countNewListings);
   return null;
 }
