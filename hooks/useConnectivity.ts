@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/constants/time';
 import { contentApi } from '@/store/api/contentApi';
 import { FETCH_ONCE } from '@/store/api/requestOptions';
 import { selectIsOffline, setDeviceConnected } from '@/store/slices/connectivity';
-import { refetchSubscribedQueries } from '@/store/thunks/reconnect';
+import { refetchSubscribedQueries } from '@/store/thunks/refetch';
 
 import { useReconnectEffect } from './useReconnectEffect';
 import { useServices } from './useServices';

@@ -1,20 +1,14 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { SECOND_MS } from '@/constants/time';
+import { getBackoffDelayMs } from '@/utils/backoff';
 import { createEmitter } from '@/utils/emitter';
 import { type LiveMessage, parseLiveMessage } from '@/utils/liveMessages';
 
 import type { PushService } from './types/members';
 
-const MAX_RECONNECT_DELAY_MS = 60 * SECOND_MS;
 /** A connection that lasted this long resets the backoff. */
 const STABLE_CONNECTION_MS = 10 * SECOND_MS;
-
-/** Exponential with jitter, so that clients do not return together after a server restart. */
-function getReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(SECOND_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return maxDelayMs * (0.5 + Math.random() / 2);
-}
 
 /** Receives the server's broadcasts on the WebSocket `/live`. */
 export function createPushService(apiUrl: string): PushService {
@@ -41,7 +35,7 @@ export function createPushService(apiUrl: string): PushService {
     socket.onclose = () => {
       disconnect();
       if (Date.now() - openedAtMs >= STABLE_CONNECTION_MS) failureCount = 0;
-      reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
+      reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount));
       failureCount += 1;
     };
   }

@@ -5,6 +5,7 @@ import type { Services } from '@/services/types';
 import { baseApi } from './api/baseApi';
 import { announceEventChanges } from './listeners/announceEventChanges';
 import { enforceFavouriteLimit } from './listeners/enforceFavouriteLimit';
+import { retryStaleQueries } from './listeners/retryStaleQueries';
 import { retryTokenRevocation } from './listeners/retryTokenRevocation';
 import { scheduleReminders } from './listeners/scheduleReminders';
 import { CacheStorage } from './persistence/cacheStorage';
@@ -46,6 +47,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
 
   announceEventChanges(listener.startListening);
   enforceFavouriteLimit(listener.startListening);
+  retryStaleQueries(listener.startListening);
   retryTokenRevocation(listener.startListening);
   scheduleReminders(listener.startListening);
   store.dispatch(restoreCache(cachedTexts));

@@ -1,5 +1,10 @@
 import { selectionAsync } from 'expo-haptics';
-import { type BottomTabBarButtonProps, Tabs } from 'expo-router/js-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarButtonProps,
+  type BottomTabBarProps,
+  Tabs,
+} from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +16,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectNewListingCount } from '@/store/slices/savedSearches';
 import { joinParts } from '@/utils/text';
+
+import { StaleDataNotice } from './StaleDataNotice';
 
 const TAB_BAR_HEIGHT = 64;
 
@@ -54,6 +61,15 @@ function TabButton(props: BottomTabBarButtonProps): ReactElement {
   );
 }
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <StaleDataNotice />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function TabLayout(): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
@@ -61,6 +77,7 @@ export function TabLayout(): ReactElement {
   const badgeCounts: Record<string, number> = { housing: useAppSelector(selectNewListingCount) };
   return (
     <Tabs
+      tabBar={renderTabBar}
       screenListeners={{ tabPress: () => void selectionAsync() }}
       screenOptions={{
         headerShown: false,
