@@ -14,14 +14,23 @@ Notifications.setNotificationHandler({
   }),
 });
 
+async function hasPermission(): Promise<boolean> {
+  const { granted } = await Notifications.getPermissionsAsync();
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return granted && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 export const reminderService: ReminderService = {
+  hasPermission,
+
   async requestPermission(channelName) {
     // Android 13 and later show the permission prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    return (await Notifications.requestPermissionsAsync()).granted;
+    await Notifications.requestPermissionsAsync();
+    return hasPermission();
   },
 
   async replaceAll(reminders) {

@@ -5,6 +5,7 @@ import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
 import { useFavouriteUpdates } from '@/hooks/useFavouriteUpdates';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useReminderNavigation } from '@/hooks/useReminderNavigation';
+import { useReminderPermissionCheck } from '@/hooks/useReminderPermissionCheck';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { useSyncEffect } from '@/hooks/useSyncEffect';
 import { countNewListings } from '@/store/thunks/savedSearches';
@@ -18,6 +19,7 @@ export function BackgroundTasks(): null {
   useFavouriteUpdates();
   useLiveUpdates();
   useReminderNavigation();
+  useReminderPermissionCheck();
   useSessionLifecycle();
   useSyncEffect(countNewListings);
   return null;

@@ -17,6 +17,7 @@ export function createFakeReminders(): FakeReminders {
     pending: [],
     open: taps.emit,
     requestPermission: async () => reminders.isPermissionGranted,
+    hasPermission: async () => reminders.isPermissionGranted,
     async replaceAll(pending) {
       reminders.pending = pending;
     },

@@ -24,6 +24,7 @@ export const saved = {
     title: 'Erinnerungen',
     hint: 'Eine Stunde vor gemerkten Terminen',
     denied: 'Erlaube Ringsum in den Geräteeinstellungen, dir Mitteilungen zu senden.',
+    revoked: 'Erinnerungen sind jetzt aus, weil Ringsum keine Mitteilungen senden darf.',
     openSettings: 'Öffnen',
     failed: 'Die Erinnerungen ließen sich nicht einrichten.',
   },

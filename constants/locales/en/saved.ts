@@ -26,6 +26,7 @@ export const saved: typeof german = {
     title: 'Reminders',
     hint: 'One hour before saved events',
     denied: 'Allow Ringsum to send you notifications in your device settings.',
+    revoked: 'Reminders are now off, because Ringsum is not allowed to send notifications.',
     openSettings: 'Open',
     failed: 'The reminders could not be set up.',
   },
