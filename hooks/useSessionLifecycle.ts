@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 import { membersApi } from '@/store/api/membersApi';
 import { selectSession } from '@/store/slices/session';
 import { clearSessionData, restoreSession } from '@/store/thunks/session';
+import { sendPendingRevocations } from '@/store/thunks/tokenRevocation';
 
 import { useAppDispatch, useAppSelector } from './useStore';
+import { useSyncEffect } from './useSyncEffect';
 
-/** Restores and expires the session, and keeps the profile loaded. */
+/** Restores, expires and revokes sessions, and keeps the profile loaded. */
 export function useSessionLifecycle(): void {
   const dispatch = useAppDispatch();
   const { credentials, hasExpired } = useAppSelector(selectSession);
@@ -22,4 +24,6 @@ export function useSessionLifecycle(): void {
   useEffect(() => {
     if (hasExpired) dispatch(clearSessionData());
   }, [dispatch, hasExpired]);
+
+  useSyncEffect(sendPendingRevocations);
 }

@@ -7,15 +7,23 @@ import {
 
 import type { Credentials, TokenStorage } from './types/members';
 
-const STORAGE_KEY = 'session.v1';
+const SESSION_KEY = 'session.v1';
+const PENDING_REVOCATIONS_KEY = 'pendingRevocations.v1';
 /** Keeps the token out of backups that are restored on another device. */
 const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
+async function readJson<Value>(key: string): Promise<Value | null> {
+  return JSON.parse((await getItemAsync(key, OPTIONS)) ?? 'null');
+}
+
+function writeJson(key: string, value: unknown): Promise<void> {
+  return setItemAsync(key, JSON.stringify(value), OPTIONS);
+}
+
 export const tokenStorage: TokenStorage = {
-  async read() {
-    const json = await getItemAsync(STORAGE_KEY, OPTIONS);
-    return json === null ? null : (JSON.parse(json) as Credentials);
-  },
-  write: (credentials) => setItemAsync(STORAGE_KEY, JSON.stringify(credentials), OPTIONS),
-  clear: () => deleteItemAsync(STORAGE_KEY, OPTIONS),
+  read: () => readJson<Credentials>(SESSION_KEY),
+  write: (credentials) => writeJson(SESSION_KEY, credentials),
+  clear: () => deleteItemAsync(SESSION_KEY, OPTIONS),
+  readPendingRevocations: async () => (await readJson<string[]>(PENDING_REVOCATIONS_KEY)) ?? [],
+  writePendingRevocations: (tokens) => writeJson(PENDING_REVOCATIONS_KEY, tokens),
 };

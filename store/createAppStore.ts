@@ -6,7 +6,6 @@ import { baseApi } from './api/baseApi';
 import { announceEventChanges } from './listeners/announceEventChanges';
 import { enforceFavouriteLimit } from './listeners/enforceFavouriteLimit';
 import { retryStaleQueries } from './listeners/retryStaleQueries';
-import { retryTokenRevocation } from './listeners/retryTokenRevocation';
 import { scheduleReminders } from './listeners/scheduleReminders';
 import { CacheStorage } from './persistence/cacheStorage';
 import { restoreCache } from './persistence/offlineCache';
@@ -48,7 +47,6 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   announceEventChanges(listener.startListening);
   enforceFavouriteLimit(listener.startListening);
   retryStaleQueries(listener.startListening);
-  retryTokenRevocation(listener.startListening);
   scheduleReminders(listener.startListening);
   store.dispatch(restoreCache(cachedTexts));
   store.dispatch(setCityId(selectSettings(store.getState()).defaultCityId));

@@ -10,6 +10,9 @@ export interface TokenStorage {
   read: () => Promise<Credentials | null>;
   write: (credentials: Credentials) => Promise<void>;
   clear: () => Promise<void>;
+  /** The tokens of ended sessions that the server has yet to revoke. `clear` keeps them. */
+  readPendingRevocations: () => Promise<string[]>;
+  writePendingRevocations: (tokens: string[]) => Promise<void>;
 }
 
 export interface UploadOptions {

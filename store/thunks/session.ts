@@ -4,14 +4,13 @@ import type { Services } from '@/services/types';
 import type { Credentials } from '@/services/types/members';
 import type { Profile, SessionRead } from '@/store/api/generated';
 import { membersApi } from '@/store/api/membersApi';
-import { UNTRACKED } from '@/store/api/requestOptions';
-import { selectSession, selectToken, selectUserId, setCredentials } from '@/store/slices/session';
+import { selectSession, selectUserId, setCredentials } from '@/store/slices/session';
 import { showToast } from '@/store/slices/toast';
 import type { AppThunk } from '@/store/types';
 
 import { switchDraftAuthor } from './drafts';
+import { revokeCurrentToken } from './tokenRevocation';
 
-const { endpoints } = membersApi;
 const HAS_LAUNCHED_KEY = 'hasLaunched:v1';
 /** The queries whose replies depend on the token. */
 const PRIVATE_ENDPOINT_NAMES = ['getProfile', 'listOwnPosts', 'getPost', 'exportAccount'];
@@ -52,18 +51,11 @@ export function cacheProfile(profile: Profile): AppThunk {
   };
 }
 
-function revokeCurrentToken(): AppThunk {
-  return (dispatch, getState) => {
-    const token = selectToken(getState());
-    if (token) void dispatch(endpoints.revokeToken.initiate(token, UNTRACKED));
-  };
-}
-
 export function startSession({ token, profile }: SessionRead): AppThunk {
   return (dispatch, getState, { tokenStorage }) => {
     const credentials = { token, userId: profile.userId };
     if (selectUserId(getState()) !== profile.userId) {
-      dispatch(revokeCurrentToken());
+      void dispatch(revokeCurrentToken());
       dispatch(evictPrivateQueries());
     }
     dispatch(switchDraftAuthor(profile.userId));
@@ -95,7 +87,7 @@ export function endSession(): AppThunk {
 /** Takes effect on the phone at once, whether or not the server can be reached. */
 export function signOut(): AppThunk {
   return (dispatch) => {
-    dispatch(revokeCurrentToken());
+    void dispatch(revokeCurrentToken());
     dispatch(endSession());
     dispatch(showToast({ messageKey: 'account.profile.signedOut' }));
   };
