@@ -22,23 +22,23 @@ interface EventRowProps {
   distanceMeters?: number;
   /** Shows the category cover, so that no image request reveals which rows are on screen. */
   hidesImage?: boolean;
+  /** Leaves out the venue and the city, for a list whose heading names them. */
+  hidesVenue?: boolean;
   isPast?: boolean;
 }
 
 export const EventRow = memo(function EventRow(props: EventRowProps): ReactElement {
-  const { event, listDate, distanceMeters, hidesImage, isPast } = props;
+  const { event, listDate, distanceMeters, hidesImage, hidesVenue, isPast } = props;
   const translator = useTranslator();
   const labels = useEventLabels(event, listDate);
   const withdrawal = formatWithdrawal(event, translator);
   // A row that names its day has room for the city or the venue, but not for both.
   const location = listDate ? labels.location : labels.shortLocation;
-  const context =
-    distanceMeters === undefined
-      ? location
-      : joinParts([
-          distanceMeters > 0 && formatDistance(distanceMeters, translator),
-          event.venueName,
-        ]);
+  const hasDistance = distanceMeters !== undefined;
+  const context = joinParts([
+    hasDistance && distanceMeters > 0 && formatDistance(distanceMeters, translator),
+    !hidesVenue && (hasDistance ? event.venueName : location),
+  ]);
 
   return (
     <EntryRow

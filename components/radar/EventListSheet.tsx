@@ -21,6 +21,7 @@ interface EventListSheetProps {
   subtitle?: string;
   events: EventSummary[];
   position: Coordinates | null;
+  hidesVenue?: boolean;
   isInitiallyExpanded?: boolean;
   /** Dragging down leaves the header visible and does not close the sheet. */
   isMinimizable?: boolean;
@@ -54,7 +55,7 @@ export function EventListSheet(props: EventListSheetProps): ReactElement {
         extraData={position}
         keyExtractor={(event: EventSummary) => event.id}
         renderItem={({ item }: ListRenderItemInfo<EventSummary>) => (
-          <MapEventRow event={item} position={position} />
+          <MapEventRow event={item} position={position} hidesVenue={props.hidesVenue} />
         )}
         ListHeaderComponent={props.children}
         contentContainerStyle={styles.content}

@@ -36,6 +36,7 @@ export function SelectionSheet(props: SelectionSheetProps): ReactElement | null 
       <EventListSheet
         key={event.id}
         {...props}
+        hidesVenue={isOneVenue}
         title={isOneVenue ? event.venueName : t('radar.sharedLocation')}
         subtitle={joinParts([
           t('radar.eventCount', { count: events.length }),
@@ -49,7 +50,7 @@ export function SelectionSheet(props: SelectionSheetProps): ReactElement | null 
       <BottomSheetScrollView>
         <MapSheetHeader title={event.venueName} subtitle={event.address} onClose={onClose} />
         <View style={styles.content}>
-          <MapEventRow event={event} position={position} />
+          <MapEventRow event={event} position={position} hidesVenue />
           <View style={styles.buttons}>
             <Button
               variant="secondary"

@@ -36,7 +36,7 @@ export function StatusMessage(props: StatusMessageProps): ReactElement {
       <Text variant="caption" color="secondaryText">
         {props.message}
       </Text>
-      <Button {...props.action} />
+      <Button {...props.action} style={styles.button} />
     </View>
   );
 }
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  button: { marginTop: spacing.xs },
   close: { margin: -spacing.md },
 });

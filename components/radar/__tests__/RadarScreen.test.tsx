@@ -72,6 +72,12 @@ describe('the pin card', () => {
     return { app, phone };
   }
 
+  test('names the venue once', async () => {
+    await openCard();
+
+    expect(screen.getAllByText(/Isarbühne/)).toHaveLength(1);
+  });
+
   test('leads to the event', async () => {
     const { app } = await openCard();
     await pressControl('Details');
