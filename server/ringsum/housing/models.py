@@ -3,6 +3,7 @@ from datetime import timedelta
 from decimal import Decimal
 from typing import Self
 
+from django.core.exceptions import ValidationError
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import F, Q
@@ -15,6 +16,12 @@ from ringsum.media.models import Image
 
 LISTING_LIFETIME = timedelta(days=60)
 ENERGY_CLASSES = ["A+", "A", "B", "C", "D", "E", "F", "G", "H"]
+MAX_DEPOSIT_MONTH_COUNT = 12
+
+
+def is_month_count(deposit: Decimal) -> bool:
+    """Return whether `deposit` is so small that it counts monthly rents and not euros."""
+    return 0 < deposit <= MAX_DEPOSIT_MONTH_COUNT
 
 
 class HousingType(models.TextChoices):
@@ -189,6 +196,10 @@ class HousingListing(ContentEntry, EnergyCertificate):
 
     def __str__(self) -> str:
         return f"{self.get_type_display()}, {self.district}"
+
+    def clean(self) -> None:
+        if self.deposit and is_month_count(self.deposit):
+            raise ValidationError({"deposit": _("Enter the deposit in euros, not in months.")})
 
     @property
     def images(self) -> list[Image]:

@@ -49,6 +49,7 @@ def test_database_rejects_an_invalid_listing(fields, constraint_name):
     [
         ({"rent_base": ""}, {"rent_base": ["This field is required."]}),
         ({"rent_base": "0"}, {"__all__": ["Enter a monthly base rent above 0 €."]}),
+        ({"deposit": "3 Monate"}, {"deposit": ["Enter the deposit in euros, not in months."]}),
         ({"type": "temporary"}, {"__all__": ["A temporary stay needs the minimum months."]}),
     ],
 )

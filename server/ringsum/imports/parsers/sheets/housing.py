@@ -6,6 +6,7 @@ from functools import partial
 
 from django.utils.translation import gettext_noop
 
+from ringsum.housing.models import is_month_count
 from ringsum.imports.parsers.labels import HOUSING_TYPE_LABELS
 from ringsum.imports.parsers.sheets.columns import HOUSING_COLUMNS
 from ringsum.imports.parsers.sheets.dates import parse_day
@@ -25,7 +26,6 @@ from ringsum.imports.records import ListingRecord, ParseResult
 
 MAX_DISTRICT_LENGTH = 80
 MAX_PHOTO_COUNT = 10
-MAX_DEPOSIT_MONTH_COUNT = 12
 IMMEDIATE_WORDS = {"sofort", "ab sofort", "now", "immediately"}
 
 parse_type = partial(
@@ -80,7 +80,7 @@ def build_listing_record(row: Row) -> ListingRecord:
 
 def parse_deposit(text: str) -> Decimal:
     deposit = parse_number(text, minimum=0, maximum=60_000, decimal_places=2)
-    if 0 < deposit <= MAX_DEPOSIT_MONTH_COUNT:
+    if is_month_count(deposit):
         raise InvalidValueError(
             gettext_noop("“%(value)s” looks like a number of monthly rents. Write it in euros."),
             value=text,
