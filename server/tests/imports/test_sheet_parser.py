@@ -145,6 +145,34 @@ def test_text_is_read_in_each_encoding(title, encoding):
     assert parse_file("events", content).records[0].title == title
 
 
+@pytest.mark.parametrize("encoding", ["mac_roman", "cp850"])
+@pytest.mark.parametrize("title", ["Märchen", "Führung"])
+def test_macintosh_or_dos_encoding_is_refused(title, encoding):
+    content = f"Titel;Beginn\n{title};1.4.2027".encode(encoding)
+
+    with pytest.raises(ImportRefusedError, match="UTF-8 or Windows encoding"):
+        parse_file("events", content)
+
+
+@pytest.mark.parametrize(
+    "header",
+    ["Kaltmiete (pro Woche)", "Kaltmiete (jährlich)", "Kaltmiete/m²", "Base rent (weekly)"],
+)
+def test_rent_column_in_another_unit_is_refused(header):
+    content = build_csv(LISTING_CELLS).replace(b"Kaltmiete", header.encode())
+
+    with pytest.raises(ImportRefusedError, match="is no monthly amount"):
+        parse_file("housing", content)
+
+
+def test_rent_column_per_month_is_read():
+    content = build_csv(LISTING_CELLS, {"Kaltmiete": "780"})
+
+    result = parse_file("housing", content.replace(b"Kaltmiete", b"Kaltmiete (pro Monat)"))
+
+    assert result.records[0].rent_base == 780
+
+
 def test_english_file_with_commas_is_read():
     content = b'Title,City,Date,Time,Price (EUR)\n"Rock, live",Nuremberg,2027-04-10,7:30 PM,9.50'
 

@@ -14,6 +14,8 @@ from ringsum.imports.limits import MAX_URL_LENGTH
 from ringsum.imports.problems import ImportRefusedError
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# What "ä" and "ü" in a Macintosh or MS-DOS file become in Windows-1252, inside a word.
+MISREAD_UMLAUT = re.compile(r"[A-Za-z][ŠŸ„][a-z]")
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\ud800-\udfff\ufeff]"
 )
@@ -25,7 +27,7 @@ def decode_text(content: bytes) -> str:
         content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
     )
     match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None:
+    if match is None or (match.encoding == "cp1252" and MISREAD_UMLAUT.search(str(match))):
         raise ImportRefusedError(
             gettext_noop("The file is not a text file in UTF-8 or Windows encoding.")
         )

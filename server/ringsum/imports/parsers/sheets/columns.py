@@ -6,6 +6,11 @@ from functools import cached_property
 
 from ringsum.imports.parsers.text import fold_text
 
+NON_MONTHLY_UNIT = re.compile(
+    r"\b(tag|taglich|nacht|woche|wochentlich|jahr|jahrlich|m2|qm"
+    r"|day|daily|night|week|weekly|year|yearly|annual|sqm|p a)\b"
+)
+
 
 @dataclass(frozen=True)
 class Column:
@@ -18,6 +23,7 @@ class Column:
     substitute_name: str = ""
     # A column without which this one is ignored.
     prerequisite_name: str = ""
+    is_monthly: bool = False
 
     @property
     def label(self) -> str:
@@ -33,6 +39,10 @@ def fold_header(header: str) -> str:
     """Ignore case, spacing, punctuation and a unit: "Kaltmiete (in €)" equals "kaltmiete"."""
     folded = fold_text(re.sub(r"[(\[][^()\[\]]*[)\]]", "", header))
     return re.sub(r"( in)?( (eur|euro|m2|qm|kwh.*))?$", "", folded, count=1).replace(" ", "")
+
+
+def has_non_monthly_unit(header: str) -> bool:
+    return NON_MONTHLY_UNIT.search(fold_text(header)) is not None
 
 
 def find_column(header: str, columns: tuple[Column, ...]) -> Column | None:
@@ -133,8 +143,17 @@ HOUSING_COLUMNS = (
     Column("type", "Art", "Type", "Typ, Wohnungsart, Angebotsart", is_required=True),
     Column("city", "Stadt", "City", f"{CITY.synonyms}, Ort"),
     Column("district", "Stadtteil", "District", "Viertel, Bezirk, Ortsteil", is_required=True),
-    Column("rent_base", "Kaltmiete", "Base rent", "Grundmiete, Nettokaltmiete", is_required=True),
-    Column("rent_extras", "Nebenkosten", "Extras", "NK, Utilities", is_required=True),
+    Column(
+        "rent_base",
+        "Kaltmiete",
+        "Base rent",
+        "Grundmiete, Nettokaltmiete",
+        is_required=True,
+        is_monthly=True,
+    ),
+    Column(
+        "rent_extras", "Nebenkosten", "Extras", "NK, Utilities", is_required=True, is_monthly=True
+    ),
     Column("deposit", "Kaution", "Deposit"),
     Column("size_sqm", "Fläche", "Size", "Wohnfläche, Größe, Area", is_required=True),
     Column("rooms", "Zimmer", "Rooms", "Zimmeranzahl, Räume", is_required=True),

@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 
 from django.utils.translation import gettext_noop
 
-from ringsum.imports.parsers.sheets.columns import Column, find_column
+from ringsum.imports.parsers.sheets.columns import Column, find_column, has_non_monthly_unit
 from ringsum.imports.parsers.sheets.tables import read_table
 from ringsum.imports.parsers.sheets.values import parse_choice
 from ringsum.imports.parsers.text import build_key, clean_line, truncate_text
@@ -121,6 +121,11 @@ def map_column_indexes(header: list[str], columns: tuple[Column, ...]) -> dict[s
     indexes: dict[str, int] = {}
     for index, text in enumerate(header):
         column = find_column(text, columns)
+        if column and column.is_monthly and has_non_monthly_unit(text):
+            raise ImportRefusedError(
+                gettext_noop("The column “%(name)s” is no monthly amount. Convert or delete it."),
+                name=text,
+            )
         if column and column.name in indexes:
             raise ImportRefusedError(
                 gettext_noop("The columns “%(first)s” and “%(second)s” mean the same. Keep one."),
