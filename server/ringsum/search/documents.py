@@ -10,6 +10,7 @@ from django.utils import timezone
 from ringsum.core.models import City
 from ringsum.events.models import Event, EventCategory
 from ringsum.news.models import NewsArticle
+from ringsum.search.cities import extract_city_words
 from ringsum.search.models import ArticleDocument, EventDocument
 from ringsum.search.normalization import build_index_text, extract_index_words
 
@@ -23,7 +24,6 @@ CATEGORY_NAMES: dict[str, str] = {
     EventCategory.NIGHTLIFE: "Nachtleben nightlife",
     EventCategory.OTHER: "Sonstiges other",
 }
-ENGLISH_CITY_NAMES = {"München": "Munich", "Nürnberg": "Nuremberg"}
 
 
 class DocumentBuilder:
@@ -78,8 +78,8 @@ class DocumentBuilder:
     ) -> dict[str, str]:
         city_id, city_name = (city.id, city.name) if city else ("", "")
         title_words = extract_index_words(title)
-        heading_parts = [city_name, ENGLISH_CITY_NAMES.get(city_name, ""), *keywords]
-        heading_words = title_words + extract_index_words("\n".join(heading_parts))
+        keyword_words = extract_index_words("\n".join(keywords))
+        heading_words = title_words + extract_city_words(city_name) + keyword_words
         text_words = heading_words + extract_index_words("\n".join(details))
         self.vocabulary.update(dict.fromkeys(text_words, 0))
         self.vocabulary.update(heading_words)

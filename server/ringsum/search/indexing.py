@@ -15,8 +15,14 @@ from ringsum.core.version import record_content_change
 from ringsum.events.models import Event, EventStatus
 from ringsum.news.models import ArticleStatus, NewsArticle
 from ringsum.search.documents import DocumentBuilder
-from ringsum.search.models import NOT_ENDED, ArticleDocument, Document, EventDocument
-from ringsum.search.spelling import add_vocabulary_words
+from ringsum.search.models import (
+    NOT_ENDED,
+    ArticleDocument,
+    Document,
+    EventDocument,
+    VocabularyWord,
+)
+from ringsum.search.vocabulary import add_vocabulary_words
 
 DocumentT = TypeVar("DocumentT", bound=Document)
 
@@ -44,11 +50,16 @@ def index_articles(article_ids: Iterable[UUID]) -> None:
     for batch_ids in _split_into_batches(article_ids):
         with transaction.atomic():
             _lock_index()
-            articles = NewsArticle.objects.filter(id__in=batch_ids, status=ArticleStatus.PUBLISHED)
+            # Rows that are stored in date order share pages, which speeds up scans by date.
+            published_articles = (
+                NewsArticle.objects.filter(id__in=batch_ids, status=ArticleStatus.PUBLISHED)
+                .select_related("city")
+                .order_by("published_at")
+            )
             builder = DocumentBuilder()
             _replace_documents(
                 ArticleDocument.objects.filter(pk__in=batch_ids),
-                builder.build_article_documents(articles.select_related("city")),
+                builder.build_article_documents(published_articles),
             )
             add_vocabulary_words(builder.vocabulary)
 
@@ -62,7 +73,10 @@ def index_renamed_cities() -> None:
 
 
 def rebuild_index() -> None:
-    """Correct every document in place, so that search keeps working meanwhile."""
+    """Correct every document in place, so that search keeps working, and refill the vocabulary."""
+    with transaction.atomic():
+        _lock_index()
+        VocabularyWord.objects.all().delete()
     events = Event.objects.order_by("series_id", "starts_at")
     index_events(events.values_list("id", flat=True))
     index_articles(NewsArticle.objects.order_by("published_at").values_list("id", flat=True))

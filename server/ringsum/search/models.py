@@ -10,7 +10,7 @@ from django.db.models import Q
 
 from ringsum.events.models import Event
 from ringsum.news.models import NewsArticle
-from ringsum.search.lexemes import Lexemes
+from ringsum.search.lexemes import CityLexeme, Lexemes
 
 MAX_WORD_LENGTH = 40
 # Every search reads a GIN index's whole pending list, whose default limit is 4,096 kB.
@@ -30,9 +30,6 @@ class Document(models.Model):
     title = models.TextField()
     heading = models.TextField(help_text="Adds the city, and an event's venue and category.")
     text = models.TextField()
-    heading_lexemes = models.GeneratedField(
-        expression=Lexemes("heading"), output_field=SearchVectorField(), db_persist=True
-    )
     city_id = models.CharField(max_length=50, blank=True)
     city_name = models.CharField(max_length=80, blank=True, help_text="The name when indexed.")
 
@@ -42,6 +39,9 @@ class Document(models.Model):
 
 class EventDocument(Document):
     event = models.OneToOneField(Event, models.CASCADE, primary_key=True, related_name="+")
+    heading_lexemes = models.GeneratedField(
+        expression=Lexemes("heading"), output_field=SearchVectorField(), db_persist=True
+    )
     category = models.CharField(max_length=12)
     series_id = models.UUIDField(null=True)
     starts_at = models.DateTimeField()
@@ -76,6 +76,13 @@ class EventDocument(Document):
 
 class ArticleDocument(Document):
     article = models.OneToOneField(NewsArticle, models.CASCADE, primary_key=True, related_name="+")
+    # A prefix lookup visits every row with that word, and a city's name occurs in a large share of
+    # all history. The lookup of one whole lexeme instead skips to the rows of the other terms.
+    heading_lexemes = models.GeneratedField(
+        expression=models.Func(Lexemes("title"), CityLexeme("city_id"), function="tsvector_concat"),
+        output_field=SearchVectorField(),
+        db_persist=True,
+    )
     published_at = models.DateTimeField()
 
     class Meta:
@@ -90,7 +97,7 @@ class ArticleDocument(Document):
 
 
 class VocabularyWord(models.Model):
-    """A lowercase word that occurs or once occurred in a document."""
+    """A lowercase word that has occurred in a document since the last rebuild."""
 
     word = models.CharField(primary_key=True, max_length=MAX_WORD_LENGTH)
     deletion_keys = ArrayField(models.TextField())

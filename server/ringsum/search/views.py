@@ -13,7 +13,8 @@ from ringsum.events.selectors import select_public_events
 from ringsum.events.summaries import build_event_summaries, select_event_rows
 from ringsum.news.selectors import select_public_articles
 from ringsum.news.summaries import build_article_summaries, select_article_rows
-from ringsum.search.selectors import SearchFilters, search_content
+from ringsum.search.filters import SearchFilters
+from ringsum.search.selectors import search_content
 from ringsum.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
 EVENT_ROWS = select_event_rows(select_public_events())

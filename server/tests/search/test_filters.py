@@ -115,6 +115,7 @@ def test_query_count_is_constant(search, django_assert_num_queries, row_count):
     image = ImageFactory()
     create_events("Jazz", [build_march_time(11)] * row_count, image=image)
     NewsArticleFactory.create_batch(row_count, title="Jazz", image=image)
+    search("jazz")  # Caches the city names.
 
     with django_assert_num_queries(6):
         search("jazz")

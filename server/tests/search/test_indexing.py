@@ -154,3 +154,12 @@ def test_rebuild_command_repairs_the_index(find_event_titles):
 
     assert find_event_titles("vortrag") == ["Vortrag"]
     assert output.getvalue() == "Indexed 1 events and 0 articles.\n"
+
+
+def test_rebuild_command_removes_outdated_words_from_the_vocabulary(search):
+    create_event("Flohmakrt")
+    update_entries(Event.objects.all(), title="Flohmarkt")
+
+    call_command("rebuild_search_index", stdout=StringIO())
+
+    assert search("flohmakrt")["correctedQuery"] == "flohmarkt"

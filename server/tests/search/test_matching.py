@@ -1,5 +1,8 @@
+from uuid import uuid4
+
 import pytest
 
+from tests.factories.core import CityFactory
 from tests.factories.news import NewsArticleFactory
 from tests.search.factories import build_march_time, create_event, create_events
 
@@ -71,6 +74,17 @@ def test_english_city_name_matches(find_event_titles, query, expected):
     create_event("Pegnitz", venue__city__id="nuernberg")
 
     assert find_event_titles(query) == expected
+
+
+@pytest.mark.parametrize("query", ["radweg münchen", "radweg munich", "radweg mün", "radweg chen"])
+def test_topic_of_the_named_city_ranks_first_despite_a_full_page_of_newer_matches(
+    find_topic_titles, query
+):
+    city = CityFactory(id="muenchen")
+    NewsArticleFactory(title="Radweg", city=city, published_at=build_march_time(1))
+    NewsArticleFactory.create_batch(20, title="Umbau", teaser="Ein Radweg.", city=city)
+
+    assert find_topic_titles(query) == ["Radweg"] + ["Umbau"] * 19
 
 
 def test_ninth_term_must_match(find_event_titles):
@@ -210,6 +224,25 @@ def test_typo_inside_a_longer_word_is_corrected_and_keeps_that_match(search):
 
     assert [event["title"] for event in results["events"]] == ["Lichter", "Lesung"]
     assert results["correctedQuery"] == "lichter"
+
+
+def test_typo_is_not_searched_in_the_text_if_its_correction_fills_the_page(
+    search, django_assert_num_queries
+):
+    create_events("Film", [build_march_time(11)] * 50)
+    NewsArticleFactory.create_batch(20, title="Film")
+    search("film")  # Caches the city names.
+
+    with django_assert_num_queries(9):
+        search("flim")
+
+
+def test_series_that_matches_the_typo_and_its_correction_appears_once(find_event_titles):
+    series_id = uuid4()
+    create_event("Lesung", description="Flimmern und Rauschen", series_id=series_id)
+    create_event("Film", series_id=series_id, starts_at=build_march_time(12))
+
+    assert find_event_titles("flim") == ["Film"]
 
 
 def test_correctly_spelled_word_is_not_replaced(search):
