@@ -5,6 +5,8 @@ from ringsum.core.content import save_entries
 from ringsum.core.days import BERLIN
 from tests.factories.events import EventFactory, VenueFactory
 
+EMPTY_RESULTS = {"events": [], "topics": [], "correctedQuery": None}
+
 
 def build_march_time(day, hour=19):
     return datetime(2027, 3, day, hour, tzinfo=BERLIN)

@@ -16,7 +16,13 @@ from tests.factories.core import CityFactory
 from tests.factories.events import VenueFactory
 from tests.factories.news import NewsArticleFactory
 from tests.imports.builders import build_vevent, import_calendar
-from tests.search.factories import build_march_time, create_event, create_events, create_series
+from tests.search.factories import (
+    EMPTY_RESULTS,
+    build_march_time,
+    create_event,
+    create_events,
+    create_series,
+)
 
 
 def test_every_category_has_search_names():
@@ -60,7 +66,7 @@ def test_draft_is_not_found(search):
     create_event("Lesung", status="draft")
     NewsArticleFactory(title="Lesung", status="draft")
 
-    assert search("lesung") == {"events": [], "topics": [], "correctedQuery": None}
+    assert search("lesung") == EMPTY_RESULTS
 
 
 def test_published_draft_is_found(find_event_titles):
@@ -125,7 +131,7 @@ def test_city_rename_updates_events_and_topics(search, django_capture_on_commit_
     assert (len(results["events"]), len(results["topics"])) == (1, 1)
 
 
-def test_refresh_index_picks_up_a_missed_city_rename(find_event_titles):
+def test_refresh_index_indexes_a_missed_city_rename(find_event_titles):
     create_event("Lesung", venue__city__id="passau")
     City.objects.filter(id="passau").update(name="Batavis")
 
