@@ -22,6 +22,7 @@ def build_event_page(event: Event) -> SharePage:
         title=event.title,
         summary=" · ".join(filter(None, [notice, days, hours, venue.name, price])),
         badge=event.get_category_display(),
+        category=event.category,
         notice=notice,
         images=[event.image] if event.image else [],
         facts=[

@@ -80,7 +80,7 @@ def _build_energy_fact(listing: HousingListing) -> Fact:
         details.append(_("built in %(year)d") % {"year": listing.construction_year})
     if listing.energy_issued_on:
         details.append(_("issued on %(day)s") % {"day": date_format(listing.energy_issued_on)})
-    return Fact(_("Energy"), listing.get_energy_certificate_type_display(), " · ".join(details))
+    return Fact(_("Energy"), listing.get_energy_certificate_type_display(), ", ".join(details))
 
 
 def _format_energy(value: Decimal) -> str:

@@ -37,6 +37,8 @@ class SharePage:
     links: Sequence[Link]
     # schema.org properties other than name, url and image.
     schema: dict[str, Any]
+    # An EventCategory value, which colours the badge and the cover.
+    category: str = ""
     text: str = ""
     notice: str = ""
 

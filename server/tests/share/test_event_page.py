@@ -119,3 +119,7 @@ def test_past_event_says_it_is_over(fetch_event_page):
     document = fetch_event_page(start="2027-02-01T20:00+01:00")
 
     assert document.select_one(".notice").text == "This event is over."
+
+
+def test_event_without_image_gets_cover_of_its_category(fetch_event_page):
+    assert fetch_event_page(category="family").select_one(".cover")["data-category"] == "family"

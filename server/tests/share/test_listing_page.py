@@ -46,8 +46,8 @@ def test_listing_page_shows_energy_data(fetch_document):
 
     assert get_facts(fetch_document(f"/share/housing/{listing.id}", language="de"))["Energie"] == [
         "Bedarfsausweis",
-        "Klasse C · Endenergie 92 kWh/(m²·a) · Primärenergie 110 kWh/(m²·a) · Baujahr 1998"
-        " · ausgestellt am 14. Mai 2024",
+        "Klasse C, Endenergie 92 kWh/(m²·a), Primärenergie 110 kWh/(m²·a), Baujahr 1998,"
+        " ausgestellt am 14. Mai 2024",
     ]
 
 

@@ -1,12 +1,8 @@
-{% extends "share/unavailable.html" %}
-{% load i18n static %}
+{% extends "share/message.html" %}
+{% load i18n %}
 
-{% block title %}{% translate "Ringsum isn’t available right now" %}{% endblock %}
-
-{% block content %}
-  <section class="empty-state">
-    <img src="{% static 'share/icon.svg' %}" alt="" width="72" height="72">
-    <h1>{% translate "Ringsum isn’t available right now" %}</h1>
-    <p class="muted">{% translate "The problem is on our side. Please try again in a few minutes." %}</p>
-  </section>
+{% block document %}
+  {% translate "Ringsum isn’t available right now" as heading %}
+  {% translate "The problem is on our side. Please try again in a few minutes." as explanation %}
+  {{ block.super }}
 {% endblock %}

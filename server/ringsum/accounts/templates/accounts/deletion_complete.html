@@ -1,10 +1,15 @@
-{% extends "share/base.html" %}
+{% extends "share/message.html" %}
 {% load i18n %}
 
-{% block title %}{% translate "Your account is deleted" %}{% endblock %}
+{% block document %}
+  {% translate "Your account is deleted" as heading %}
+  {% translate "Your profile, posts and photos are gone." as explanation %}
+  {{ block.super }}
+{% endblock %}
 
-{% block content %}
-  <h1>{% translate "Your account is deleted" %}</h1>
-  <p class="notice success">{% translate "Your profile, posts and photos are gone." %}</p>
-  <p>{% translate "You can keep using Ringsum without an account." %}</p>
+{% block icon %}check{% endblock %}
+{% block tone %}success{% endblock %}
+
+{% block footnote %}
+  {% translate "You can keep using Ringsum without an account." %}
 {% endblock %}

@@ -1,14 +1,12 @@
-{% extends "share/base.html" %}
+{% extends "accounts/deletion_base.html" %}
 {% load i18n %}
 
-{% block title %}{% translate "Delete your Ringsum account" %}{% endblock %}
+{% block tone %}danger{% endblock %}
 
-{% block content %}
-  <h1>{% translate "Delete your Ringsum account" %}</h1>
-  {% include "accounts/deletion_scope.html" %}
+{% block actions %}
   <form method="post">
     {% csrf_token %}
-    <p class="notice danger">{% translate "This can’t be undone." %}</p>
-    <button class="danger" type="submit">{% translate "Delete account permanently" %}</button>
+    <p class="notice">{% translate "This can’t be undone." %}</p>
+    <button type="submit">{% translate "Delete account permanently" %}</button>
   </form>
 {% endblock %}

@@ -1,12 +1,14 @@
-{% extends "share/base.html" %}
+{% extends "share/message.html" %}
 {% load i18n %}
 
-{% block title %}{% translate "Check your inbox" %}{% endblock %}
+{% block document %}
+  {% translate "Check your inbox" as heading %}
+  {% translate "If this address has an account, a mail is on its way. Nothing is deleted until you confirm." as explanation %}
+  {{ block.super }}
+{% endblock %}
 
-{% block content %}
-  <h1>{% translate "Check your inbox" %}</h1>
-  <div class="card">
-    <p>{% translate "If this address has an account, a mail is on its way. Nothing is deleted until you confirm." %}</p>
-    <p class="muted">{% blocktranslate %}The link works once and is valid for {{ minutes }} minutes.{% endblocktranslate %}</p>
-  </div>
+{% block icon %}mail{% endblock %}
+
+{% block footnote %}
+  {% blocktranslate %}The link works once and is valid for {{ minutes }} minutes.{% endblocktranslate %}
 {% endblock %}

@@ -1,55 +1,5 @@
-@font-face {
-  font-family: Poppins;
-  font-weight: 400;
-  font-display: swap;
-  src: url('fonts/poppins-400.woff2') format('woff2');
-}
-
-@font-face {
-  font-family: Poppins;
-  font-weight: 600;
-  font-display: swap;
-  src: url('fonts/poppins-600.woff2') format('woff2');
-}
-
-@font-face {
-  font-family: Poppins;
-  font-weight: 700;
-  font-display: swap;
-  src: url('fonts/poppins-700.woff2') format('woff2');
-}
-
 :root {
   color-scheme: light dark;
-  --background: #f7f8fa;
-  --card: #ffffff;
-  --surface: #eceef3;
-  --border: #e3e6ec;
-  --text: #14171f;
-  --secondary-text: #5d6575;
-  --accent: #1559e0;
-  --on-accent: #ffffff;
-  --success: #0b7345;
-  --warning: #8a5200;
-  --danger: #c62828;
-  --tint: 12%;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #12141f;
-    --card: #1c1f2e;
-    --surface: #262a3c;
-    --border: #2e3347;
-    --text: #f5f6fa;
-    --secondary-text: #a3aabb;
-    --accent: #7fabff;
-    --on-accent: #0b1530;
-    --success: #5fd9a0;
-    --warning: #ffc266;
-    --danger: #ff8a80;
-    --tint: 16%;
-  }
 }
 
 * {
@@ -86,13 +36,13 @@ footer {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  column-gap: 20px;
+  column-gap: clamp(12px, 4vw, 20px);
   padding: 24px 0 16px;
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
 }
 
 footer a {
-  padding: 14px 0;
+  padding: 15px 0;
   color: var(--secondary-text);
 }
 
@@ -123,9 +73,22 @@ a {
   outline-offset: 2px;
 }
 
-.muted,
-.helptext {
+.muted {
   color: var(--secondary-text);
+}
+
+.notice,
+.badge,
+.message > svg {
+  background: color-mix(in srgb, var(--tone) var(--tint), var(--card));
+  color: var(--tone);
+}
+
+.notice {
+  margin: 16px 0;
+  padding: 12px 16px;
+  border-radius: 12px;
+  font-weight: 600;
 }
 
 .card {
@@ -136,26 +99,38 @@ a {
   background: var(--card);
 }
 
-.notice {
-  margin: 16px 0;
-  padding: 12px 16px;
-  border-radius: 12px;
-  background: color-mix(in srgb, currentColor var(--tint), var(--card));
-  color: var(--accent);
-  font-weight: 600;
+.message {
+  padding: 32px clamp(16px, 6vw, 24px) 24px;
+  text-align: center;
+  text-wrap: balance;
 }
 
-.success {
-  color: var(--success);
+.message > svg {
+  width: 72px;
+  height: 72px;
+  padding: 18px;
+  border-radius: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 2;
 }
 
-.warning {
-  color: var(--warning);
+.message h1 {
+  margin-top: 8px;
 }
 
-.danger,
-.errorlist {
-  color: var(--danger);
+.message > :last-child {
+  margin-bottom: 0;
+}
+
+.footnote {
+  margin-top: 16px;
+  color: var(--secondary-text);
+  font-size: 0.8125rem;
+  text-align: center;
+  text-wrap: balance;
 }
 
 /* Forms and buttons */
@@ -164,11 +139,10 @@ label {
   display: block;
   margin: 16px 0 4px;
   font-weight: 600;
+  text-align: left;
 }
 
-input:not([type='checkbox'], [type='radio']),
-select,
-textarea {
+input {
   width: 100%;
   min-height: 52px;
   padding: 12px 16px;
@@ -189,7 +163,9 @@ input[aria-invalid='true'] {
 .errorlist {
   margin: 4px 0;
   padding: 0;
+  color: var(--danger);
   list-style: none;
+  text-align: left;
 }
 
 button,
@@ -202,7 +178,7 @@ button,
   padding: 8px 20px;
   border: 1px solid transparent;
   border-radius: 26px;
-  background: var(--accent);
+  background: var(--tone);
   color: var(--on-accent);
   font: inherit;
   font-weight: 600;
@@ -211,15 +187,14 @@ button,
   cursor: pointer;
 }
 
-:is(button, .button).secondary {
+p + .button {
+  margin-top: 20px;
+}
+
+.button.secondary {
   border-color: var(--border);
   background: var(--card);
   color: var(--text);
-}
-
-:is(button, .button).danger {
-  background: var(--danger);
-  color: var(--on-accent);
 }
 
 :is(button, .button):active {

@@ -8,11 +8,10 @@
   object-fit: cover;
 }
 
-.cover.rings {
+.cover {
   background:
-    url('icon.svg') center / 72px no-repeat,
-    radial-gradient(circle, #ffffff1f 24%, #ffffff14 0 46%, #ffffff0a 0 70%, transparent 0),
-    linear-gradient(45deg, #123b94, #4c9bff);
+    radial-gradient(circle, #ffffffd9 6%, #ffffff38 0 24%, #ffffff1f 0 46%, #ffffff0f 0 70%, #0000 0),
+    linear-gradient(45deg, var(--cover-colors, #123b94, #4c9bff));
 }
 
 .gallery {
@@ -34,8 +33,6 @@
   margin: 16px 0 -8px;
   padding: 3px 10px;
   border-radius: 8px;
-  background: color-mix(in srgb, currentColor var(--tint), var(--card));
-  color: var(--accent);
   font-size: 0.75rem;
   font-weight: 600;
 }
@@ -67,6 +64,7 @@
 .facts dd {
   margin: 0;
   font-weight: 600;
+  text-wrap: balance;
 }
 
 /* Stays in reach while a long description scrolls. */
@@ -86,15 +84,32 @@ main > .button {
   width: auto;
 }
 
-.stores {
-  margin-top: 16px;
-  text-align: center;
+[data-category='concert'] {
+  --tone: light-dark(#6d35d6, #b99bff);
+  --cover-colors: #4318b8, #b04bf0;
 }
 
-.empty-state {
-  margin-top: 32px;
-  padding: 32px 24px 24px;
-  border: 1px dashed var(--border);
-  border-radius: 24px;
-  text-align: center;
+[data-category='cinema'] {
+  --tone: light-dark(#c2243f, #ff8fa0);
+  --cover-colors: #8e1038, #f7634f;
+}
+
+[data-category='exhibition'] {
+  --tone: light-dark(#0b6f82, #5ccfe3);
+  --cover-colors: #08506b, #21bfb2;
+}
+
+[data-category='fleamarket'] {
+  --tone: light-dark(#9a5200, #ffb85c);
+  --cover-colors: #b8480a, #fbb13c;
+}
+
+[data-category='family'] {
+  --tone: light-dark(#1f7236, #74d68d);
+  --cover-colors: #13693f, #8acb3f;
+}
+
+[data-category='nightlife'] {
+  --tone: light-dark(#b01f8a, #f58ad8);
+  --cover-colors: #2b1170, #ee3d9f;
 }

@@ -1,4 +1,7 @@
-{% load i18n static %}{% get_current_language as language %}<!doctype html>
+{% load i18n static %}
+{% get_current_language as language %}
+{% block document %}
+<!doctype html>
 <html lang="{{ language }}">
   <head>
     <meta charset="utf-8">
@@ -6,6 +9,7 @@
     <meta http-equiv="Content-Security-Policy" content="script-src 'none'">
     <title>{% block title %}{% endblock %} · Ringsum</title>
     <link rel="icon" href="{% static 'share/icon.svg' %}" type="image/svg+xml">
+    <link rel="stylesheet" href="{% static 'share/tokens.css' %}">
     <link rel="stylesheet" href="{% static 'share/base.css' %}">
     {% block head %}{% endblock %}
   </head>
@@ -22,3 +26,4 @@
     </footer>
   </body>
 </html>
+{% endblock %}

@@ -1,5 +1,5 @@
 {% extends "share/base.html" %}
-{% load i18n static %}
+{% load static %}
 
 {% block title %}{{ page.title }}{% endblock %}
 
@@ -25,12 +25,12 @@
       {% endfor %}
     </div>
   {% else %}
-    <div class="cover rings"></div>
+    <div class="cover" data-category="{{ page.category }}"></div>
   {% endif %}
 
-  <span class="badge">{{ page.badge }}</span>
+  <span class="badge" data-category="{{ page.category }}">{{ page.badge }}</span>
   <h1>{{ page.title }}</h1>
-  {% if page.notice %}<p class="notice danger">{{ page.notice }}</p>{% endif %}
+  {% if page.notice %}<p class="notice" data-tone="danger">{{ page.notice }}</p>{% endif %}
 
   <dl class="card facts">
     {% for fact in page.facts %}

@@ -1,6 +1,6 @@
 {% load i18n %}
 {% if app_store_url or play_store_url %}
-  <p class="stores muted">
+  <p class="footnote">
     {% translate "Get the app:" %}
     {% if app_store_url %}<a href="{{ app_store_url }}">App Store</a>{% endif %}
     {% if app_store_url and play_store_url %}·{% endif %}
