@@ -13,7 +13,14 @@ def get_static_url(path: str, request: HttpRequest) -> str:
 
 
 ICON_URL = partial(get_static_url, "share/icon.svg")
-STYLESHEETS = ["editorial/theme.css", "editorial/components.css", "editorial/pages.css"]
+STYLESHEETS = [
+    "share/tokens.css",
+    "editorial/theme.css",
+    "editorial/lists.css",
+    "editorial/components.css",
+    "editorial/pages.css",
+    "imports/admin.css",
+]
 
 UNFOLD: dict[str, Any] = {
     "SITE_TITLE": "Ringsum",
@@ -32,6 +39,19 @@ UNFOLD: dict[str, Any] = {
     "STYLES": [partial(get_static_url, path) for path in STYLESHEETS],
     "BORDER_RADIUS": "10px",
     "COLORS": {
+        "base": {
+            "50": "#F7F8FA",
+            "100": "#F1F3F7",
+            "200": "#E3E6EC",
+            "300": "#CDD2DD",
+            "400": "#A3AABB",
+            "500": "#5D6575",
+            "600": "#4D5568",
+            "700": "#3D445A",
+            "800": "#262A3C",
+            "900": "#12141F",
+            "950": "#0B0D15",
+        },
         "primary": {
             "50": "#EFF5FF",
             "100": "#DCE8FF",

@@ -1,7 +1,7 @@
 """Messages from outside this app that its catalogue translates.
 
-django-unfold ships no German, and Django's German says "Sie". Listing the messages here keeps
-`makemessages` from dropping them.
+django-unfold ships no German, and Django's German says "Sie". The English catalogue rewords a few.
+Listing the messages here keeps `makemessages` from dropping them.
 """
 
 from django.utils.translation import gettext_noop, ngettext_lazy
@@ -28,8 +28,6 @@ gettext_noop("Filters")
 gettext_noop("Cancel")
 gettext_noop("This item will be deleted.")
 gettext_noop("Click to cancel")
-gettext_noop("No results found")
-gettext_noop("This page yielded into no results. Create a new item or reset your filters.")
 gettext_noop("Reset filters")
 gettext_noop("Go back")
 gettext_noop("Previous")
@@ -54,14 +52,6 @@ gettext_noop("View on site")
 gettext_noop(" By %(filter_title)s ")
 gettext_noop("After you've created a user, you’ll be able to edit more user options.")
 gettext_noop(
-    'Are you sure you want to delete the %(object_name)s "%(escaped_object)s"? All of the '
-    "following related items will be deleted:"
-)
-gettext_noop(
-    "Are you sure you want to delete the selected %(objects_name)s? All of the following "
-    "objects and their related items will be deleted:"
-)
-gettext_noop(
     "You are authenticated as %(username)s, but are not authorized to access this page. Would"
     " you like to login to a different account?"
 )
@@ -71,4 +61,15 @@ gettext_noop("The {name} “{obj}” was added successfully. You may add another
 gettext_noop("The {name} “{obj}” was changed successfully. You may add another {name} below.")
 gettext_noop("The {name} “{obj}” was changed successfully. You may edit it again below.")
 gettext_noop("You may edit it again below.")
+gettext_noop("This field is required.")
+gettext_noop("Enter a valid email address.")
+gettext_noop("Enter a new password for the user <strong>%(username)s</strong>.")
+gettext_noop(
+    "Please enter the correct %(username)s and password for a staff account. Note that both "
+    "fields may be case-sensitive."
+)
+gettext_noop(
+    "Please enter your old password, for security’s sake, and then enter your new password twice "
+    "so we can verify you typed it in correctly."
+)
 ngettext_lazy("Please correct the error below.", "Please correct the errors below.")

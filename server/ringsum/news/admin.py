@@ -7,7 +7,8 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from unfold.contrib.filters.admin import RelatedDropdownFilter
 
-from ringsum.core.admin.entries import ContentEntryAdmin, ContentEntryForm, render_cell
+from ringsum.core.admin.cells import render_cell
+from ringsum.core.admin.entries import ContentEntryAdmin, ContentEntryForm
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, Scope, ScopeFilter
 from ringsum.media.admin_mixins import IMAGE_FIELDSET, ImagePreviewMixin
 from ringsum.media.forms import OptionalImageForm

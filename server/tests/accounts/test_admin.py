@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 
 import pytest
-from django.contrib.auth.models import Permission
+from django.contrib.auth.models import Group, Permission
 
 from ringsum.accounts.models import User
 from ringsum.feed.models import Post
@@ -18,7 +18,7 @@ USERS_URL = "/admin/accounts/user/"
 
 
 @pytest.fixture
-def editor_client(client):
+def account_editor_client(client):
     editor = UserFactory(is_staff=True)
     editor.user_permissions.set(Permission.objects.filter(codename__endswith="_user"))
     client.force_login(editor)
@@ -50,18 +50,18 @@ def test_member_becomes_editor_only_with_proven_address(
     assert user.is_staff is expected_is_staff
 
 
-def test_editor_cannot_grant_access_rights(editor_client):
+def test_editor_cannot_grant_access_rights(account_editor_client):
     user = UserFactory()
     fields = {"display_name": "Resi", "is_staff": "on", "is_superuser": "on"}
 
-    editor_client.post(f"{USERS_URL}{user.id}/change/", fields)
+    account_editor_client.post(f"{USERS_URL}{user.id}/change/", fields)
 
     user.refresh_from_db()
     assert (user.display_name, user.is_staff, user.is_superuser) == ("Resi", False, False)
 
 
-def test_editor_cannot_set_password_of_superuser(editor_client, admin_user):
-    assert editor_client.get(f"{USERS_URL}{admin_user.id}/password/").status_code == 404
+def test_editor_cannot_set_password_of_superuser(account_editor_client, admin_user):
+    assert account_editor_client.get(f"{USERS_URL}{admin_user.id}/password/").status_code == 404
 
 
 def test_password_set_in_admin_revokes_tokens(admin_client):
@@ -107,3 +107,25 @@ def test_editor_with_view_permission_opens_user(client):
     client.force_login(editor)
 
     assert client.get(f"{USERS_URL}{UserFactory().id}/change/").status_code == 200
+
+
+def test_deletion_page_names_the_account_and_its_content(admin_client):
+    user = UserFactory(display_name="<b>Resi</b>", email="resi@example.org")
+
+    html = admin_client.get(f"{USERS_URL}{user.id}/delete/").text
+
+    assert "&lt;b&gt;Resi&lt;/b&gt; (resi@example.org), with all posts and photos" in html
+
+
+def test_group_form_translates_permissions(admin_client):
+    response = admin_client.get("/admin/auth/group/add/", headers={"Accept-Language": "de"})
+
+    assert "Veranstaltung: ändern" in response.text
+
+
+def test_group_form_saves_permissions(admin_client):
+    permission = Permission.objects.get(codename="view_user")
+
+    admin_client.post("/admin/auth/group/add/", {"name": "Support", "permissions": permission.id})
+
+    assert list(Group.objects.get(name="Support").permissions.all()) == [permission]

@@ -24,7 +24,7 @@ def test_pasted_coordinates_are_saved(editor_client, text):
         ("48,137", "Enter latitude and longitude as two decimal numbers, such as 48.137, 11.575."),
     ],
 )
-def test_doubtful_coordinates_are_questioned(editor_client, text, expected_message):
+def test_invalid_or_implausible_coordinates_are_rejected(editor_client, text, expected_message):
     response = edit_instance(editor_client, VenueFactory(), coordinates=text)
 
     assert get_admin_form_errors(response) == {"coordinates": [expected_message]}
@@ -38,7 +38,7 @@ def test_confirmed_position_outside_bavaria_is_saved(editor_client):
     assert Venue.objects.get().lat == 52.52
 
 
-def test_stored_position_is_not_questioned_again(editor_client):
+def test_stored_position_needs_no_second_confirmation(editor_client):
     edit_instance(editor_client, VenueFactory(lat=52.52, lon=13.4), name="Landesvertretung")
 
     assert Venue.objects.get().name == "Landesvertretung"

@@ -3,7 +3,7 @@ from bs4 import BeautifulSoup
 
 from ringsum.core.days import BERLIN
 from ringsum.events.models import Event, Venue
-from tests.admin_forms import open_form
+from tests.admin_forms import get_admin_url, open_form
 from tests.factories.events import EventFactory, VenueFactory
 from tests.factories.media import ImageFactory, build_image_file
 from tests.responses import get_admin_form_errors, get_result_values
@@ -21,10 +21,6 @@ def build_form_data(**fields):
         "starts_at_1": "20:00",
         **fields,
     }
-
-
-def get_change_url(event):
-    return f"/admin/events/event/{event.id}/change/"
 
 
 def test_added_event_appears_in_the_day_list_with_its_image(admin_client, api_client):
@@ -84,7 +80,7 @@ def test_form_rejects_a_link_that_the_app_would_hide(admin_client):
 def test_edit_without_an_upload_keeps_the_image(admin_client):
     event = EventFactory(image=ImageFactory())
 
-    admin_client.post(get_change_url(event), build_form_data())
+    admin_client.post(get_admin_url(event), build_form_data())
 
     assert Event.objects.values_list("title", "image_id").get() == ("Hofkonzert", event.image_id)
 
@@ -92,13 +88,13 @@ def test_edit_without_an_upload_keeps_the_image(admin_client):
 def test_image_can_be_removed(admin_client):
     event = EventFactory(image=ImageFactory())
 
-    admin_client.post(get_change_url(event), build_form_data(remove_image="on"))
+    admin_client.post(get_admin_url(event), build_form_data(remove_image="on"))
 
     assert Event.objects.get().image is None
 
 
 def test_published_event_cannot_return_to_draft(admin_client):
-    response = admin_client.post(get_change_url(EventFactory()), build_form_data(status="draft"))
+    response = admin_client.post(get_admin_url(EventFactory()), build_form_data(status="draft"))
 
     assert list(get_admin_form_errors(response)) == ["status"]
 
@@ -155,7 +151,7 @@ def test_german_form_reads_both_decimal_separators(admin_client, price):
     assert Event.objects.get().price_min == 12.5
 
 
-def test_form_questions_an_implausible_year(admin_client):
+def test_form_rejects_an_implausible_year(admin_client):
     response = admin_client.post(ADD_URL, build_form_data(starts_at_0="0027-05-08"))
 
     assert get_admin_form_errors(response) == {"starts_at": ["Check the year."]}

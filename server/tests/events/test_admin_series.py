@@ -84,7 +84,7 @@ def test_preview_saves_nothing(editor_client):
     assert (len(response.context["days"]), Event.objects.count()) == (13, 1)
 
 
-def test_unticked_day_is_left_out(editor_client):
+def test_unchecked_day_is_left_out(editor_client):
     event = EventFactory(starts_at=build_instant("2027-05-08T10:00"))
 
     repeat_in_admin(

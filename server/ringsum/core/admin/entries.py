@@ -9,7 +9,6 @@ from django.db import models
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 from django.urls import reverse
-from django.utils.html import format_html
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 from unfold.decorators import display
@@ -28,14 +27,12 @@ from ringsum.core.content import delete_drafts, save_entries
 from ringsum.core.models import CANCELLED, DRAFT, ContentEntry
 
 UNFILTERED_PARAMETERS = {ScopeFilter.parameter_name, ORDER_VAR, PAGE_VAR}
-STATUS_COLORS = {DRAFT: "warning", CANCELLED: "danger", "published": "success", "active": "success"}
-
-
-def render_cell(text: object, detail: object = "", *, warning: object = "") -> str:
-    """Return a list cell with a second, smaller line."""
-    return format_html(
-        '<span class="ringsum-cell">{}<small>{}</small><em>{}</em></span>', text, detail, warning
-    )
+STATUS_VARIANTS = {
+    DRAFT: "warning",
+    CANCELLED: "danger",
+    "published": "success",
+    "active": "success",
+}
 
 
 class ContentEntryForm(forms.ModelForm[Any]):
@@ -129,7 +126,7 @@ class ContentEntryAdmin(MergingAdmin):
             skip_reason=_("This action does not apply to drafts."),
         )
 
-    @display(description=_("status"), ordering="status", label=STATUS_COLORS)  # type: ignore[arg-type]
+    @display(description=_("status"), ordering="status", label=STATUS_VARIANTS)  # type: ignore[arg-type]
     def show_status(self, entry: Any) -> tuple[str, str]:
         return entry.status, entry.get_status_display()
 

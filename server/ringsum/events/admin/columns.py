@@ -5,7 +5,7 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
-from ringsum.core.admin.entries import render_cell
+from ringsum.core.admin.cells import render_cell
 from ringsum.core.clock_time import get_berlin_time
 from ringsum.core.days import get_berlin_date
 from ringsum.events.admin.forms import get_displayed_end

@@ -26,6 +26,10 @@ class ExtentField(forms.ChoiceField):
         choices = [("single", _("Only this date")), (FOLLOWING, _("This and all following dates"))]
         super().__init__(choices=choices, initial="single", required=False, **kwargs)
 
+    def has_changed(self, initial: Any, data: Any) -> bool:
+        """The extent is not a value of the event, so it stays out of the event's history."""
+        return False
+
 
 def get_displayed_end(event: Event) -> datetime | None:
     """Return the end, or the last minute of an all-day event, whose stored end is exclusive."""

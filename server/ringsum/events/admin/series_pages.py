@@ -28,13 +28,13 @@ def get_series_url(event: Event) -> str:
 
 
 def handle_repeat_page(request: HttpRequest, event: Event) -> HttpResponse:
-    """GET previews the rule in the query string. POST creates the days that are ticked."""
+    """GET previews the rule in the query string. POST creates the selected days."""
     form = RepeatForm(request.POST or request.GET or _build_default_rule(event), event=event)
     days = form.cleaned_data["days"] if form.is_valid() else []
     if request.method == "POST" and days:
-        ticked_days = [day for day in days if day.isoformat() in request.POST.getlist("days")]
+        selected_days = [day for day in days if day.isoformat() in request.POST.getlist("days")]
         is_daily_series = form.cleaned_data["is_daily_series"]
-        result = series.repeat_event(event.id, ticked_days, is_daily_series=is_daily_series)
+        result = series.repeat_event(event.id, selected_days, is_daily_series=is_daily_series)
         if count := len(result.created_ids):
             message = ngettext("%(count)d date added.", "%(count)d dates added.", count)
             messages.success(request, message % {"count": count})

@@ -7,9 +7,9 @@ from django.utils.html import format_html
 from django.utils.translation import gettext_lazy as _
 from unfold.contrib.filters.admin import RelatedDropdownFilter
 
+from ringsum.core.admin.cells import render_cell
 from ringsum.core.admin.conflicts import MergingAdmin
 from ringsum.core.admin.coordinates import CoordinatesForm
-from ringsum.core.admin.entries import render_cell
 from ringsum.events.models import Venue
 from ringsum.events.services import save_venues
 

@@ -7,7 +7,8 @@ from django.utils.formats import date_format
 from django.utils.translation import gettext_lazy as _
 from unfold.contrib.filters.admin import ChoicesDropdownFilter, RelatedDropdownFilter
 
-from ringsum.core.admin.entries import ContentEntryAdmin, render_cell
+from ringsum.core.admin.cells import render_cell
+from ringsum.core.admin.entries import ContentEntryAdmin
 from ringsum.core.admin.scopes import DRAFTS_SCOPE, Scope, ScopeFilter
 from ringsum.core.days import get_berlin_date
 from ringsum.core.formatting import format_euros, format_number

@@ -15,7 +15,7 @@ class VenueAliasAdmin(MergingAdmin):
     autocomplete_fields = ["venue"]
     fields = ["location_text", "city", "venue"]
     readonly_fields = ["location_text", "city"]
-    list_display = ["location_text", "city", "get_venue"]
+    list_display = ["location_text", "city", "show_venue"]
     list_filter = ["city"]
     list_select_related = ["city", "venue"]
     search_fields = ["location_text", "venue__name"]
@@ -32,5 +32,5 @@ class VenueAliasAdmin(MergingAdmin):
         synchronize_location(obj.location_key)
 
     @admin.display(description=_("venue"), ordering="venue__name")
-    def get_venue(self, alias: VenueAlias) -> str:
+    def show_venue(self, alias: VenueAlias) -> str:
         return str(alias.venue or _("Entries are skipped"))

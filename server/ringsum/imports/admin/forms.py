@@ -59,7 +59,7 @@ class UploadForm(forms.ModelForm[Upload]):
     file = forms.FileField(
         label=_("File"),
         help_text=_("XLSX, CSV, ICS or XML, up to %(limit)s MB."),
-        widget=forms.FileInput(attrs={"class": "imports-file", "data-max-bytes": MAX_FILE_BYTES}),
+        widget=forms.FileInput(attrs={"class": "ringsum-files", "data-max-bytes": MAX_FILE_BYTES}),
     )
     kind = forms.ChoiceField(
         label=_("What is in the file?"),

@@ -30,7 +30,7 @@ COMPARED_FIELDS: dict[type[Model], tuple[str, ...]] = {
         *("rooms", "available_from", "provider_url"),
     ),
 }
-CONFIRMATIONS = {
+CONFIRMATION_MESSAGES = {
     DuplicateDecision.MERGED: _("Merged. The existing entry has gained the details it lacked."),
     DuplicateDecision.DISTINCT: _("Published as an entry of its own."),
     DuplicateDecision.DISCARDED: _("Discarded. It will not be imported again."),
@@ -42,7 +42,7 @@ def review_duplicates(request: HttpRequest) -> HttpResponse:
         decision = DuplicateDecision(request.POST["action"])
         entries = list_posted_entries(request, EntryState.DUPLICATE)
         if sum(resolve_duplicate(entry, decision) for entry in entries):
-            messages.success(request, CONFIRMATIONS[decision])
+            messages.success(request, CONFIRMATION_MESSAGES[decision])
         return redirect(request.get_full_path())
     page = get_review_page(request, list_duplicate_entries())
     comparisons = [build_comparison(entry) for entry in page]

@@ -25,7 +25,7 @@ from ringsum.imports.selectors import (
 from ringsum.imports.services.review import assign_venue, create_and_assign_venue
 from ringsum.imports.sync.plan import Change
 
-SHOWN_ENTRY_COUNT = 5
+MAX_LISTED_ENTRY_COUNT = 5
 
 
 def list_locations(request: HttpRequest) -> HttpResponse:
@@ -62,7 +62,7 @@ def review_location(request: HttpRequest, entry_id: UUID) -> HttpResponse:
             ImportEntry,
             "review_location.html",
             entry=entry,
-            entries=entries[:SHOWN_ENTRY_COUNT],
+            entries=entries[:MAX_LISTED_ENTRY_COUNT],
             entry_count=entries.count(),
             suggestions=list_similar_venues(entry),
             existing_form=existing_form,

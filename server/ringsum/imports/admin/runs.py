@@ -3,10 +3,9 @@ from typing import Any
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest, HttpResponse
-from django.template.loader import render_to_string
 from django.utils.translation import gettext_lazy as _
-from django.utils.translation import ngettext
 from unfold.admin import ModelAdmin
+from unfold.decorators import display
 
 from ringsum.imports.admin.pages import render_admin_page
 from ringsum.imports.admin.report_display import build_report_context, list_counts
@@ -25,14 +24,14 @@ def summarize_run(run: ImportRun) -> str:
     if report.error:
         return report.error.cause
     parts = [f"{item['label']}: {item['count']}" for item in list_counts(report)]
-    if count := report.problem_count:
-        parts.append(ngettext("%(count)s error", "%(count)s errors", count) % {"count": count})
+    if report.problem_count:
+        parts.append(f"{_('Errors')}: {report.problem_count}")
     return " · ".join(parts)
 
 
 @admin.register(ImportRun)
 class ImportRunAdmin(ModelAdmin):
-    list_display = ["started_at", "source", "file_name", "get_status", "get_summary"]
+    list_display = ["started_at", "source", "file_name", "show_status", "show_summary"]
     list_filter = ["status", "source"]
     list_select_related = ["source"]
     list_per_page = 50
@@ -47,13 +46,12 @@ class ImportRunAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: ImportRun | None = None) -> bool:
         return False
 
-    @admin.display(description=_("status"), ordering="status")
-    def get_status(self, run: ImportRun) -> str:
-        context = {"text": run.get_status_display(), "variant": STATUS_VARIANTS.get(run.status)}
-        return render_to_string("unfold/helpers/label.html", context)
+    @display(description=_("status"), ordering="status", label=STATUS_VARIANTS)  # type: ignore[arg-type]
+    def show_status(self, run: ImportRun) -> tuple[str, str]:
+        return run.status, run.get_status_display()
 
     @admin.display(description=_("result"))
-    def get_summary(self, run: ImportRun) -> str:
+    def show_summary(self, run: ImportRun) -> str:
         return summarize_run(run)
 
     def change_view(

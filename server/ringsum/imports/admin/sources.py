@@ -11,6 +11,7 @@ from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_POST
 from unfold.admin import TabularInline
 
+from ringsum.core.admin.cells import render_cell
 from ringsum.core.admin.conflicts import MergingAdmin, MergingForm
 from ringsum.imports.admin.forms import SourceForm
 from ringsum.imports.admin.pages import build_admin_path
@@ -35,7 +36,7 @@ class CategoryMappingInline(TabularInline):
 class SourceAdmin(MergingAdmin):
     form = SourceForm
     inlines = [CategoryMappingInline]
-    list_display = ["name", "kind", "default_city", "get_health", "last_polled_at", "get_button"]
+    list_display = ["show_name", "show_health", "last_polled_at", "show_fetch_button"]
     list_filter = ["kind", "is_active", "default_city"]
     list_select_related = ["default_city"]
     autocomplete_fields = ["default_venue"]
@@ -62,9 +63,6 @@ class SourceAdmin(MergingAdmin):
         "may_use_teasers": IS_FEED,
         "may_use_images": IS_FEED,
     }
-
-    class Media:
-        css = {"all": ["imports/admin.css"]}
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Source]:
         return list_polled_sources()
@@ -108,13 +106,18 @@ class SourceAdmin(MergingAdmin):
         names = [str(source) for source in objs]
         return names, {str(self.opts.verbose_name_plural): len(names)}, set(), []
 
+    @admin.display(description=_("source"), ordering="name")
+    def show_name(self, source: Source) -> str:
+        details = filter(None, [source.get_kind_display(), source.default_city])
+        return render_cell(source.name, " · ".join(map(str, details)))
+
     @admin.display(description=_("status"))
-    def get_health(self, source: Source) -> str:
+    def show_health(self, source: Source) -> str:
         context = {"source": source, "cause": get_failure_cause(source)}
         return render_to_string("imports/partials/source_health.html", context)
 
     @admin.display(description="")
-    def get_button(self, source: Source) -> str:
+    def show_fetch_button(self, source: Source) -> str:
         return render_to_string("imports/partials/fetch_button.html", {"source": source})
 
 

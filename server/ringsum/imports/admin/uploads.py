@@ -2,8 +2,8 @@ from django.contrib import admin
 from django.forms import model_to_dict
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
-from django.urls import URLPattern
-from django.utils.http import content_disposition_header, urlencode
+from django.urls import URLPattern, reverse
+from django.utils.http import content_disposition_header
 from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from unfold.admin import ModelAdmin
@@ -64,13 +64,14 @@ def show_preview(request: HttpRequest, upload_id: int) -> HttpResponse:
         return redirect("admin:imports_importrun_change", run.id)
     context = build_report_context(report, upload.kind)
     options = model_to_dict(upload, UploadForm.Meta.fields)
+    query = {name: value for name, value in options.items() if value}
     return render_admin_page(
         request,
         Upload,
         "upload_preview.html",
         original=upload,
         is_pending=upload.preview is None,
-        options_query=urlencode({name: value for name, value in options.items() if value}),
+        retry_url=reverse("admin:imports_upload_add", query=query),
         **context,
     )
 

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.contrib import admin
 from django.db.models import Model
 from django.http import HttpRequest
@@ -10,6 +12,7 @@ from ringsum.moderation.models import CrashReport
 
 @admin.register(CrashReport)
 class CrashReportAdmin(ModelAdmin):
+    change_form_outer_before_template: Any = "core/admin/form_header.html"
     list_display = ["__str__", "app_version", "platform", "created_at"]
     search_fields = ["message", "app_version"]
     ordering = ["-created_at"]
@@ -23,4 +26,4 @@ class CrashReportAdmin(ModelAdmin):
 
     @admin.display(description=_("stack trace"))
     def show_stack(self, crash_report: CrashReport) -> str:
-        return format_html('<pre class="overflow-x-auto text-xs">{}</pre>', crash_report.stack)
+        return format_html('<pre class="ringsum-stack-trace">{}</pre>', crash_report.stack)

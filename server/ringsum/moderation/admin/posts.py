@@ -4,17 +4,11 @@ from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 from unfold.decorators import display
 
-from ringsum.feed.models import Post, PostStatus
+from ringsum.feed.models import Post
 from ringsum.feed.selectors import select_posts
 from ringsum.media.admin_mixins import render_thumbnail
-from ringsum.moderation.admin.base import ReviewAdmin
+from ringsum.moderation.admin.review import POST_STATUS_VARIANTS, ReviewAdmin
 from ringsum.moderation.models import CaseStatus, ReportCase
-
-STATUS_COLORS: dict[str, str] = {
-    PostStatus.VISIBLE: "success",
-    PostStatus.HIDDEN: "warning",
-    PostStatus.REMOVED: "danger",
-}
 
 
 @admin.register(Post)
@@ -30,10 +24,10 @@ class PostAdmin(ReviewAdmin):
     def get_review_subject(self, instance: Post) -> tuple[Post | None, ReportCase | None]:
         return instance, instance.report_cases.filter(status=CaseStatus.OPEN).first()
 
-    @admin.display(description=_("photo"))
+    @admin.display(description="")
     def show_thumbnail(self, post: Post) -> str:
         return render_thumbnail(next(iter(post.images), None), height=40)
 
-    @display(description=_("status"), label=STATUS_COLORS, ordering="status")  # type: ignore[arg-type]
+    @display(description=_("status"), label=POST_STATUS_VARIANTS, ordering="status")  # type: ignore[arg-type]
     def show_status(self, post: Post) -> tuple[str, str]:
         return post.status, post.get_status_display()

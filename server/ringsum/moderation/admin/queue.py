@@ -8,12 +8,13 @@ from django.utils.text import Truncator
 from django.utils.translation import gettext_lazy as _
 from unfold.decorators import display
 
+from ringsum.core.admin.cells import render_cell
 from ringsum.feed.models import Post, PostStatus
-from ringsum.moderation.admin.base import ReviewAdmin
+from ringsum.moderation.admin.review import POST_STATUS_VARIANTS, ReviewAdmin
 from ringsum.moderation.models import CaseStatus, ReportCase
 from ringsum.moderation.selectors import get_main_reason
 
-STATUS_COLORS: dict[str, str] = {PostStatus.HIDDEN: "danger", CaseStatus.OPEN: "warning"}
+STATUS_VARIANTS: dict[str, str] = {**POST_STATUS_VARIANTS, CaseStatus.OPEN: "info"}
 
 
 class QueueFilter(admin.SimpleListFilter):
@@ -57,10 +58,10 @@ class ReportCaseAdmin(ReviewAdmin):
     def get_review_subject(self, instance: ReportCase) -> tuple[Post | None, ReportCase | None]:
         return instance.post, instance
 
-    @display(description=_("content"), header=True)  # type: ignore[arg-type]
-    def show_content(self, case: ReportCase) -> list[str]:
+    @admin.display(description=_("content"))
+    def show_content(self, case: ReportCase) -> str:
         text = case.post.text if case.post else str(case.target)
-        return [Truncator(text).chars(120), case.get_target_type_display()]
+        return render_cell(Truncator(text).chars(120), case.get_target_type_display())
 
     @admin.display(description=_("main reason"))
     def show_reason(self, case: ReportCase) -> str:
@@ -70,7 +71,7 @@ class ReportCaseAdmin(ReviewAdmin):
     def show_report_count(self, case: ReportCase) -> int:
         return len(case.reports.all())
 
-    @display(description=_("status"), label=STATUS_COLORS)  # type: ignore[arg-type]
+    @display(description=_("status"), label=STATUS_VARIANTS)  # type: ignore[arg-type]
     def show_status(self, case: ReportCase) -> tuple[str, str]:
         if case.status == CaseStatus.OPEN and case.post and case.post.status == PostStatus.HIDDEN:
             return case.post.status, case.post.get_status_display()

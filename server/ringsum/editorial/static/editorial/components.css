@@ -1,10 +1,23 @@
 /* Parts that several admin pages share. */
 
+.ringsum-page,
+.ringsum-stack,
 .ringsum-card {
   display: flex;
   flex-direction: column;
   gap: 12px;
-  padding: 20px;
+  min-width: 0;
+}
+
+.ringsum-page {
+  gap: 16px;
+  max-width: 1120px;
+  margin-bottom: 16px;
+  overflow-wrap: break-word;
+}
+
+.ringsum-card {
+  padding: clamp(12px, 4vw, 20px);
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
@@ -27,35 +40,48 @@
   max-width: 600px;
 }
 
+.ringsum-row,
+.ringsum-buttons,
+.ringsum-page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+
+.ringsum-row,
+.ringsum-page-header {
+  justify-content: space-between;
+  gap: 12px;
+}
+
+@media (width < 640px) {
+  .ringsum-buttons,
+  .ringsum-buttons > * {
+    flex-grow: 1;
+  }
+}
+
 .ringsum-page-header {
   margin-bottom: 20px;
 
-  &:has(> .ringsum-buttons) {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    justify-content: space-between;
-    gap: 12px;
+  & > :first-child {
+    flex: 100 1 280px;
   }
 
   & h2 {
     color: var(--text);
-    font-size: 24px;
+    font-size: clamp(20px, 6vw, 24px);
     font-weight: 600;
     line-height: 1.4;
+    overflow-wrap: anywhere;
+    text-wrap: balance;
   }
 }
 
-.ringsum-buttons {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-}
-
 .ringsum-link {
-  color: var(--tone, var(--accent));
+  color: var(--tone);
   font-weight: 600;
-  white-space: nowrap;
 
   &:hover {
     text-decoration: underline;
@@ -68,10 +94,18 @@
   font-size: 12px;
 }
 
+.ringsum-muted {
+  color: var(--secondary-text);
+}
+
+.ringsum-nowrap {
+  white-space: nowrap;
+}
+
 .ringsum-notice,
-.ringsum-pill {
-  background: color-mix(in srgb, var(--tone, var(--accent)) 10%, transparent);
-  color: var(--tone, var(--accent));
+.ringsum-badge {
+  background: color-mix(in srgb, var(--tone) var(--tint), var(--card));
+  color: var(--tone);
 }
 
 .ringsum-notice {
@@ -84,14 +118,18 @@
   border-radius: 12px;
 
   & p {
-    flex: 1 1 240px;
+    flex: 1 1 200px;
   }
 }
 
-.ringsum-pill {
-  padding: 4px 12px;
-  border-radius: 999px;
+.ringsum-badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 8px;
+  font-size: 12px;
   font-weight: 600;
+  line-height: 18px;
+  vertical-align: middle;
   white-space: nowrap;
 }
 
@@ -117,6 +155,10 @@
 .ringsum-tabs {
   margin-bottom: 16px;
 
+  & b {
+    margin-left: 4px;
+  }
+
   & .ringsum-reset {
     margin-left: auto;
     border-style: dashed;
@@ -131,11 +173,18 @@
   }
 }
 
+.ringsum-chips {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(var(--chip-width, 80px), 1fr));
+  gap: 6px;
+}
+
 .ringsum-chips label {
   display: flex;
   align-items: center;
   gap: 6px;
-  padding-inline: 10px 12px;
+  padding-inline: 10px 4px;
+  white-space: nowrap;
   accent-color: var(--accent);
 
   &:has(:checked) {
@@ -186,8 +235,34 @@
   }
 }
 
-.ringsum-period {
-  white-space: nowrap;
+.ringsum-empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 48px 20px;
+  border: 1.5px dashed var(--border);
+  border-radius: 16px;
+  text-align: center;
+
+  & > .material-symbols-outlined {
+    margin-bottom: 8px;
+    padding: 16px;
+    border-radius: 50%;
+    background: color-mix(in srgb, var(--tone) var(--tint), transparent);
+    color: var(--tone);
+    font-size: 32px;
+  }
+
+  & h3 {
+    color: var(--text);
+    font-size: 18px;
+    font-weight: 600;
+  }
+
+  & .ringsum-buttons:has(*) {
+    justify-content: center;
+    margin-top: 12px;
+  }
 }
 
 .ringsum-no-image {
@@ -197,13 +272,21 @@
   background: repeating-radial-gradient(circle, var(--surface) 0 6px, var(--border) 7px 8px);
 }
 
-.ringsum-files::file-selector-button {
-  margin-right: 12px;
-  padding: 8px 12px;
-  border: 1px solid var(--border);
-  border-radius: var(--border-radius);
-  color: var(--text);
+.ringsum-files {
+  width: 100%;
+  max-width: 42rem;
+  padding: clamp(12px, 3vw, 20px);
+  border: 1.5px dashed var(--color-base-400);
+  border-radius: 12px;
+  background: var(--background);
   cursor: pointer;
+
+  &::file-selector-button {
+    margin-right: 12px;
+    color: var(--accent);
+    font-weight: 600;
+    cursor: pointer;
+  }
 }
 
 .ringsum-error-summary {
@@ -217,7 +300,24 @@
   }
 }
 
-/* Keeps an input that the error summary links to clear of the viewport's edge. */
-.change-form :target {
-  scroll-margin-top: 120px;
+@media (prefers-reduced-motion: no-preference) {
+  .ringsum-spinner {
+    animation: ringsum-spin 1s linear infinite;
+  }
+}
+
+@keyframes ringsum-spin {
+  to {
+    rotate: 360deg;
+  }
+}
+
+/* A parent's gap replaces the margins of these parts, and of django-unfold's fields. */
+:is(.ringsum-page, .flex-col) > :is(.ringsum-page-header, .ringsum-notice, .ringsum-tabs),
+.ringsum-card > .errornote {
+  margin-bottom: 0;
+}
+
+.ringsum-card .group.mb-4 {
+  margin-bottom: 6px;
 }

@@ -4,6 +4,10 @@ body.login [style*='background-image'] {
   background-position: center;
 }
 
+body.login .sm\:w-96 {
+  padding-block: 24px;
+}
+
 .ringsum-login-mark {
   width: 56px;
   margin-bottom: 24px;
@@ -24,22 +28,14 @@ body.login [style*='background-image'] {
 
 /* Dashboard */
 
-.ringsum-coverage > header {
+.ringsum-tiles {
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
   gap: 12px;
-}
-
-.ringsum-tiles {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
-  gap: 12px;
-  margin-bottom: 16px;
 
   & a {
     display: grid;
+    flex: 1 1 136px;
     grid-template-columns: auto 1fr;
     align-content: start;
     align-items: center;
@@ -53,8 +49,8 @@ body.login [style*='background-image'] {
   & .material-symbols-outlined {
     padding: 10px;
     border-radius: 50%;
-    background: color-mix(in srgb, var(--tone, var(--accent)) 12%, transparent);
-    color: var(--tone, var(--accent));
+    background: color-mix(in srgb, var(--tone) var(--tint), transparent);
+    color: var(--tone);
     font-size: 20px;
   }
 
@@ -68,11 +64,8 @@ body.login [style*='background-image'] {
 }
 
 .ringsum-coverage {
-  overflow-x: auto;
-
   & table {
     width: 100%;
-    min-width: 600px;
     border-collapse: separate;
     border-spacing: 4px;
     table-layout: fixed;
@@ -110,6 +103,40 @@ body.login [style*='background-image'] {
   }
 }
 
+/* A phone shows each city's name above its week. */
+@media (width < 640px) {
+  .ringsum-coverage {
+    & tr {
+      display: grid;
+      grid-template-columns: repeat(7, minmax(0, 1fr));
+      gap: 2px;
+      font-size: 12px;
+    }
+
+    & table {
+      border-spacing: 0;
+    }
+
+    & thead td {
+      display: none;
+    }
+
+    & thead th {
+      font-size: 11px;
+      word-spacing: 100vw;
+    }
+
+    & th[scope='row'] {
+      grid-column: 1 / -1;
+      margin-top: 8px;
+    }
+
+    & td a {
+      padding-inline: 0;
+    }
+  }
+}
+
 /* Repeating an event */
 
 .ringsum-repeat {
@@ -123,6 +150,8 @@ body.login [style*='background-image'] {
   }
 
   & > :last-child {
+    --chip-width: 96px;
+
     flex: 100 1 400px;
   }
 
@@ -155,8 +184,7 @@ body.login [style*='background-image'] {
 
   & li {
     display: grid;
-    grid-template-columns: auto auto;
-    justify-content: space-between;
+    grid-template-columns: 1fr auto;
     gap: 6px;
     width: 200px;
     font-size: 12px;
@@ -164,7 +192,7 @@ body.login [style*='background-image'] {
 
   & img {
     grid-column: 1 / -1;
-    width: 200px;
+    width: 100%;
     aspect-ratio: 3 / 2;
     border-radius: 12px;
     object-fit: cover;
@@ -190,4 +218,42 @@ body.login [style*='background-image'] {
   & li:first-child button {
     visibility: hidden;
   }
+}
+
+/* Reviewing a report */
+
+.ringsum-review {
+  max-width: 56rem;
+
+  & img {
+    max-height: 180px;
+    border-radius: 12px;
+  }
+}
+
+/* Confirming a deletion */
+
+.ringsum-deletion {
+  overflow-wrap: anywhere;
+
+  & ul {
+    padding-left: 20px;
+    list-style: disc;
+  }
+
+  & li {
+    margin-block: 4px;
+  }
+
+  & li a {
+    color: var(--accent);
+  }
+}
+
+/* A crash report */
+
+.ringsum-stack-trace {
+  font-size: 12px;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
 }

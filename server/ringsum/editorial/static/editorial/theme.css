@@ -1,79 +1,78 @@
-/* Ringsum's typeface and colours, and adjustments to django-unfold's own elements. */
-
-@font-face {
-  font-family: Poppins;
-  font-weight: 400;
-  src: url('../share/fonts/poppins-400.woff2') format('woff2');
-}
-
-@font-face {
-  font-family: Poppins;
-  font-weight: 600;
-  src: url('../share/fonts/poppins-600.woff2') format('woff2');
-}
+/* Adjustments to django-unfold's colours, frame and forms. */
 
 :root {
   --font-sans: Poppins, sans-serif;
-  --card: #ffffff;
-  --surface: #eceef3;
-  --border: #e3e6ec;
-  --text: #14171f;
-  --secondary-text: #5d6575;
-  --accent: #1559e0;
-  --on-accent: #ffffff;
-  --success: #0b7345;
-  --warning: #8a5200;
-  --danger: #c62828;
+
+  --color-blue-100: color-mix(in srgb, var(--accent) var(--tint), var(--card));
+  --color-blue-400: var(--accent);
+  --color-blue-500: var(--accent);
+  --color-blue-700: var(--accent);
+
+  --color-green-100: color-mix(in srgb, var(--success) var(--tint), var(--card));
+  --color-green-400: var(--success);
+  --color-green-500: var(--success);
+  --color-green-700: var(--success);
+
+  --color-orange-100: color-mix(in srgb, var(--warning) var(--tint), var(--card));
+  --color-orange-400: var(--warning);
+  --color-orange-500: var(--warning);
+  --color-orange-700: var(--warning);
+
+  --color-red-100: color-mix(in srgb, var(--danger) var(--tint), var(--card));
+  --color-red-400: var(--danger);
+  --color-red-500: var(--danger);
+  --color-red-600: #c62828;
+  --color-red-700: var(--danger);
 }
 
 :root.dark {
-  --card: #1c1f2e;
-  --surface: #262a3c;
-  --border: #2e3347;
-  --text: #f5f6fa;
-  --secondary-text: #a3aabb;
-  --accent: #7fabff;
-  --on-accent: #0b1530;
-  --success: #5fd9a0;
-  --warning: #ffc266;
-  --danger: #ff8a80;
-}
-
-[data-tone='success'] {
-  --tone: var(--success);
-}
-
-[data-tone='warning'] {
-  --tone: var(--warning);
-}
-
-[data-tone='danger'] {
-  --tone: var(--danger);
+  color-scheme: dark;
 }
 
 #nav-sidebar-apps li > a {
   height: 34px;
 }
 
-/* The icon's name would widen the table until the icon font has loaded. */
-.field-actions_holder .material-symbols-outlined {
-  overflow: hidden;
-}
-
-@media (width >= 1024px) {
-  #result_list :is(.field-show_thumbnail, .column-show_thumbnail) {
-    width: 72px;
-    padding-right: 0;
+/* A phone has room for one breadcrumb, and the page's heading repeats the others. */
+@media (width < 640px) {
+  #header-inner h1 > :not(:first-child) {
+    display: none;
   }
 }
 
-/* Below this width, each row is a card of labelled values. */
+/* Forms */
+
+/* By default, a long option or file name widens its fieldset beyond the viewport. */
+fieldset,
+fieldset .grow,
+fieldset .select2-container {
+  min-width: 0;
+}
+
+:is([type='checkbox'], [type='radio']):not(:checked) {
+  border-color: var(--secondary-text);
+}
+
+label:has([type='radio']) .truncate,
+fieldset .select2-selection__choice {
+  height: auto;
+  white-space: normal;
+}
+
+/* The label of a switch. */
 @media (width < 1024px) {
-  #result_list tbody :is(th, td) {
-    height: auto;
-    min-height: 45px;
-    text-align: right;
+  .form-row .w-32 {
+    width: auto;
   }
+}
+
+.form-row textarea {
+  max-width: 42rem;
+}
+
+/* Keeps an input that the error summary links to clear of the viewport's edge. */
+.change-form :target {
+  scroll-margin-top: 120px;
 }
 
 /* Inputs that matter only in one state of their form. */
@@ -82,10 +81,5 @@ form:has(.ringsum-no-image) .form-row:has([name='remove_image']),
 form:has(.ringsum-no-image) .form-row:has(.ringsum-no-image),
 form:has([name='is_all_day']:checked) :has(> .vTimeField),
 #changelist-actions:not(:has([value='set_category']:checked)) :has(> [name='category']) {
-  display: none;
-}
-
-/* The tabs and the footer replace the header's result count and its "Show all" link. */
-body:has(.ringsum-tabs) h1 > .text-subtle {
   display: none;
 }

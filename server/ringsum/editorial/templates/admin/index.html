@@ -2,7 +2,7 @@
 {% load i18n unfold %}
 
 {% block content %}
-  <div class="ringsum-dashboard">
+  <div class="ringsum-page">
     <header class="ringsum-page-header">
       <div>
         <h2>{% blocktranslate with name=user.display_name %}Hello, {{ name }}{% endblocktranslate %}</h2>

@@ -3,11 +3,10 @@
 
 {% block extrahead %}
   {{ block.super }}
-  <link rel="stylesheet" href="{% static 'imports/admin.css' %}">
   <script src="{% static 'imports/admin.js' %}" defer></script>
   {% if is_pending %}<meta http-equiv="refresh" content="2">{% endif %}
 {% endblock %}
 
 {% block content %}
-  <div class="imports-page">{% block page %}{% endblock %}</div>
+  <div class="ringsum-page">{% block page %}{% endblock %}</div>
 {% endblock %}

@@ -1,59 +1,69 @@
 {% extends "imports/base.html" %}
-{% load i18n %}
+{% load i18n unfold %}
 
 {% block extrahead %}{{ block.super }}{{ existing_form.media }}{% endblock %}
 
 {% block page %}
-  <header>
-    <h2 class="imports-title">
-      {% blocktranslate with text=entry.location_text|default:entry.title %}Where is “{{ text }}”?{% endblocktranslate %}
-    </h2>
-    <p class="imports-muted">{% translate "You decide once. Ringsum remembers it for all entries with this location, now and later." %}</p>
+  <header class="ringsum-page-header">
+    <div>
+      <h2>
+        {% blocktranslate with text=entry.location_text|default:entry.title %}Where is “{{ text }}”?{% endblocktranslate %}
+      </h2>
+      <p class="ringsum-muted">{% translate "You decide once. Ringsum remembers it for all entries with this location, now and later." %}</p>
+    </div>
   </header>
   <div class="imports-columns">
-    <div class="imports-stack">
-      <section class="imports-card imports-stack">
-        <h3 class="imports-heading">{% translate "A venue that we already have" %}</h3>
+    <div class="ringsum-stack">
+      <section class="ringsum-card">
+        <h3>{% translate "A venue that we already have" %}</h3>
         {% for venue in suggestions %}
-          <form method="post" class="imports-header imports-suggestion">
+          <form method="post" class="ringsum-row imports-suggestion">
             {% csrf_token %}
             <input type="hidden" name="venue" value="{{ venue.id }}">
-            <div><div class="imports-strong">{{ venue.name }}</div><div class="imports-muted">{{ venue.address }}</div></div>
-            <button class="imports-button" name="action" value="assign">{% translate "This one" %}</button>
+            <span class="ringsum-cell"><strong>{{ venue.name }}</strong><small>{{ venue.address }}</small></span>
+            {% component "unfold/components/button.html" with submit=1 name="action" value="assign" variant="default" %}
+              {% translate "This one" %}
+            {% endcomponent %}
           </form>
         {% endfor %}
-        <form method="post">
+        <form method="post" class="ringsum-stack">
           {% csrf_token %}
           {% include "unfold/helpers/field.html" with field=existing_form.venue %}
-          <button class="imports-button" name="action" value="assign" formnovalidate>{% translate "Assign" %}</button>
+          {% component "unfold/components/button.html" with submit=1 name="action" value="assign" variant="default" extra_attrs="formnovalidate" %}
+            {% translate "Assign" %}
+          {% endcomponent %}
         </form>
       </section>
-      <section class="imports-card imports-stack">
-        <h3 class="imports-heading">{% blocktranslate count counter=entry_count %}{{ counter }} entry is waiting{% plural %}{{ counter }} entries are waiting{% endblocktranslate %}</h3>
+      <section class="ringsum-card">
+        <h3>{% blocktranslate count counter=entry_count %}{{ counter }} entry is waiting{% plural %}{{ counter }} entries are waiting{% endblocktranslate %}</h3>
         <table class="imports-table">
           {% for item in entries %}
             <tr>
-              <td><div class="imports-strong">{{ item.title }}</div><div class="imports-muted">{{ item.source }}</div></td>
+              <td><span class="ringsum-cell"><strong>{{ item.title }}</strong><small>{{ item.source }}</small></span></td>
               <td class="imports-narrow">{{ item.dated_at|date:"SHORT_DATE_FORMAT" }}</td>
             </tr>
           {% endfor %}
         </table>
-        <form method="post" class="imports-header">
+        <form method="post" class="ringsum-row">
           {% csrf_token %}
-          <p class="imports-muted">{% translate "Online or too far away?" %}</p>
-          <button class="imports-button" name="action" value="ignore">{% translate "Always skip this location" %}</button>
+          <p class="ringsum-muted">{% translate "Online or too far away?" %}</p>
+          {% component "unfold/components/button.html" with submit=1 name="action" value="ignore" variant="default" %}
+            {% translate "Always skip this location" %}
+          {% endcomponent %}
         </form>
       </section>
     </div>
-    <form method="post" class="imports-card">
+    <form method="post" class="ringsum-card">
       {% csrf_token %}
-      <h3 class="imports-heading mb-4">{% translate "A new venue" %}</h3>
+      <h3>{% translate "A new venue" %}</h3>
       {% include "unfold/helpers/field.html" with field=new_form.name %}
       {% include "unfold/helpers/field.html" with field=new_form.address %}
       {% include "unfold/helpers/field.html" with field=new_form.city %}
       {% include "unfold/helpers/field.html" with field=new_form.coordinates %}
       <div class="form-row">{% include "unfold/helpers/field.html" with field=new_form.is_position_confirmed %}</div>
-      <button class="imports-button imports-button-primary" name="action" value="create">{% translate "Create and assign" %}</button>
+      {% component "unfold/components/button.html" with submit=1 name="action" value="create" %}
+        {% translate "Create and assign" %}
+      {% endcomponent %}
     </form>
   </div>
 {% endblock %}

@@ -1,8 +1,8 @@
 {% extends "imports/review_base.html" %}
-{% load i18n %}
+{% load i18n unfold %}
 
 {% block items %}
-  <div class="imports-card imports-scroll">
+  <div class="ringsum-card">
     <table class="imports-table">
       <thead>
         <tr>
@@ -15,17 +15,18 @@
       {% for location in locations %}
         <tr>
           <td>
-            <div class="imports-strong">{{ location.entry.location_text|default:_("No location given") }}</div>
-            <div class="imports-muted">{% if location.entry.city %}{{ location.entry.city }} · {% endif %}{{ location.entry.source }}</div>
+            <span class="ringsum-cell"><strong>{{ location.entry.location_text|default:_("No location given") }}</strong><small>{% if location.entry.city %}{{ location.entry.city }} · {% endif %}{{ location.entry.source }}</small></span>
           </td>
           <td>
             <div>{% blocktranslate count counter=location.entry_count %}{{ counter }} entry{% plural %}{{ counter }} entries{% endblocktranslate %}</div>
-            <div class="imports-muted">{{ location.entry.title|truncatechars:60 }}</div>
+            <div class="ringsum-muted">{{ location.entry.title|truncatechars:60 }}</div>
           </td>
           <td class="imports-narrow">{{ location.first_date|date:"SHORT_DATE_FORMAT"|default:"–" }}</td>
           <td class="imports-narrow">
             {% url "admin:imports_importentry_change" location.entry.id as href %}
-            {% include "imports/partials/link_button.html" with icon="location_on" label=_("Assign a venue") %}
+            {% component "unfold/components/button.html" with href=href variant="default" icon="location_on" %}
+              {% translate "Assign a venue" %}
+            {% endcomponent %}
           </td>
         </tr>
       {% endfor %}

@@ -1,34 +1,39 @@
 {% extends "imports/base.html" %}
-{% load i18n %}
+{% load i18n unfold %}
 
 {% block page %}
-  <header class="imports-header">
+  <header class="ringsum-page-header">
     <div>
-      <h2 class="imports-title">{{ original.source.name }} {% include "unfold/helpers/label.html" with text=original.get_status_display variant=status_variant class="align-middle" %}</h2>
-      <p class="imports-muted">{{ original.source.get_kind_display }} · {{ original.started_at|date:"SHORT_DATETIME_FORMAT" }} · {{ original.started_by|default:_("automatic") }}</p>
+      <h2>{{ original.source.name }} {% include "unfold/helpers/label.html" with text=original.get_status_display variant=status_variant %}</h2>
+      <p class="ringsum-muted">{{ original.source.get_kind_display }} · {{ original.started_at|date:"SHORT_DATETIME_FORMAT" }} · {{ original.started_by|default:_("automatic") }}</p>
     </div>
-    <div class="imports-actions">
+    <div class="ringsum-buttons">
       {% if original.source.url %}
         {% url "admin:imports_source_change" original.source_id as href %}
-        {% include "imports/partials/link_button.html" with label=_("Edit the source") %}
+        {% component "unfold/components/button.html" with href=href variant="default" %}
+          {% translate "Edit the source" %}
+        {% endcomponent %}
       {% else %}
         {% url "admin:imports_upload_add" as href %}
-        {% include "imports/partials/link_button.html" with label=_("Import another file") %}
+        {% component "unfold/components/button.html" with href=href variant="default" %}
+          {% translate "Import another file" %}
+        {% endcomponent %}
       {% endif %}
       {% if has_waiting_entries %}
         {% url "admin:imports_importentry_changelist" as href %}
-        {% include "imports/partials/link_button.html" with label=_("Review now") is_primary=True %}
+        {% component "unfold/components/button.html" with href=href %}
+          {% translate "Review now" %}
+        {% endcomponent %}
       {% endif %}
     </div>
   </header>
   {% if is_pending %}
-    {% include "imports/partials/notice.html" with icon="progress_activity" heading=_("Importing …") text=_("This page updates by itself.") %}
+    {% include "core/admin/empty_state.html" with icon="progress_activity" heading=_("Importing …") text=_("This page updates by itself.") %}
   {% elif report.error %}
-    {% include "imports/partials/notice.html" with icon="error" variant="danger" heading=_("Nothing was imported or changed") text=report.error.cause %}
+    {% include "core/admin/empty_state.html" with icon="error" tone="danger" heading=_("Nothing was imported or changed") text=report.error.cause %}
   {% elif original.status == "not_modified" %}
-    {% include "imports/partials/notice.html" with icon="check_circle" heading=_("Nothing new") text=_("The source has not changed since the last fetch.") %}
-  {% elif not report.record_count and not report.problem_count %}
-    {% include "imports/partials/notice.html" with icon="draft" heading=_("No entries found") text=_("The file has no entries. In a calendar, only the next 12 months count.") %}
+    {% include "core/admin/empty_state.html" with icon="check_circle" heading=_("Nothing new") text=_("The source has not changed since the last fetch.") %}
+  {% else %}
+    {% include "imports/partials/report.html" %}
   {% endif %}
-  {% include "imports/partials/report.html" %}
 {% endblock %}

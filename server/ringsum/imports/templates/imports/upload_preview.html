@@ -1,28 +1,29 @@
 {% extends "imports/base.html" %}
-{% load i18n %}
+{% load i18n unfold %}
 
 {% block page %}
-  <header class="imports-header">
+  <header class="ringsum-page-header">
     <div>
-      <h2 class="imports-title">{% translate "Preview" %}</h2>
-      <p class="imports-muted">{{ original.get_kind_display }} · {{ original.sender_name }} · {% translate "Nothing has been published yet." %}</p>
+      <h2>{% translate "Preview" %}</h2>
+      <p class="ringsum-muted">{{ original.get_kind_display }} · {{ original.sender_name }} · {% translate "Nothing has been published yet." %}</p>
     </div>
-    <form method="post" class="imports-actions">
+    <form method="post" class="ringsum-buttons">
       {% csrf_token %}
-      <a class="imports-button" href="{% url 'admin:imports_upload_add' %}?{{ options_query }}">{% translate "Choose another file" %}</a>
+      {% component "unfold/components/button.html" with href=retry_url variant="default" %}
+        {% translate "Choose another file" %}
+      {% endcomponent %}
       {% if report.record_count %}
-        <button type="submit" class="imports-button imports-button-primary">
+        {% component "unfold/components/button.html" with submit=1 %}
           {% if report.problem_count %}{% translate "Import the valid entries" %}{% else %}{% translate "Import now" %}{% endif %}
-        </button>
+        {% endcomponent %}
       {% endif %}
     </form>
   </header>
   {% if is_pending %}
-    {% include "imports/partials/notice.html" with icon="progress_activity" heading=_("Reading the file …") text=_("This page updates by itself.") %}
+    {% include "core/admin/empty_state.html" with icon="progress_activity" heading=_("Reading the file …") text=_("This page updates by itself.") %}
   {% elif report.error %}
-    {% include "imports/partials/notice.html" with icon="error" variant="danger" heading=_("This file cannot be imported") text=report.error.cause %}
-  {% elif not report.record_count and not report.problem_count %}
-    {% include "imports/partials/notice.html" with icon="draft" heading=_("No entries found") text=_("The file has no entries. In a calendar, only the next 12 months count.") %}
+    {% include "core/admin/empty_state.html" with icon="error" tone="danger" heading=_("This file cannot be imported") text=report.error.cause %}
+  {% else %}
+    {% include "imports/partials/report.html" %}
   {% endif %}
-  {% include "imports/partials/report.html" %}
 {% endblock %}

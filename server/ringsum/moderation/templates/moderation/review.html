@@ -1,44 +1,42 @@
 {% extends "admin/base_site.html" %}
-{% load i18n unfold %}
+{% load i18n %}
 
 {% block content %}
-  <div class="flex flex-col gap-6" style="max-width: 56rem">
-    {% component "unfold/components/card.html" %}
+  <div class="ringsum-page ringsum-review">
+    <section class="ringsum-card">
       {% if post %}
         {% include "moderation/review_post.html" %}
       {% else %}
         {% include "moderation/review_entry.html" %}
       {% endif %}
-    {% endcomponent %}
+    </section>
 
     {% if case %}
-      {% component "unfold/components/card.html" with title=_("reports")|capfirst %}
-        <ul class="flex flex-col gap-4">
-          {% for report in case.reports.all %}
-            <li>
-              <span class="font-semibold text-important">{{ report.get_reason_display }}</span>
-              <span class="text-subtle">
-                · {% if report.install_id %}{% translate "Guest" %}{% else %}{% translate "Member" %}{% endif %}
-                · {{ report.created_at|date:"SHORT_DATETIME_FORMAT" }}
-              </span>
-              {% if report.details %}<p class="mt-1" style="overflow-wrap: anywhere">{{ report.details|linebreaksbr }}</p>{% endif %}
-            </li>
-          {% endfor %}
-        </ul>
-      {% endcomponent %}
+      <section class="ringsum-card">
+        <h3>{{ _("reports")|capfirst }}</h3>
+        {% for report in case.reports.all %}
+          <div class="ringsum-cell">
+            <strong>{{ report.get_reason_display }}</strong>
+            <small>
+              {% if report.install_id %}{% translate "Guest" %}{% else %}{% translate "Member" %}{% endif %}
+              · {{ report.created_at|date:"SHORT_DATETIME_FORMAT" }}
+            </small>
+            {% if report.details %}<p>{{ report.details|linebreaksbr }}</p>{% endif %}
+          </div>
+        {% endfor %}
+      </section>
     {% endif %}
 
     {% if can_decide %}
-      {% component "unfold/components/card.html" with title=_("Decision") %}
-        {% include "moderation/review_decision.html" %}
-      {% endcomponent %}
+      {% include "moderation/review_decision.html" %}
     {% elif case.closed_at %}
-      {% component "unfold/components/card.html" with title=_("Decision") %}
+      <section class="ringsum-card">
+        <h3>{% translate "Decision" %}</h3>
         <p>
-          <span class="font-semibold text-important">{{ case.get_status_display }}</span>
+          <strong>{{ case.get_status_display }}</strong>
           · {{ case.closed_by|default:"–" }} · {{ case.closed_at|date:"SHORT_DATETIME_FORMAT" }}
         </p>
-      {% endcomponent %}
+      </section>
     {% endif %}
   </div>
 {% endblock %}

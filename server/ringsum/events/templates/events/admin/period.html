@@ -1,5 +1,5 @@
 {% load i18n %}
-<span class="ringsum-cell ringsum-period">
+<span class="ringsum-cell ringsum-nowrap">
   {{ event.starts_at|date:"D" }}, {{ event.starts_at|date:"SHORT_DATE_FORMAT" }}
   <small>
     {% if event.is_all_day %}

@@ -57,10 +57,7 @@
           {% component "unfold/components/button.html" with submit=1 %}
             {% translate "Add the dates" %} <span x-text="`(${count})`"></span>
           {% endcomponent %}
-          {% url "admin:events_event_change" original.pk as back_url %}
-          {% component "unfold/components/button.html" with href=back_url variant="default" %}
-            {% translate "Back" %}
-          {% endcomponent %}
+          {% include "events/admin/back_button.html" %}
         </div>
       {% endif %}
     </form>

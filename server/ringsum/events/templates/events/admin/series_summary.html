@@ -1,7 +1,3 @@
 {% load i18n %}
-{% blocktranslate count count=following_count trimmed %}
-  {{ count }} more date follows.
-{% plural %}
-  {{ count }} more dates follow.
-{% endblocktranslate %}
+{% include "events/admin/following_count.html" %}
 <a class="ringsum-link" href="{{ series_url }}">{% translate "Show all dates" %}</a>

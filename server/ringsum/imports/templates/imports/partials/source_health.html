@@ -4,7 +4,7 @@
     {% include "unfold/helpers/label.html" with text=_("Paused") %}
   {% elif cause %}
     {% include "unfold/helpers/label.html" with text=_("Failed") variant="danger" %}
-    <p class="imports-muted">{{ cause }}</p>
+    <p class="ringsum-muted">{{ cause }}</p>
   {% elif source.last_polled_at %}
     {% include "unfold/helpers/label.html" with text=_("Working") variant="success" %}
   {% else %}

@@ -1,6 +1,7 @@
 {# Names the invalid fields of a change form, because most of them are below the first screen. #}
 {% load i18n %}
-{% if errors %}
+{# Elsewhere, an error of the whole form has its own box and needs no summary. #}
+{% if errors and adminform or errors and not form.non_field_errors %}
   <div class="errornote ringsum-notice ringsum-error-summary" role="alert">
     {% if adminform %}
       <span>{% translate "Not saved yet. Please check:" %}</span>

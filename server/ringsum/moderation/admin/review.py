@@ -10,11 +10,17 @@ from django.utils.translation import gettext as _
 from unfold.admin import ModelAdmin
 
 from ringsum.accounts.models import User
-from ringsum.feed.models import Post, ReportReason
+from ringsum.feed.models import Post, PostStatus, ReportReason
 from ringsum.moderation import decisions
 from ringsum.moderation.forms import PostDecisionForm
 from ringsum.moderation.models import CaseStatus, ReportCase
 from ringsum.moderation.selectors import get_main_reason
+
+POST_STATUS_VARIANTS: dict[str, str] = {
+    PostStatus.VISIBLE: "success",
+    PostStatus.HIDDEN: "warning",
+    PostStatus.REMOVED: "danger",
+}
 
 
 class ReviewAdmin(ModelAdmin):
@@ -52,6 +58,7 @@ class ReviewAdmin(ModelAdmin):
             "original": instance,
             "title": str(instance),
             "post": post,
+            "post_status_variant": post and POST_STATUS_VARIANTS.get(post.status),
             "case": case,
             "form": post and PostDecisionForm(post=post, reason=reason),
             "can_decide": can_decide and (case is None or case.status == CaseStatus.OPEN),

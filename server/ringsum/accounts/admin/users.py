@@ -3,11 +3,12 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.auth import admin as auth_admin
-from django.contrib.auth.models import Group
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrOrPromise
 from unfold.admin import ModelAdmin
+from unfold.decorators import display
 from unfold.forms import AdminPasswordChangeForm, UserCreationForm
 
 from ringsum.accounts.forms import UserAdminForm
@@ -17,23 +18,18 @@ from ringsum.moderation import decisions
 
 ACCESS_FIELDS = ("is_active", "is_staff", "is_superuser", "groups")
 DATE_FIELDS = ("created_at", "email_verified_at", "terms_accepted_at", "suspended_at")
-
-admin.site.unregister(Group)
-
-
-@admin.register(Group)
-class GroupAdmin(auth_admin.GroupAdmin, ModelAdmin):  # type: ignore[misc]
-    pass
+ROLE_VARIANTS = {"editor": "info", "suspended": "danger"}
 
 
 @admin.register(User)
 class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
     """Only superusers grant access rights and change other editors."""
 
+    change_form_outer_before_template: Any = "core/admin/form_header.html"
     form = UserAdminForm
     add_form = UserCreationForm
     change_password_form = AdminPasswordChangeForm
-    list_display = ["display_name", "email", "is_staff", "suspended_at", "created_at"]
+    list_display = ["display_name", "email", "show_role", "created_at"]
     list_filter = ["is_staff", "is_active", ("suspended_at", admin.EmptyFieldListFilter)]
     search_fields = ["email", "display_name"]
     ordering = ["-created_at"]
@@ -62,11 +58,10 @@ class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
         return users.filter(is_staff=False, is_superuser=False)
 
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:
-        # Posts and reports cannot be deleted one by one, but they go with their account.
-        objects, counts, _missing_permissions, protected = super().get_deleted_objects(
-            objs, request
-        )
-        return objects, counts, set(), protected
+        """Leave out the related rows, which cannot be deleted singly but go with their account."""
+        label = _("%(name)s (%(email)s), with all posts and photos")
+        names = [label % {"name": user.display_name, "email": user.email} for user in objs]
+        return names, {}, set(), []
 
     def delete_model(self, request: HttpRequest, obj: User) -> None:
         delete_account(obj)
@@ -74,6 +69,12 @@ class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
     def delete_queryset(self, request: HttpRequest, queryset: Iterable[User]) -> None:
         for user in queryset:
             delete_account(user)
+
+    @display(description=_("role"), label=ROLE_VARIANTS)  # type: ignore[arg-type]
+    def show_role(self, user: User) -> tuple[str, StrOrPromise]:
+        if user.is_suspended:
+            return "suspended", _("Suspended")
+        return ("editor", _("Editor")) if user.is_staff else ("member", _("Member"))
 
     @admin.action(description=_("Suspend selected members"), permissions=["change"])
     def suspend_members(self, request: HttpRequest, queryset: QuerySet[User]) -> None:
