@@ -50,6 +50,18 @@ async function showScenario(
   await scenario.steps?.(page);
 }
 
+/** Unlike Playwright's `fullPage`, a taller viewport keeps sticky bars off the content. */
+async function fitViewportToPage(page: Page): Promise<void> {
+  const viewport = page.viewportSize()!;
+  const { width, height } = await page
+    .locator('html')
+    .evaluate((root) => ({ width: root.scrollWidth, height: root.scrollHeight }));
+  await page.setViewportSize({ width: viewport.width, height });
+  if (width > viewport.width) {
+    throw new Error(`The page is ${width} px wide, but the viewport only ${viewport.width} px.`);
+  }
+}
+
 /** A job whose steps fail is still captured, because the picture shows the cause. */
 export async function captureJob(browser: Browser, job: CaptureJob): Promise<CaptureResult> {
   const { feature, scenario, state } = job;
@@ -62,9 +74,18 @@ export async function captureJob(browser: Browser, job: CaptureJob): Promise<Cap
   const page = await createPage(browser, { deviceScaleFactor: 2, ...job.contextOptions });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('pageerror', recordError);
+  page.on('response', (response) => {
+    if (response.request().isNavigationRequest() && response.status() >= 500) {
+      recordError(new Error(`${response.url()} answered ${response.status()}.`));
+    }
+  });
   const waitUntilIdle = createIdleWaiter(page);
   await page.clock.setSystemTime(APP_TIME);
   await showScenario(page, job, waitUntilIdle).catch(recordError);
+  if (scenario.isServerPage) {
+    await waitUntilIdle();
+    await fitViewportToPage(page).catch(recordError);
+  }
 
   for (const variant of job.variants) {
     await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });

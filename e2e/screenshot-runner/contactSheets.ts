@@ -11,7 +11,7 @@ const SCREENSHOTS_PER_SHEET = 8;
 const SHEET_STYLE = `
   body { margin: 0; }
   main { display: inline-flex; flex-wrap: wrap; gap: 16px; padding: 16px; background: #C9CEDA; }
-  figure { margin: 0; }
+  figure { margin: 0; max-height: 1200px; overflow: hidden; }
   figcaption { font: 600 17px/28px sans-serif; }
   img { display: block; zoom: 0.5; max-width: 1590px; }
 `;

@@ -1,22 +1,41 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import type { BrowserContextOptions } from 'playwright-core';
+
 import type { CaptureJob, Scenario } from './types';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, '../screenshots');
 
-/** Every state is captured in light and dark. The other variants show only the loaded state. */
-const VARIANT_GROUPS = [
-  { variants: ['light', 'dark'], contextOptions: {}, isLoadedOnly: false },
+interface VariantGroup {
+  variants: string[];
+  contextOptions: BrowserContextOptions;
+  isLoadedOnly: boolean;
+}
+
+const LOADED_ONLY_GROUPS: VariantGroup[] = [
   { variants: ['english'], contextOptions: { locale: 'en-GB' }, isLoadedOnly: true },
   {
     variants: ['narrow'],
-    contextOptions: { viewport: { width: 320, height: 640 } },
+    contextOptions: { viewport: { width: 320, height: 640 }, isMobile: true, hasTouch: true },
     isLoadedOnly: true,
   },
 ];
 
-export const ALL_VARIANTS = VARIANT_GROUPS.flatMap((group) => group.variants);
+/** The app follows a change of the colour scheme, so one load serves light and dark. */
+const APP_GROUPS: VariantGroup[] = [
+  { variants: ['light', 'dark'], contextOptions: {}, isLoadedOnly: false },
+  ...LOADED_ONLY_GROUPS,
+];
+
+/** The admin reads the colour scheme only while it loads. */
+const SERVER_PAGE_GROUPS: VariantGroup[] = [
+  { variants: ['light'], contextOptions: {}, isLoadedOnly: false },
+  { variants: ['dark'], contextOptions: { colorScheme: 'dark' }, isLoadedOnly: false },
+  ...LOADED_ONLY_GROUPS,
+];
+
+export const ALL_VARIANTS = APP_GROUPS.flatMap((group) => group.variants);
 
 /** An empty list matches everything. */
 interface JobFilter {
@@ -32,16 +51,19 @@ function isSelected(value: string, selection: string[]): boolean {
 
 function createJobs(feature: string, scenario: Scenario, filter: JobFilter): CaptureJob[] {
   const states = scenario.states ?? ['loaded'];
+  const groups = scenario.isServerPage ? SERVER_PAGE_GROUPS : APP_GROUPS;
   return states
     .filter((state) => isSelected(state, filter.states))
     .flatMap((state) =>
-      VARIANT_GROUPS.filter((group) => state === 'loaded' || !group.isLoadedOnly).map((group) => ({
-        feature,
-        scenario,
-        state,
-        contextOptions: { ...group.contextOptions, ...scenario.contextOptions },
-        variants: group.variants.filter((variant) => isSelected(variant, filter.variants)),
-      })),
+      groups
+        .filter((group) => state === 'loaded' || !group.isLoadedOnly)
+        .map((group) => ({
+          feature,
+          scenario,
+          state,
+          contextOptions: { ...scenario.contextOptions, ...group.contextOptions },
+          variants: group.variants.filter((variant) => isSelected(variant, filter.variants)),
+        })),
     )
     .filter((job) => job.variants.length > 0);
 }

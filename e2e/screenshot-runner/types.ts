@@ -18,8 +18,9 @@ export interface Scenario {
   setUp?: (page: Page) => Promise<void>;
   /** Runs on the opened route, with the state applied. */
   steps?: (page: Page) => Promise<void>;
-  /** `route` is a page of the server, such as the admin, and not of the app. */
+  /** `route` is a page of the server, such as the admin, and is captured at its full height. */
   isServerPage?: boolean;
+  /** A variant's own options take precedence. */
   contextOptions?: BrowserContextOptions;
 }
 

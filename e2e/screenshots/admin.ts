@@ -1,16 +1,23 @@
 import type { Page } from 'playwright-core';
 
+import {
+  ADMIN_PAGE,
+  buildFixtureScenario,
+  EDITOR_PAGE,
+  SUPERUSER_PAGE,
+} from '../screenshot-runner/serverPages';
 import type { Scenario } from '../screenshot-runner/types';
 import { signInToAdmin, submitForm } from '../support/admin';
-import { DESKTOP_OPTIONS } from '../support/browser';
 import { getBerlinDate } from '../support/clock';
 import { fetchJson } from '../support/network';
 
-const ADMIN_PAGE = { isServerPage: true, contextOptions: DESKTOP_OPTIONS };
-const EDITOR_PAGE = { ...ADMIN_PAGE, setUp: signInToAdmin };
+const ACCOUNTS = '/admin/accounts/user/';
+const ARTICLES = '/admin/news/newsarticle/';
 const EVENTS = '/admin/events/event/';
 const LISTINGS = '/admin/housing/housinglisting/';
+const POSTS = '/admin/feed/post/';
 const REPORTS = '/admin/moderation/reportcase/';
+const VENUES = '/admin/events/venue/';
 
 interface EventSummary {
   id: string;
@@ -29,8 +36,8 @@ async function getEventRoute(action: string, { isSeries = false } = {}): Promise
 }
 
 async function openFirstRow(page: Page): Promise<void> {
-  await page.locator('#result_list tbody th a').first().click();
-  await page.locator('[name=_save]').waitFor();
+  await page.locator('#result_list tbody a').first().click();
+  await page.waitForURL(/\/change\//);
 }
 
 async function selectRows(page: Page): Promise<void> {
@@ -60,67 +67,106 @@ async function submitConflictingTitle(page: Page): Promise<void> {
   await submitForm(page);
 }
 
-export const scenarios: Scenario[] = [
-  { ...ADMIN_PAGE, name: 'sign-in', route: '/admin/login/' },
-  { ...EDITOR_PAGE, name: 'dashboard', route: '/admin/' },
-  { ...EDITOR_PAGE, name: 'event-list', route: EVENTS, steps: selectRows },
+async function runActionOnFirstRow(page: Page, action: string): Promise<void> {
+  await page.locator('[name=_selected_action]').first().check();
+  await page.locator('[name=action]').selectOption(action);
+  await page.locator('#changelist-actions [name=index]').click();
+}
+
+async function submitWrongPassword(page: Page): Promise<void> {
+  await page.locator('[name=username]').fill('resi@example.org');
+  await page.locator('[name=password]').fill('wrong');
+  await page.locator('[name=password]').press('Enter');
+}
+
+async function signOut(page: Page): Promise<void> {
+  await page
+    .locator('#logout-form')
+    .first()
+    .evaluate((form: HTMLFormElement) => form.submit());
+  await page.waitForURL(/\/logout\//);
+}
+
+async function openHistory(page: Page): Promise<void> {
+  await openFirstRow(page);
+  await page.locator('[name=_continue]').click();
+  await page.waitForLoadState();
+  await page.goto(new URL('../history/', page.url()).href);
+}
+
+async function openDeletion(page: Page): Promise<void> {
+  await openFirstRow(page);
+  await page.locator('#submit-row [href$="/delete/"]').click();
+}
+
+const editorPages: Scenario[] = [
+  { name: 'dashboard', route: '/admin/' },
+  { name: 'event-list', route: EVENTS, steps: selectRows },
   {
-    ...EDITOR_PAGE,
     name: 'event-filters',
-    route: EVENTS,
+    route: `${EVENTS}?scope=drafts`,
     steps: (page) => page.locator('#changelist a', { hasText: 'filter_list' }).click(),
   },
-  { ...EDITOR_PAGE, name: 'event-drafts', route: `${EVENTS}?scope=drafts` },
-  { ...EDITOR_PAGE, name: 'event-form', route: () => getEventRoute('duplicate') },
+  { name: 'event-drafts', route: `${EVENTS}?scope=drafts` },
+  { name: 'event-no-matches', route: `${EVENTS}?q=zzqx` },
   {
-    ...EDITOR_PAGE,
-    name: 'event-series',
-    route: () => getEventRoute('change', { isSeries: true }),
+    name: 'event-skipped',
+    route: `${EVENTS}?q=Ballonglühen`,
+    steps: (page) => runActionOnFirstRow(page, 'publish_selected'),
   },
+  { name: 'event-form', route: () => getEventRoute('duplicate') },
+  { name: 'event-series', route: () => getEventRoute('change', { isSeries: true }) },
+  { name: 'event-repeat', route: () => getEventRoute('repeat'), steps: previewOpeningHours },
   {
-    ...EDITOR_PAGE,
-    name: 'event-repeat',
-    route: () => getEventRoute('repeat'),
-    steps: previewOpeningHours,
+    name: 'event-repeat-error',
+    route: async () => `${await getEventRoute('repeat')}?frequency=weekly&last_day=2020-01-01`,
   },
+  { name: 'event-cancel', route: () => getEventRoute('cancel', { isSeries: true }) },
+  { name: 'event-conflict', route: () => getEventRoute('change'), steps: submitConflictingTitle },
+  buildFixtureScenario('event-delete'),
   {
-    ...EDITOR_PAGE,
-    name: 'event-cancel',
-    route: () => getEventRoute('cancel', { isSeries: true }),
+    name: 'event-delete-selection',
+    route: `${EVENTS}?scope=drafts`,
+    steps: (page) => runActionOnFirstRow(page, 'delete_selected'),
   },
-  {
-    ...EDITOR_PAGE,
-    name: 'event-conflict',
-    route: () => getEventRoute('change'),
-    steps: submitConflictingTitle,
-  },
-  { ...EDITOR_PAGE, name: 'venue-list', route: '/admin/events/venue/' },
-  {
-    ...EDITOR_PAGE,
-    name: 'venue-form',
-    route: '/admin/events/venue/',
-    steps: submitSwappedCoordinates,
-  },
-  { ...EDITOR_PAGE, name: 'article-list', route: '/admin/news/newsarticle/' },
-  { ...EDITOR_PAGE, name: 'article-form', route: '/admin/news/newsarticle/', steps: openFirstRow },
-  { ...EDITOR_PAGE, name: 'listing-list', route: LISTINGS },
-  {
-    ...EDITOR_PAGE,
-    name: 'listing-form',
-    route: LISTINGS,
-    steps: async (page) => {
-      await openFirstRow(page);
-      await page.locator('[name=photo_uploads]').scrollIntoViewIfNeeded();
-    },
-  },
-  { ...EDITOR_PAGE, name: 'listing-errors', route: `${LISTINGS}add/`, steps: submitForm },
-  { ...EDITOR_PAGE, name: 'report-queue', route: REPORTS },
-  {
-    ...EDITOR_PAGE,
-    name: 'report-review',
-    route: REPORTS,
-    steps: (page) => page.locator('#result_list tbody a').first().click(),
-  },
-  { ...EDITOR_PAGE, name: 'city-list', route: '/admin/core/city/' },
-  { ...EDITOR_PAGE, name: 'legal-page', route: '/admin/core/legalpage/', steps: openFirstRow },
+  { name: 'venue-list', route: `${VENUES}?city__id__exact=augsburg` },
+  { name: 'venue-form', route: VENUES, steps: submitSwappedCoordinates },
+  { name: 'venue-in-use', route: `${VENUES}?q=Donaupavillon`, steps: openDeletion },
+  { name: 'article-list', route: `${ARTICLES}?city__id__exact=muenchen` },
+  { name: 'article-form', route: ARTICLES, steps: openFirstRow },
+  { name: 'listing-list', route: `${LISTINGS}?city__id__exact=nuernberg` },
+  { name: 'listing-form', route: LISTINGS, steps: openFirstRow },
+  { name: 'listing-errors', route: `${LISTINGS}add/`, steps: submitForm },
+  { name: 'report-queue', route: REPORTS },
+  { name: 'report-queue-empty', route: `${REPORTS}?queue=decided` },
+  { name: 'report-event', route: `${REPORTS}?target_type__exact=event`, steps: openFirstRow },
+  { name: 'report-listing', route: `${REPORTS}?target_type__exact=housing`, steps: openFirstRow },
+  buildFixtureScenario('report-post'),
+  { name: 'post-list', route: `${POSTS}?city__id__exact=muenchen` },
+  { name: 'post-review', route: `${POSTS}?status__exact=visible`, steps: openFirstRow },
+  { name: 'city-list', route: '/admin/core/city/' },
+  { name: 'city-form', route: '/admin/core/city/', steps: openFirstRow },
+  { name: 'city-history', route: '/admin/core/city/', steps: openHistory },
+  { name: 'legal-list', route: '/admin/core/legalpage/' },
+  { name: 'legal-page', route: '/admin/core/legalpage/', steps: openFirstRow },
+  { name: 'crash-list', route: '/admin/moderation/crashreport/' },
+  buildFixtureScenario('crash-report'),
+  { name: 'password-change', route: '/admin/password_change/' },
+  { name: 'forbidden', route: ACCOUNTS },
+];
+
+const superuserPages: Scenario[] = [
+  { name: 'account-list', route: ACCOUNTS },
+  { name: 'account-form', route: `${ACCOUNTS}?q=Isarspatz`, steps: openFirstRow },
+  { name: 'account-add', route: `${ACCOUNTS}add/` },
+  { name: 'account-delete', route: `${ACCOUNTS}?q=Mainlicht`, steps: openDeletion },
+  { name: 'group-form', route: '/admin/auth/group/', steps: openFirstRow },
+];
+
+export const scenarios: Scenario[] = [
+  { ...ADMIN_PAGE, name: 'sign-in', route: '/admin/login/' },
+  { ...ADMIN_PAGE, name: 'sign-in-error', route: '/admin/login/', steps: submitWrongPassword },
+  { ...ADMIN_PAGE, name: 'signed-out', route: '/admin/', setUp: signInToAdmin, steps: signOut },
+  ...editorPages.map((scenario) => ({ ...EDITOR_PAGE, ...scenario })),
+  ...superuserPages.map((scenario) => ({ ...SUPERUSER_PAGE, ...scenario })),
 ];

@@ -1,8 +1,12 @@
 import type { Page } from 'playwright-core';
 
+import {
+  buildFixtureScenario,
+  EDITOR_PAGE,
+  restoreSession,
+} from '../screenshot-runner/serverPages';
 import type { Scenario } from '../screenshot-runner/types';
-import { signInToAdmin } from '../support/admin';
-import { DESKTOP_OPTIONS } from '../support/browser';
+import { submitForm } from '../support/admin';
 import { getBerlinDate } from '../support/clock';
 import { previewUpload } from '../support/imports';
 
@@ -26,26 +30,47 @@ const FILES = {
   ],
 };
 
-const EDITOR_PAGE = { isServerPage: true, contextOptions: DESKTOP_OPTIONS, setUp: signInToAdmin };
+const REVIEW_QUEUE = '/admin/imports/importentry/';
+const SOURCES = '/admin/imports/source/';
+const UPLOAD = '/admin/imports/upload/add/';
 
-function buildReviewScenario(name: string, tab: string, kind: keyof typeof FILES): Scenario {
-  async function importFile(page: Page): Promise<void> {
-    await signInToAdmin(page);
-    await previewUpload(page, kind, FILES[kind]);
-    await page.getByRole('button', { name: /importieren|Import/ }).click();
-    await page.waitForURL(/\/importrun\//);
-  }
-  return { ...EDITOR_PAGE, name, route: `/admin/imports/importentry/${tab}/`, setUp: importFile };
+async function importFile(page: Page, kind: keyof typeof FILES): Promise<void> {
+  await previewUpload(page, kind, FILES[kind]);
+  await page.getByRole('button', { name: /importieren|Import/ }).click();
+  await page.waitForURL(/\/importrun\//);
 }
 
-export const scenarios: Scenario[] = [
-  { ...EDITOR_PAGE, name: 'upload', route: '/admin/imports/upload/add/' },
+function buildReviewScenario(name: string, tab: string, kind: keyof typeof FILES): Scenario {
+  async function setUp(page: Page): Promise<void> {
+    await restoreSession(page, 'editor');
+    await importFile(page, kind);
+  }
+  return { name, route: `${REVIEW_QUEUE}${tab}/`, setUp };
+}
+
+/** A pending run's page reloads every two seconds, which would interrupt the capture. */
+async function signInWithoutPageRefresh(page: Page): Promise<void> {
+  await restoreSession(page, 'editor');
+  await page.route(/\/importrun\//, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace('http-equiv="refresh"', '');
+    await route.fulfill({ response, body });
+  });
+}
+
+const pages: Scenario[] = [
+  // Precedes the scenarios that fill this tab.
+  { name: 'review-empty', route: `${REVIEW_QUEUE}articles/` },
+  { name: 'upload', route: UPLOAD },
+  { name: 'preview', route: UPLOAD, steps: (page) => previewUpload(page, 'events', FILES.events) },
   {
-    ...EDITOR_PAGE,
-    name: 'preview',
-    route: '/admin/imports/upload/add/',
-    steps: (page) => previewUpload(page, 'events', FILES.events),
+    name: 'preview-refused',
+    route: UPLOAD,
+    steps: (page) => previewUpload(page, 'events', FILES.housing),
   },
+  { name: 'run', route: UPLOAD, steps: (page) => importFile(page, 'housing') },
+  { ...buildFixtureScenario('run-pending'), setUp: signInWithoutPageRefresh },
+  buildFixtureScenario('run-failed'),
   buildReviewScenario('review-locations', 'locations', 'events'),
   {
     ...buildReviewScenario('review-venue', 'locations', 'events'),
@@ -53,6 +78,12 @@ export const scenarios: Scenario[] = [
   },
   buildReviewScenario('review-duplicates', 'duplicates', 'housing'),
   buildReviewScenario('review-articles', 'articles', 'feed'),
-  { ...EDITOR_PAGE, name: 'source-form', route: '/admin/imports/source/add/' },
-  { ...EDITOR_PAGE, name: 'history', route: '/admin/imports/importrun/' },
+  { name: 'source-list', route: SOURCES },
+  buildFixtureScenario('source-form'),
+  { name: 'source-errors', route: `${SOURCES}add/`, steps: submitForm },
+  { name: 'history', route: '/admin/imports/importrun/' },
+  { name: 'alias-list', route: '/admin/imports/venuealias/' },
+  buildFixtureScenario('alias-form'),
 ];
+
+export const scenarios: Scenario[] = pages.map((scenario) => ({ ...EDITOR_PAGE, ...scenario }));
