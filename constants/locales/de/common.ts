@@ -44,7 +44,7 @@ export const common = {
     serverTitle: 'Das hat nicht geklappt',
     serverMessage: 'Bei uns hakt es gerade. Versuch es gleich noch einmal.',
     notFoundTitle: 'Nicht mehr da',
-    notFoundMessage: 'Diesen Eintrag gibt es nicht oder nicht mehr.',
+    notFoundMessage: 'Der Eintrag wurde entfernt, oder der Link stimmt nicht.',
     goToStart: 'Zum Start',
   },
   time: {

@@ -22,7 +22,7 @@ export const saved = {
   },
   reminders: {
     title: 'Erinnerungen',
-    hint: 'Eine Stunde vor gemerkten Terminen',
+    hint: '1 Std. vor gemerkten Terminen',
     denied: 'Erlaube Ringsum in den Geräteeinstellungen, dir Mitteilungen zu senden.',
     revoked: 'Erinnerungen sind jetzt aus, weil Ringsum keine Mitteilungen senden darf.',
     openSettings: 'Öffnen',

@@ -8,7 +8,7 @@ export const settings = {
   locationHint: 'Nur für „In der Nähe“. Bleibt auf dem Gerät.',
   blockedAuthors: 'Blockierte Personen',
   clearFavourites: 'Merkliste leeren',
-  favouriteCount: { one: '1 Eintrag', other: '%{count} Einträge' },
+  favouriteCount: { zero: 'Nichts gemerkt', one: '1 Eintrag', other: '%{count} Einträge' },
   clearMessage: 'Alle gemerkten Termine, Artikel und Wohnungen werden von diesem Gerät entfernt.',
   clearConfirm: 'Alles entfernen',
   cleared: 'Deine Merkliste ist jetzt leer.',

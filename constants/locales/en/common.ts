@@ -46,7 +46,7 @@ export const common: typeof german = {
     serverTitle: 'That did not work',
     serverMessage: 'Something is wrong on our side. Try again in a moment.',
     notFoundTitle: 'No longer here',
-    notFoundMessage: 'This entry does not exist, or not any more.',
+    notFoundMessage: 'The entry was removed, or the link is wrong.',
     goToStart: 'Go to Start',
   },
   time: {

@@ -10,7 +10,7 @@ export const settings: typeof german = {
   locationHint: 'Only for “Near me”. Stays on the device.',
   blockedAuthors: 'Blocked people',
   clearFavourites: 'Clear saved list',
-  favouriteCount: { one: '1 entry', other: '%{count} entries' },
+  favouriteCount: { zero: 'Nothing saved', one: '1 entry', other: '%{count} entries' },
   clearMessage: 'All saved events, articles and listings will be removed from this device.',
   clearConfirm: 'Remove all',
   cleared: 'Your saved list is now empty.',
