@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { radius } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
 import type { DatePickerProps } from '../../services/types/device';
 import { addDays, formatDatePattern, getIsoWeekday } from '../../utils/berlinTime';
 
@@ -25,7 +25,7 @@ export function FakeDatePicker({
   return (
     <View style={styles.grid}>
       {days.slice(0, DAYS_PER_WEEK).map((day) => (
-        <View key={day} style={styles.cell}>
+        <View key={day} style={[styles.cell, styles.weekday]}>
           <Text variant="label" color="secondaryText">
             {formatDatePattern(day, 'dd', language)}
           </Text>
@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    borderRadius: radius.thumbnail,
   },
+  weekday: { paddingBottom: spacing.sm },
   disabled: { opacity: 0.3 },
 });
