@@ -29,7 +29,11 @@ export function DraftPhotos({ composer }: { composer: Composer }): ReactElement 
     <View>
       <View accessible style={styles.heading}>
         <Text variant="captionStrong">{t('feed.photos.title')}</Text>
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {`${draft.photos.length} / ${MAX_PHOTO_COUNT}`}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 
 import { Button } from '@/components/ui/Button';
@@ -21,6 +21,9 @@ import {
   type HousingFilters,
   limitInputSchema,
 } from '@/utils/housingFilters';
+
+/** With large text, the two fields no longer fit in a row and wrap. */
+const MIN_FIELD_WIDTH = 130;
 
 function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -43,8 +46,9 @@ interface LimitFieldProps {
 function LimitField(props: LimitFieldProps): ReactElement {
   const { t } = useTranslator();
   const error = v.is(limitInputSchema, props.value) ? undefined : t('housing.filter.invalidNumber');
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.wide}>
+    <View style={[styles.wide, { minWidth }]}>
       <TextField
         {...props}
         Input={BottomSheetTextInput}
@@ -160,7 +164,7 @@ export function HousingFilterSheet({ onClose }: { onClose: () => void }): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   wide: { flex: 1 },
   group: { gap: spacing.sm, paddingBottom: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -4,7 +4,14 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_QUERY_LENGTH } from '@/constants/search';
-import { fonts, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/constants/theme';
+import {
+  fonts,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+} from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -37,6 +44,7 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps):
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accent}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         autoFocus
         autoCorrect={false}
         autoCapitalize="none"

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { categoryIcons } from '@/constants/icons';
 import { MIN_QUERY_LENGTH } from '@/constants/search';
-import { coverGradients, spacing } from '@/constants/theme';
+import { coverGradients, MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { removeRecentSearch, selectRecentSearches } from '@/store/slices/recentSearches';
@@ -79,7 +79,11 @@ function CategoryTiles({ onSelect }: SuggestionProps): ReactElement {
                   coverGradient={coverGradients[category]}
                   style={styles.cover}
                 />
-                <Text variant="strong" style={styles.tileLabel}>
+                <Text
+                  variant="strong"
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                  style={styles.tileLabel}
+                >
                   {query}
                 </Text>
               </Touchable>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { floatingShadow, radius, spacing } from '@/constants/theme';
+import { floatingShadow, MAX_CONTROL_FONT_SCALE, radius, spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -50,7 +50,11 @@ function ToastView({ message, onUndo }: { message: string; onUndo?: () => void }
       </Text>
       {onUndo && (
         <Touchable accessibilityLabel={undoLabel} onPress={onUndo} style={styles.undo}>
-          <Text variant="captionStrong" color="background">
+          <Text
+            variant="captionStrong"
+            color="background"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {undoLabel}
           </Text>
         </Touchable>

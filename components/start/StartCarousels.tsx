@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectListDate } from '@/store/selectors/events';
@@ -21,7 +20,7 @@ export function StartCarousels(): ReactElement {
   const listDate = useAppSelector(selectListDate);
 
   function getCardWidth(baseWidth: number): number {
-    return Math.min(baseWidth * Math.min(fontScale, MAX_CONTROL_FONT_SCALE), width - CARD_INSET);
+    return Math.min(baseWidth * fontScale, width - CARD_INSET);
   }
 
   return (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +21,7 @@ export function TextLink(props: TextLinkProps): ReactElement {
       onPress={() => onPress()}
       style={[styles.link, style]}
     >
-      <Text variant="captionStrong" color="accent">
+      <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -58,6 +58,7 @@ export function Backdrop({ camera, size }: { camera: Camera; size: Size }): Reac
         const offset = { left: x + shift.x - LABEL_WIDTH / 2, top: y + shift.y };
         return (
           <Text
+            allowFontScaling={false}
             key={town.name}
             variant="label"
             color="secondaryText"
