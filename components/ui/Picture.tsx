@@ -55,12 +55,14 @@ export function Picture(props: PictureProps): ReactElement {
           colors={coverGradient}
           start={[0, 1]}
           end={[1, 0]}
-          style={[StyleSheet.absoluteFill, styles.cover]}
+          style={StyleSheet.absoluteFill}
         >
-          {RING_HEIGHTS.map((height) => (
-            <View key={height} style={[styles.ring, { height }]} />
-          ))}
-          <Icon name={coverIcon} size={coverIconSize} color="onImage" />
+          <View style={[styles.rings, props.hasScrim && styles.raisedRings]}>
+            {RING_HEIGHTS.map((height) => (
+              <View key={height} style={[styles.ring, { height }]} />
+            ))}
+            <Icon name={coverIcon} size={coverIconSize} color="onImage" />
+          </View>
         </LinearGradient>
       )}
       {props.hasScrim && (
@@ -77,7 +79,9 @@ export function Picture(props: PictureProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.surface },
-  cover: { alignItems: 'center', justifyContent: 'center' },
+  rings: { height: '100%', alignItems: 'center', justifyContent: 'center' },
+  // Keeps the icon above the text on the scrim, however many lines that has.
+  raisedRings: { height: '75%', maxHeight: 228 },
   ring: {
     position: 'absolute',
     aspectRatio: 1,
