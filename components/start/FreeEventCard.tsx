@@ -40,7 +40,7 @@ export const FreeEventCard = memo(function FreeEventCard({
 });
 
 const styles = StyleSheet.create({
-  picture: { height: 92 },
+  picture: { aspectRatio: 16 / 9 },
   texts: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EventPicture } from '@/components/events/EventPicture';
 import { Badge } from '@/components/ui/Badge';
@@ -12,6 +12,9 @@ import { joinParts } from '@/utils/text';
 
 import { EventTouchable } from './EventTouchable';
 
+/** Grows with the text scale, so that the title stays on the dark part of the scrim. */
+const MIN_HEIGHT = 184;
+
 interface HighlightCardProps {
   event: EventSummary;
   listDate?: BerlinDate;
@@ -22,6 +25,7 @@ export const HighlightCard = memo(function HighlightCard({
   listDate,
 }: HighlightCardProps): ReactElement {
   const { time, location, category, price } = useEventLabels(event, listDate);
+  const minHeight = MIN_HEIGHT * useWindowDimensions().fontScale;
   return (
     <EventTouchable event={event} details={[time, location, category, price]}>
       <EventPicture
@@ -30,7 +34,7 @@ export const HighlightCard = memo(function HighlightCard({
         previewUrl={event.thumbnailUrl}
         coverIconSize={44}
         hasScrim
-        style={styles.picture}
+        style={[styles.picture, { minHeight }]}
       >
         <View style={styles.badges}>
           <Badge label={category} color="onImage" />
@@ -52,7 +56,6 @@ export const HighlightCard = memo(function HighlightCard({
 const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
-    minHeight: 184,
     justifyContent: 'space-between',
     gap: spacing.xl,
     padding: spacing.md,

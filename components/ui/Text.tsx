@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 type TextVariant = keyof typeof typography;
 
-/** Beyond these scales, one long German word is wider than the screen. */
+/** Beyond these scales, common German words no longer fit on a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, heading: 1.7 };
 
 interface TextProps extends NativeTextProps {
@@ -14,7 +14,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-/** `numberOfLines` grows with the system's text scale, so that large text loses no words. */
+/** `numberOfLines` grows with the system's text scale, so that about as many words show. */
 export function Text({
   variant = 'body',
   color = 'text',
