@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { buildArticle, buildEvent } from '@/test-utils/factories';
+import { stallRequest } from '@/test-utils/fakeServer';
 import {
   advanceTime,
   pressControl,
@@ -64,6 +66,7 @@ test('the banner goes within 5 seconds of the server’s return', async () => {
 test.each([
   ['a proxy’s 502 page', () => new Response('<html>Bad Gateway</html>', { status: 502 })],
   ['a captive portal’s 511', () => new Response(null, { status: 511 })],
+  ['a captive portal’s page', () => new Response('<html>Log in to the hotel Wi-Fi</html>')],
   ['an empty 200', () => new Response(null)],
 ])('%s leaves the cached list and shows the banner', async (_name, createResponse) => {
   const phone = await renderWithEvents([buildEvent({ title: 'Jazznacht' })]);
@@ -88,4 +91,15 @@ test('an endpoint that fails while the others answer is not requested in a loop'
   for (let step = 0; step < 20; step += 1) await advanceTime();
 
   expect(phone.server.requests).not.toContain('GET /news');
+});
+
+test('a stalled request ends in the offline state after 10 seconds', async () => {
+  const phone = createTestPhone();
+  phone.server.on('GET .*', stallRequest);
+  await renderApp(phone);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+  await advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
 });

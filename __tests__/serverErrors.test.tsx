@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArticle, buildEvent } from '@/test-utils/factories';
 import { createErrorResponse, stallRequest } from '@/test-utils/fakeServer';
-import { advanceTime, relaunchApp, renderApp, renderWithEvents } from '@/test-utils/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  renderWithEvents,
+} from '@/test-utils/renderApp';
 import { createTestPhone, type TestPhone } from '@/test-utils/testPhone';
 
 const NOTICE = 'Server problem – showing saved data';
@@ -65,4 +71,35 @@ test('a failed next page shows no notice, since the loaded pages are current', a
 
   expect(phone.server.requests).toContain('GET /news?cursor=next');
   expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+test('after a 500, Retry loads the list', async () => {
+  const phone = createTestPhone();
+  phone.server.on('GET /events', () => createErrorResponse(500, 'server_error'));
+  await renderApp(phone);
+  phone.server.on('GET /events', () => ({ results: [buildEvent({ title: 'Jazznacht' })] }));
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('Jazznacht')).toBeOnTheScreen();
+});
+
+test.each(['/', '/event/jazz', '/post/isar', '/legal/terms'])(
+  'Retry on %s shows the loading state while it waits',
+  async (url) => {
+    const phone = createTestPhone();
+    phone.server.on('GET .*', () => createErrorResponse(500, 'server_error'));
+    await renderApp(phone, { url });
+    phone.server.on('GET .*', stallRequest);
+
+    await pressControl('Retry');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  },
+);
+
+test('an unknown category from a newer server shows as "Other"', async () => {
+  await renderWithEvents([buildEvent({ category: 'sport' })]);
+
+  expect(screen.getByLabelText(/^Jazznacht am Fluss .* Other · /)).toBeOnTheScreen();
 });

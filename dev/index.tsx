@@ -7,18 +7,23 @@ import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { App } from '../App';
-import { calendarService } from '../services/calendar.service';
-import { DeviceDatePicker } from '../services/datePicker.service';
-import { locationService } from '../services/location.service';
-import { networkService } from '../services/network.service';
-import { sharingService } from '../services/sharing.service';
-import type { Services } from '../services/types';
+import { App } from '@/App';
+import { calendarService } from '@/services/calendar.service';
+import { DeviceDatePicker } from '@/services/datePicker.service';
+import { locationService } from '@/services/location.service';
+import { networkService } from '@/services/network.service';
+import { photoService } from '@/services/photos.service';
+import { createPushService } from '@/services/push.service';
+import { sharingService } from '@/services/sharing.service';
+import { tokenStorage } from '@/services/tokenStorage.service';
+import type { Services } from '@/services/types';
 import { FakeDatePicker } from './services/FakeDatePicker';
 import { FakeEventMap } from './services/FakeEventMap';
 import { fakeCalendar, fakeSharing } from './services/fakeExternalApps';
+import { fakePhotos } from './services/fakePhotos';
+import { createFakePush } from './services/fakePush';
 import { createFakeReminders } from './services/fakeReminders';
-import { createDevMemberServices } from './services/memberServices';
+import { createFakeTokenStorage } from './services/fakeTokenStorage';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -26,6 +31,10 @@ const isBrowser = Platform.OS === 'web';
 const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
 const { hostname } = new URL(`http://${bundlerHost}`);
 const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`;
+
+const push = createFakePush(createPushService(apiUrl));
+// In the debugger's console: emitLiveMessage({ type: 'eventChanged', ids: null })
+Object.assign(globalThis, { emitLiveMessage: push.emit });
 
 const services: Services = {
   apiUrl,
@@ -39,7 +48,9 @@ const services: Services = {
   DatePicker: isBrowser ? FakeDatePicker : DeviceDatePicker,
   EventMap: FakeEventMap,
   location: locationService,
-  ...createDevMemberServices(apiUrl),
+  tokenStorage: isBrowser ? createFakeTokenStorage(AsyncStorage) : tokenStorage,
+  photos: isBrowser ? fakePhotos : photoService,
+  push,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,13 +1,15 @@
 import { FakeDatePicker } from '@/dev/services/FakeDatePicker';
 import { FakeEventMap } from '@/dev/services/FakeEventMap';
+import { createFakePush } from '@/dev/services/fakePush';
 import { createFakeReminders } from '@/dev/services/fakeReminders';
+import { createFakeTokenStorage } from '@/dev/services/fakeTokenStorage';
 import type { Services } from '@/services/types';
 import { createEmitter } from '@/utils/emitter';
 
 import { createFakeLocation } from './fakeLocation';
+import { createFakePhotos } from './fakePhotos';
 import { API_URL, FakeServer } from './fakeServer';
 import { createFakeStorage } from './fakeStorage';
-import { createTestMemberServices } from './memberServices';
 
 /** The stand-ins of one phone and its server. They outlive a relaunch of the app. */
 export function createTestPhone() {
@@ -35,7 +37,9 @@ export function createTestPhone() {
     DatePicker: FakeDatePicker,
     EventMap: FakeEventMap,
     location: createFakeLocation(),
-    ...createTestMemberServices(),
+    tokenStorage: createFakeTokenStorage(createFakeStorage()),
+    photos: createFakePhotos(),
+    push: createFakePush(),
   } satisfies Services;
 
   function setConnected(isConnected: boolean) {

@@ -39,7 +39,7 @@ export const passwordResetSchema = v.object({ currentPassword: v.string(), newPa
 
 /** Ignores case, surrounding whitespace, and an umlaut typed as "oe". */
 export function isConfirmationWord(input: string, expectedWord: string): boolean {
-  const normalize = (word: string): string =>
+  const normalizeWord = (word: string): string =>
     word.trim().normalize().toLowerCase().replace('ö', 'oe');
-  return normalize(input) === normalize(expectedWord);
+  return normalizeWord(input) === normalizeWord(expectedWord);
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
-import { radius, spacing } from '../../constants/theme';
-import type { DatePickerProps } from '../../services/types/device';
-import { addDays, formatDatePattern, getIsoWeekday } from '../../utils/berlinTime';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, spacing } from '@/constants/theme';
+import type { DatePickerProps } from '@/services/types/device';
+import { addDays, formatDatePattern, getIsoWeekday } from '@/utils/berlinTime';
 
 const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 
-import type { CalendarService, SharingService } from '../../services/types/device';
+import type { CalendarService, SharingService } from '@/services/types/device';
 
 /** A browser has neither a share sheet nor a calendar, so these show what would be handed over. */
 export const fakeSharing: SharingService = {

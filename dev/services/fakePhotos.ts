@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { encodeDownscaledJpeg, photoService } from '../../services/photos.service';
-import type { PhotoService } from '../../services/types/members';
+import { encodeDownscaledJpeg, photoService } from '@/services/photos.service';
+import type { PhotoService } from '@/services/types/members';
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();

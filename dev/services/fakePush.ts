@@ -1,6 +1,6 @@
-import type { PushService } from '../../services/types/members';
-import { createEmitter } from '../../utils/emitter';
-import type { LiveMessage } from '../../utils/liveMessages';
+import type { PushService } from '@/services/types/members';
+import { createEmitter } from '@/utils/emitter';
+import type { LiveMessage } from '@/utils/liveMessages';
 
 export interface FakePush extends PushService {
   emit: (message: LiveMessage) => void;

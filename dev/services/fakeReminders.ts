@@ -1,7 +1,6 @@
+import type { ReminderService } from '@/services/types/reminders';
 import { createEmitter } from '@/utils/emitter';
-
-import type { ReminderService } from '../../services/types/reminders';
-import type { Reminder } from '../../utils/reminders';
+import type { Reminder } from '@/utils/reminders';
 
 export interface FakeReminders extends ReminderService {
   isPermissionGranted: boolean;

@@ -1,5 +1,5 @@
-import type { StorageService } from '../../services/types/device';
-import type { TokenStorage } from '../../services/types/members';
+import type { StorageService } from '@/services/types/device';
+import type { TokenStorage } from '@/services/types/members';
 
 const SESSION_KEY = 'fakeTokenStorage';
 const PENDING_REVOCATIONS_KEY = 'fakePendingRevocations';

@@ -5,8 +5,8 @@ import type {
   SharingService,
   StorageService,
 } from './device';
-import type { LocationService, MapComponent } from './radar';
 import type { PhotoService, PushService, TokenStorage } from './members';
+import type { LocationService, MapComponent } from './radar';
 import type { ReminderService } from './reminders';
 
 /** Everything that needs a phone or a network. Each entry point hands in its own set. */

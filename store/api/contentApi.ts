@@ -1,5 +1,6 @@
 import { type ContentChange, generatedApi, type ListContentChangesApiArg } from './generated';
-import { OFFLINE_RETENTION_SECONDS, type Page } from './paging';
+import type { Page } from './paging';
+import { OFFLINE_RETENTION_SECONDS } from './requestOptions';
 
 export const contentApi = generatedApi
   .enhanceEndpoints({

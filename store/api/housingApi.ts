@@ -1,6 +1,7 @@
 import { baseApi } from './baseApi';
 import type { ListHousingApiArg, ListHousingApiResponse } from './generated';
-import { OFFLINE_RETENTION_SECONDS, pagingOptions } from './paging';
+import { pagingOptions } from './paging';
+import { OFFLINE_RETENTION_SECONDS } from './requestOptions';
 
 export const housingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

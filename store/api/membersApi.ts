@@ -1,5 +1,6 @@
 import { generatedApi, type PaginatedPostList } from './generated';
-import { OFFLINE_RETENTION_SECONDS, pagingOptions } from './paging';
+import { pagingOptions } from './paging';
+import { OFFLINE_RETENTION_SECONDS } from './requestOptions';
 
 const WITH_TOKEN = { extraOptions: { sendsToken: true } };
 

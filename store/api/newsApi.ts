@@ -1,6 +1,7 @@
 import { baseApi } from './baseApi';
 import type { ListNewsApiArg, ListNewsApiResponse } from './generated';
-import { OFFLINE_RETENTION_SECONDS, pagingOptions } from './paging';
+import { pagingOptions } from './paging';
+import { OFFLINE_RETENTION_SECONDS } from './requestOptions';
 
 export const newsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

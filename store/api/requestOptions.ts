@@ -1,3 +1,8 @@
+import { DAY_MS, SECOND_MS } from '@/constants/time';
+
+/** `keepUnusedDataFor` of a reply that stays in the store, and so in the offline cache. */
+export const OFFLINE_RETENTION_SECONDS = (7 * DAY_MS) / SECOND_MS;
+
 /** Options of `initiate` for a request that always reaches the server and keeps no subscription. */
 export const FETCH_ONCE = { subscribe: false, forceRefetch: true } as const;
 

@@ -7,7 +7,7 @@ import type { QueryError } from '@/store/api/requestError';
 import type { RootState } from '@/store/rootReducer';
 import { selectEventFilters, selectRequestedDay } from '@/store/slices/browse';
 import { selectNowMs, selectToday } from '@/store/slices/clock';
-import { type BerlinDate } from '@/utils/berlinTime';
+import type { BerlinDate } from '@/utils/berlinTime';
 import { getDayWindow, getPreloadedDates, normalizeDaySelection } from '@/utils/dayWindows';
 import { filterEvents } from '@/utils/eventFilters';
 import {

@@ -11,7 +11,7 @@ import {
 
 const nowMs = Date.parse(NOW);
 
-function schedule(start: string, end: string | null, overrides = {}) {
+function buildScheduledEvent(start: string, end: string | null, overrides = {}) {
   const toInstant = (time: string) => `2027-05-${time}:00+02:00`;
   return scheduleEvent(
     buildEvent({ startsAt: toInstant(start), endsAt: end && toInstant(end), ...overrides }),
@@ -43,7 +43,7 @@ test.each([
 ] as const)(
   'an event that %s (%s to %s) is in the window of %s: %s',
   (_name, start, end, day, expected) => {
-    expect(isInWindow(schedule(start, end), getDayWindow(day, nowMs))).toBe(expected);
+    expect(isInWindow(buildScheduledEvent(start, end), getDayWindow(day, nowMs))).toBe(expected);
   },
 );
 
@@ -51,7 +51,7 @@ test.each([
   ['12T15:31', false],
   ['12T15:30', true],
 ])('at 17:30 an event without an end that began on %s has ended: %s', (start, expected) => {
-  expect(hasEnded(schedule(start, null), nowMs)).toBe(expected);
+  expect(hasEnded(buildScheduledEvent(start, null), nowMs)).toBe(expected);
 });
 
 test.each([
@@ -61,14 +61,14 @@ test.each([
   ['runs for exactly another hour', '12T16:00', '12T18:30', 0],
   ['has started and has no end', '12T17:00', null, 0],
 ])('an event that %s (%s to %s) yields %i quick ideas', (_name, start, end, expectedCount) => {
-  expect(findQuickIdeas([schedule(start, end)], nowMs)).toHaveLength(expectedCount);
+  expect(findQuickIdeas([buildScheduledEvent(start, end)], nowMs)).toHaveLength(expectedCount);
 });
 
 test('quick ideas put upcoming events first and long-running ones last', () => {
   const events = [
-    schedule('01T10:00', '30T18:00', { id: 'exhibition', isLongRunning: true }),
-    schedule('12T16:00', '12T22:00', { id: 'running' }),
-    schedule('12T18:00', null, { id: 'upcoming' }),
+    buildScheduledEvent('01T10:00', '30T18:00', { id: 'exhibition', isLongRunning: true }),
+    buildScheduledEvent('12T16:00', '12T22:00', { id: 'running' }),
+    buildScheduledEvent('12T18:00', null, { id: 'upcoming' }),
   ];
 
   expect(findQuickIdeas(events, nowMs).map(({ event }) => event.id)).toEqual([
@@ -79,7 +79,7 @@ test('quick ideas put upcoming events first and long-running ones last', () => {
 });
 
 test('an event in two day lists is merged into one entry', () => {
-  const party = schedule('14T23:00', '15T04:00');
+  const party = buildScheduledEvent('14T23:00', '15T04:00');
 
   expect(mergeDayLists([[party], [party]])).toEqual([party]);
 });

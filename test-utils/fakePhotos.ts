@@ -1,11 +1,8 @@
-import { createFakePush } from '@/dev/services/fakePush';
-import { createFakeTokenStorage } from '@/dev/services/fakeTokenStorage';
 import type { UploadOptions } from '@/services/types/members';
 
 import { createId } from './factories';
-import { createFakeStorage } from './fakeStorage';
 
-function createFakePhotos() {
+export function createFakePhotos() {
   const fileNames = new Set<string>();
   return {
     fileNames,
@@ -20,13 +17,5 @@ function createFakePhotos() {
       status: 201,
       body: JSON.stringify({ id: createId('photo') }),
     })),
-  };
-}
-
-export function createTestMemberServices() {
-  return {
-    tokenStorage: createFakeTokenStorage(createFakeStorage()),
-    photos: createFakePhotos(),
-    push: createFakePush(),
   };
 }
