@@ -1,7 +1,8 @@
 // Hermes on iOS mislabels the parts that dayjs's timezone plugin reads (facebook/hermes#1601).
 // The forced polyfill makes phones and tests run the same implementation.
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
+// The plugin reads only numbers, so the root locale serves, at half the size of English.
+import '@formatjs/intl-datetimeformat/locale-data/und.js';
 import '@formatjs/intl-datetimeformat/add-golden-tz.js';
 import 'dayjs/locale/de';
 
