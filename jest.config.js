@@ -38,6 +38,9 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // Jest 29 gives a worker a fixed 500 ms to exit and then warns of a leak. On a busy machine, freeing
+  // the heap takes longer. On an idle one, `--maxWorkers=3` is faster.
+  maxWorkers: 1,
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/**/__tests__/**/*.test.{ts,tsx}']),

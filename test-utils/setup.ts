@@ -24,7 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-// @gluestack-ui/toast renders React Native's deprecated SafeAreaView, whose getter warns once.
+// @gluestack-ui/toast wraps each toast in React Native's deprecated SafeAreaView, with no option to
+// replace it.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
   return {
