@@ -11,7 +11,7 @@ import {
 } from '@/test-utils/renderApp';
 import { createTestPhone, type TestPhone } from '@/test-utils/testPhone';
 
-const NOTICE = 'Server problem – showing saved data';
+const BANNER = 'Server problem – showing saved data';
 
 async function relaunchWithFailingEvents(status = 500) {
   const phone = await renderWithEvents([buildEvent({ title: 'Jazznacht' })]);
@@ -25,13 +25,13 @@ function countRequests({ server }: TestPhone, request: string) {
   return server.requests.filter((other) => other === request).length;
 }
 
-test.each([500, 503])('after a JSON %i, the cached list shows with a notice', async (status) => {
+test.each([500, 503])('after a JSON %i, the cached list shows with a banner', async (status) => {
   await relaunchWithFailingEvents(status);
   expect(screen.getByText('Jazznacht')).toBeOnTheScreen();
-  expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
 });
 
-test('the list reloads and the notice goes once the server has recovered', async () => {
+test('the list reloads and the banner goes once the server has recovered', async () => {
   const phone = await relaunchWithFailingEvents();
   phone.server.on('GET /events', () => ({ results: [buildEvent({ title: 'Lesung' })] }));
 
@@ -39,14 +39,14 @@ test('the list reloads and the notice goes once the server has recovered', async
   await advanceTime();
 
   expect(screen.getByText('Lesung')).toBeOnTheScreen();
-  expect(screen.queryByText(NOTICE)).toBeNull();
+  expect(screen.queryByText(BANNER)).toBeNull();
 });
 
-test('the notice stays while a retry is pending', async () => {
+test('the banner stays while a retry is pending', async () => {
   const phone = await relaunchWithFailingEvents();
   phone.server.on('GET /events', stallRequest);
   await advanceTime(2000);
-  expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
 });
 
 test('only the failed lists are retried, four times in the first 15 seconds', async () => {
@@ -57,7 +57,7 @@ test('only the failed lists are retried, four times in the first 15 seconds', as
   expect(countRequests(phone, 'GET /cities')).toBe(0);
 });
 
-test('a failed next page shows no notice, since the loaded pages are current', async () => {
+test('a failed next page shows no banner, since the loaded pages are current', async () => {
   const phone = createTestPhone();
   phone.server.on('GET /news', ({ query }) =>
     query.has('cursor')
@@ -70,7 +70,7 @@ test('a failed next page shows no notice, since the loaded pages are current', a
   await advanceTime();
 
   expect(phone.server.requests).toContain('GET /news?cursor=next');
-  expect(screen.queryByText(NOTICE)).toBeNull();
+  expect(screen.queryByText(BANNER)).toBeNull();
 });
 
 test('after a 500, Retry loads the list', async () => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderRow } from '@/components/ui/HeaderRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { Text } from '@/components/ui/Text';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
@@ -89,7 +89,7 @@ export function DetailScreen({
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         {hero}
-        <OfflineBanner />
+        <StaleDataBanner />
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer}

@@ -6,15 +6,15 @@ import { DayControl } from '@/components/events/DayControl';
 import { EventFilterChips } from '@/components/events/EventFilterChips';
 import { CitySheet } from '@/components/ui/CitySheet';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { floatingShadow, radius, spacing } from '@/constants/theme';
 import { useCityFilterLabel } from '@/hooks/useCityName';
 import type { NearMe } from '@/hooks/useNearMe';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
+import { selectStaleDataCause } from '@/store/selectors/cachedQueries';
 import { selectCityId, setCityId } from '@/store/slices/browse';
-import { selectIsOffline } from '@/store/slices/connectivity';
 
 import { MapButton } from './MapButton';
 
@@ -32,7 +32,7 @@ export function RadarControls(props: RadarControlsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
-  const isOffline = useAppSelector(selectIsOffline);
+  const hasBanner = useAppSelector(selectStaleDataCause) !== null;
   const cityId = useAppSelector((state) => (nearMe.fix ? null : selectCityId(state)));
   const cityName = useCityFilterLabel(cityId);
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
@@ -54,8 +54,8 @@ export function RadarControls(props: RadarControlsProps): ReactElement {
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={styles.controls}
     >
-      <View style={[{ paddingTop: insets.top }, isOffline && styles.bannerBackground]}>
-        <OfflineBanner />
+      <View style={[{ paddingTop: insets.top }, hasBanner && styles.bannerBackground]}>
+        <StaleDataBanner />
       </View>
       <View style={styles.buttons}>
         <MapButton

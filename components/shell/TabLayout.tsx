@@ -1,10 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import {
-  BottomTabBar,
-  type BottomTabBarButtonProps,
-  type BottomTabBarProps,
-  Tabs,
-} from 'expo-router/js-tabs';
+import { type BottomTabBarButtonProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +11,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectNewListingCount } from '@/store/slices/savedSearches';
 import { joinParts } from '@/utils/text';
-
-import { StaleDataNotice } from './StaleDataNotice';
 
 const TAB_BAR_HEIGHT = 64;
 
@@ -61,15 +54,6 @@ function TabButton(props: BottomTabBarButtonProps): ReactElement {
   );
 }
 
-function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return (
-    <>
-      <StaleDataNotice />
-      <BottomTabBar {...props} />
-    </>
-  );
-}
-
 export function TabLayout(): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
@@ -77,7 +61,6 @@ export function TabLayout(): ReactElement {
   const badgeCounts: Record<string, number> = { housing: useAppSelector(selectNewListingCount) };
   return (
     <Tabs
-      tabBar={renderTabBar}
       screenListeners={{ tabPress: () => void selectionAsync() }}
       screenOptions={{
         headerShown: false,

@@ -4,14 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/hooks/useTheme';
 
-import { OfflineBanner } from './OfflineBanner';
+import { StaleDataBanner } from './StaleDataBanner';
 
-/** The page background below the status bar, with the offline banner on top. */
+/** The page background below the status bar, with the stale data banner on top. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <OfflineBanner />
+      <StaleDataBanner />
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { getHttpStatus, type QueryError } from '@/store/api/requestError';
 import { CACHED_ENDPOINT_NAMES } from '@/store/persistence/offlineCache';
 import type { RootState } from '@/store/rootReducer';
+import { selectIsOffline } from '@/store/slices/connectivity';
 
 import { createSelector } from './createSelector';
 
@@ -28,4 +29,10 @@ export const selectStaleQueries = createSelector([selectCachedQueries], (queries
 
 export function selectHasStaleQueries(state: RootState): boolean {
   return selectStaleQueries(state).length > 0;
+}
+
+/** Returns why the screens may show outdated data, or null. */
+export function selectStaleDataCause(state: RootState): 'offline' | 'serverError' | null {
+  if (selectIsOffline(state)) return 'offline';
+  return selectHasStaleQueries(state) ? 'serverError' : null;
 }

@@ -21,7 +21,7 @@ export const common = {
   showPassword: 'Passwort anzeigen',
   hidePassword: 'Passwort verbergen',
   offlineBanner: 'Offline – gespeicherte Daten',
-  staleDataNotice: 'Serverproblem – gespeicherte Daten',
+  serverErrorBanner: 'Serverproblem – gespeicherte Daten',
   linkFailed: 'Das ließ sich auf diesem Gerät nicht öffnen.',
   shareFailed: 'Das Teilen hat nicht geklappt.',
   refreshFailed: 'Das Aktualisieren hat nicht geklappt.',

@@ -23,7 +23,7 @@ export const common: typeof german = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offlineBanner: 'Offline – showing saved data',
-  staleDataNotice: 'Server problem – showing saved data',
+  serverErrorBanner: 'Server problem – showing saved data',
   linkFailed: 'That could not be opened on this device.',
   shareFailed: 'Sharing did not work.',
   refreshFailed: 'Refreshing did not work.',

@@ -5,20 +5,23 @@ import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import { selectIsOffline } from '@/store/slices/connectivity';
+import { selectStaleDataCause } from '@/store/selectors/cachedQueries';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner(): ReactElement | null {
+const ICONS = { offline: 'cloud-off-outline', serverError: 'cloud-alert-outline' } as const;
+
+export function StaleDataBanner(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslator();
-  if (!useAppSelector(selectIsOffline)) return null;
+  const cause = useAppSelector(selectStaleDataCause);
+  if (cause === null) return null;
   return (
     <View accessibilityRole="alert" accessibilityLiveRegion="polite" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={16} color="warning" />
+      <Icon name={ICONS[cause]} size={16} color="warning" />
       <Text variant="label" color="warning" style={styles.text}>
-        {t('common.offlineBanner')}
+        {t(`common.${cause}Banner`)}
       </Text>
     </View>
   );
