@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 
 import { App } from './App';
 import { calendarService } from './services/calendar.service';
@@ -27,6 +27,7 @@ const services: Services = {
   storage: AsyncStorage,
   network: networkService,
   openUrl: openURL,
+  openSystemSettings: openSettings,
   sharing: sharingService,
   calendar: calendarService,
   reminders: reminderService,

@@ -4,7 +4,7 @@ import './browserPolyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
@@ -42,6 +42,7 @@ const services: Services = {
   storage: AsyncStorage,
   network: networkService,
   openUrl: openURL,
+  openSystemSettings: openSettings,
   sharing: isBrowser ? fakeSharing : sharingService,
   calendar: isBrowser ? fakeCalendar : calendarService,
   reminders: createFakeReminders(),

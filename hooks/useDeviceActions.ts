@@ -13,6 +13,7 @@ import { useAppDispatch } from './useStore';
 interface DeviceActions {
   openLink: (url: string) => void;
   openRoute: (destination: Destination) => void;
+  openSystemSettings: () => void;
   /** Shares `summary` followed by the link to the entry's public page. */
   shareEntry: (entry: Entry, summary: string) => void;
   addToCalendar: (event: EventSummary) => void;
@@ -24,7 +25,7 @@ interface DeviceActions {
 /** Hands over to other apps, and tells the user when that fails. */
 export function useDeviceActions(): DeviceActions {
   const dispatch = useAppDispatch();
-  const { apiUrl, calendar, openUrl, sharing } = useServices();
+  const { apiUrl, calendar, openSystemSettings, openUrl, sharing } = useServices();
 
   function reportFailure(action: Promise<unknown>, messageKey: TranslationKey): void {
     action.catch(() => dispatch(showToast({ messageKey })));
@@ -39,6 +40,7 @@ export function useDeviceActions(): DeviceActions {
     reportFailure,
     openLink,
     openRoute: (destination) => openLink(buildRouteUrl(destination, Platform.OS)),
+    openSystemSettings: () => reportFailure(openSystemSettings(), 'common.linkFailed'),
     addToCalendar(event) {
       const entry = buildCalendarEntry(event, getEventUrl(event));
       reportFailure(calendar.addEntry(entry), 'events.detail.calendarFailed');

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
@@ -48,5 +47,4 @@ async function readLocation(canPrompt: boolean): Promise<LocationResult> {
 
 export const locationService: LocationService = {
   getLocation: ({ canPrompt }) => readLocation(canPrompt).catch(() => ({ failure: 'unavailable' })),
-  openSystemSettings: openSettings,
 };

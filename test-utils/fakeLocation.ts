@@ -6,6 +6,5 @@ export function createFakeLocation() {
     getLocation: jest
       .fn<Promise<LocationResult>, [{ canPrompt: boolean }]>()
       .mockResolvedValue({ failure: 'denied' }),
-    openSystemSettings: jest.fn().mockResolvedValue(undefined),
   };
 }

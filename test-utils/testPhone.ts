@@ -26,6 +26,7 @@ export function createTestPhone() {
       },
     },
     openUrl: jest.fn().mockResolvedValue(true),
+    openSystemSettings: jest.fn().mockResolvedValue(undefined),
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),

@@ -9,7 +9,6 @@ import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useLoadErrorLabels } from '@/hooks/useLoadErrorLabels';
 import type { NearMe, NearMeFailure } from '@/hooks/useNearMe';
 import { useNoEventsAdvice } from '@/hooks/useNoEventsAdvice';
-import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -38,14 +37,13 @@ interface LocationFailureCardProps {
 
 function LocationFailureCard({ failure, nearMe }: LocationFailureCardProps): ReactElement {
   const { t } = useTranslator();
-  const { location } = useServices();
-  const { reportFailure } = useDeviceActions();
+  const deviceActions = useDeviceActions();
   const retry = { label: t('common.retry'), onPress: nearMe.turnOn };
   const openSystemSettings = {
     label: t('radar.openSettings'),
     onPress() {
       nearMe.turnOff();
-      reportFailure(location.openSystemSettings(), 'common.linkFailed');
+      deviceActions.openSystemSettings();
     },
   };
   const actions: Record<NearMeFailure, EmptyStateAction> = {

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 /** A card row that turns reminders on and off. */
 export function ReminderSwitch(): ReactElement {
   const { t } = useTranslator();
-  const { reportFailure } = useDeviceActions();
+  const { openSystemSettings } = useDeviceActions();
   const { isEnabled, isDenied, setEnabled } = useReminderSetting();
   return (
     <>
@@ -28,10 +27,7 @@ export function ReminderSwitch(): ReactElement {
         <View style={styles.notice}>
           <Notice
             message={t('saved.reminders.denied')}
-            action={{
-              label: t('saved.reminders.openSettings'),
-              onPress: () => reportFailure(openSettings(), 'common.linkFailed'),
-            }}
+            action={{ label: t('saved.reminders.openSettings'), onPress: openSystemSettings }}
           />
         </View>
       )}

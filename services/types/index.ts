@@ -17,6 +17,7 @@ export interface Services {
   storage: StorageService;
   network: NetworkService;
   openUrl: (url: string) => Promise<unknown>;
+  openSystemSettings: () => Promise<void>;
   sharing: SharingService;
   calendar: CalendarService;
   reminders: ReminderService;

@@ -42,5 +42,4 @@ export type LocationResult = LocationFix | { failure: LocationFailure };
 export interface LocationService {
   /** Never rejects. Asks for the permission only if `canPrompt` is true. */
   getLocation: (options: { canPrompt: boolean }) => Promise<LocationResult>;
-  openSystemSettings: () => Promise<void>;
 }

@@ -85,7 +85,7 @@ test('opens the system settings when the permission is blocked', async () => {
   const phone = createPhoneWithResult({ failure: 'blocked' });
   await turnOnNearMe(phone);
   await pressControl('Open settings');
-  expect(phone.services.location.openSystemSettings).toHaveBeenCalledTimes(1);
+  expect(phone.services.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
 test('lists events on Retry after a timeout', async () => {

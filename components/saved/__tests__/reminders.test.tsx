@@ -53,6 +53,17 @@ test('reminders are removed when they are turned off', async () => {
   expect(listTriggers(phone)).toEqual([]);
 });
 
+test('the hint about a denied permission opens the system settings', async () => {
+  const phone = createPhoneWithSavedEvent();
+  phone.services.reminders.isPermissionGranted = false;
+  await openSavedList(phone);
+  await switchReminders(true);
+
+  await pressControl('Open');
+
+  expect(phone.services.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
 test('reminders stay off with a hint when the permission is denied', async () => {
   const phone = createPhoneWithSavedEvent();
   phone.services.reminders.isPermissionGranted = false;
