@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import logins from '../../dev/logins.json';
 import {
   ADMIN_PAGE,
   buildFixtureScenario,
@@ -42,9 +43,9 @@ async function openFirstRow(page: Page): Promise<void> {
 
 async function selectRows(page: Page): Promise<void> {
   for (const index of [1, 2, 4]) {
-    await page.locator('[name=_selected_action]').nth(index).check();
+    await page.locator('#result_list .action-select').nth(index).check();
   }
-  await page.locator('[name=action]').selectOption('set_category');
+  await page.locator('select[name=action]').selectOption('set_category');
 }
 
 async function previewOpeningHours(page: Page): Promise<void> {
@@ -68,8 +69,8 @@ async function submitConflictingTitle(page: Page): Promise<void> {
 }
 
 async function runActionOnFirstRow(page: Page, action: string): Promise<void> {
-  await page.locator('[name=_selected_action]').first().check();
-  await page.locator('[name=action]').selectOption(action);
+  await page.locator('#result_list .action-select').first().check();
+  await page.locator('select[name=action]').selectOption(action);
   await page.locator('#changelist-actions [name=index]').click();
 }
 
@@ -77,6 +78,14 @@ async function submitWrongPassword(page: Page): Promise<void> {
   await page.locator('[name=username]').fill('resi@example.org');
   await page.locator('[name=password]').fill('wrong');
   await page.locator('[name=password]').press('Enter');
+}
+
+async function openUserMenu(page: Page): Promise<void> {
+  const account = page.getByText(logins.editor.email).first();
+  if (!(await account.isVisible())) {
+    await page.getByText('dock_to_right').filter({ visible: true }).click();
+  }
+  await account.click();
 }
 
 async function signOut(page: Page): Promise<void> {
@@ -101,6 +110,7 @@ async function openDeletion(page: Page): Promise<void> {
 
 const editorPages: Scenario[] = [
   { name: 'dashboard', route: '/admin/' },
+  { name: 'user-menu', route: '/admin/core/legalpage/', steps: openUserMenu },
   { name: 'event-list', route: EVENTS, steps: selectRows },
   {
     name: 'event-filters',
@@ -108,6 +118,11 @@ const editorPages: Scenario[] = [
     steps: (page) => page.locator('#changelist a', { hasText: 'filter_list' }).click(),
   },
   { name: 'event-drafts', route: `${EVENTS}?scope=drafts` },
+  {
+    name: 'event-row-menu',
+    route: `${EVENTS}?scope=drafts`,
+    steps: (page) => page.locator('.field-actions_holder span').click(),
+  },
   { name: 'event-no-matches', route: `${EVENTS}?q=zzqx` },
   {
     name: 'event-skipped',
@@ -120,6 +135,11 @@ const editorPages: Scenario[] = [
   {
     name: 'event-repeat-error',
     route: async () => `${await getEventRoute('repeat')}?frequency=weekly&last_day=2020-01-01`,
+  },
+  {
+    name: 'event-date-picker',
+    route: () => getEventRoute('repeat'),
+    steps: (page) => page.locator('#calendarlink0').click(),
   },
   { name: 'event-cancel', route: () => getEventRoute('cancel', { isSeries: true }) },
   { name: 'event-conflict', route: () => getEventRoute('change'), steps: submitConflictingTitle },
@@ -135,7 +155,8 @@ const editorPages: Scenario[] = [
   { name: 'article-list', route: `${ARTICLES}?city__id__exact=muenchen` },
   { name: 'article-form', route: ARTICLES, steps: openFirstRow },
   { name: 'listing-list', route: `${LISTINGS}?city__id__exact=nuernberg` },
-  { name: 'listing-form', route: LISTINGS, steps: openFirstRow },
+  { name: 'listing-closed', route: `${LISTINGS}?scope=closed` },
+  { name: 'listing-form', route: `${LISTINGS}?q=Sendling`, steps: openFirstRow },
   { name: 'listing-errors', route: `${LISTINGS}add/`, steps: submitForm },
   { name: 'report-queue', route: REPORTS },
   { name: 'report-queue-empty', route: `${REPORTS}?queue=decided` },

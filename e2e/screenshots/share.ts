@@ -8,10 +8,17 @@ import { fetchJson } from '../support/network';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
-/** Returns the share page of the first entry that the API lists at `/{section}{query}`. */
+interface EntrySummary {
+  id: string;
+  thumbnailUrl?: string | null;
+  photos?: unknown[];
+}
+
+/** Returns the share page of the first entry with an image at `/{section}{query}`. */
 async function getShareRoute(section: string, query = ''): Promise<string> {
-  const { results } = await fetchJson<{ results: [{ id: string }] }>(`/${section}${query}`);
-  return `/share/${section}/${results[0].id}`;
+  const { results } = await fetchJson<{ results: EntrySummary[] }>(`/${section}${query}`);
+  const entry = results.find(({ thumbnailUrl, photos }) => thumbnailUrl ?? photos?.length);
+  return `/share/${section}/${entry?.id}`;
 }
 
 function getEventRoute(): Promise<string> {

@@ -27,3 +27,20 @@ def test_list_add_and_change_pages_render(editor_client, create_instance):
     ]
 
     assert [response.status_code for response in responses] == [200, 200, 200]
+
+
+@pytest.mark.parametrize(
+    ("factory", "status", "list_url", "expected_label"),
+    [
+        (EventFactory, "archived", "/admin/events/event/?scope=past", "Archiviert"),
+        (HousingListingFactory, "let", "/admin/housing/housinglisting/?scope=closed", "Vermietet"),
+    ],
+)
+def test_list_translates_a_status_without_a_colour(
+    editor_client, factory, status, list_url, expected_label
+):
+    factory(status=status)
+
+    response = editor_client.get(list_url, headers={"Accept-Language": "de"})
+
+    assert f'data-tone="neutral">{expected_label}</span>' in response.text

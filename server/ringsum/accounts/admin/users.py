@@ -6,19 +6,17 @@ from django.contrib.auth import admin as auth_admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
-from django_stubs_ext import StrOrPromise
 from unfold.admin import ModelAdmin
-from unfold.decorators import display
 from unfold.forms import AdminPasswordChangeForm, UserCreationForm
 
 from ringsum.accounts.forms import UserAdminForm
 from ringsum.accounts.models import User
 from ringsum.accounts.services import delete_account
+from ringsum.core.admin.cells import render_badge
 from ringsum.moderation import decisions
 
 ACCESS_FIELDS = ("is_active", "is_staff", "is_superuser", "groups")
 DATE_FIELDS = ("created_at", "email_verified_at", "terms_accepted_at", "suspended_at")
-ROLE_VARIANTS = {"editor": "info", "suspended": "danger"}
 
 
 @admin.register(User)
@@ -70,11 +68,13 @@ class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):  # type: ignore[misc]
         for user in queryset:
             delete_account(user)
 
-    @display(description=_("role"), label=ROLE_VARIANTS)  # type: ignore[arg-type]
-    def show_role(self, user: User) -> tuple[str, StrOrPromise]:
+    @admin.display(description=_("role"))
+    def show_role(self, user: User) -> str:
         if user.is_suspended:
-            return "suspended", _("Suspended")
-        return ("editor", _("Editor")) if user.is_staff else ("member", _("Member"))
+            return render_badge(_("Suspended"), "danger")
+        if user.is_staff:
+            return render_badge(_("Editor"), "info")
+        return render_badge(_("Member"), None)
 
     @admin.action(description=_("Suspend selected members"), permissions=["change"])
     def suspend_members(self, request: HttpRequest, queryset: QuerySet[User]) -> None:

@@ -11,10 +11,10 @@ from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
-from unfold.decorators import display
 from unfold.widgets import UnfoldAdminTextareaWidget, UnfoldAdminTextInputWidget
 
 from ringsum.core.admin.bulk import run_bulk_update
+from ringsum.core.admin.cells import render_badge
 from ringsum.core.admin.conflicts import MergingAdmin
 from ringsum.core.admin.fields import (
     AmountField,
@@ -126,9 +126,9 @@ class ContentEntryAdmin(MergingAdmin):
             skip_reason=_("This action does not apply to drafts."),
         )
 
-    @display(description=_("status"), ordering="status", label=STATUS_VARIANTS)  # type: ignore[arg-type]
-    def show_status(self, entry: Any) -> tuple[str, str]:
-        return entry.status, entry.get_status_display()
+    @admin.display(description=_("status"), ordering="status")
+    def show_status(self, entry: Any) -> str:
+        return render_badge(entry.get_status_display(), STATUS_VARIANTS.get(entry.status))
 
     def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         save_entries([obj])

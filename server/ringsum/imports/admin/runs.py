@@ -5,8 +5,8 @@ from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest, HttpResponse
 from django.utils.translation import gettext_lazy as _
 from unfold.admin import ModelAdmin
-from unfold.decorators import display
 
+from ringsum.core.admin.cells import render_badge
 from ringsum.imports.admin.pages import render_admin_page
 from ringsum.imports.admin.report_display import build_report_context, list_counts
 from ringsum.imports.models import Action, ImportRun, RunStatus
@@ -46,9 +46,9 @@ class ImportRunAdmin(ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: ImportRun | None = None) -> bool:
         return False
 
-    @display(description=_("status"), ordering="status", label=STATUS_VARIANTS)  # type: ignore[arg-type]
-    def show_status(self, run: ImportRun) -> tuple[str, str]:
-        return run.status, run.get_status_display()
+    @admin.display(description=_("status"), ordering="status")
+    def show_status(self, run: ImportRun) -> str:
+        return render_badge(run.get_status_display(), STATUS_VARIANTS.get(run.status))
 
     @admin.display(description=_("result"))
     def show_summary(self, run: ImportRun) -> str:

@@ -2,8 +2,8 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
-from unfold.decorators import display
 
+from ringsum.core.admin.cells import render_badge
 from ringsum.feed.models import Post
 from ringsum.feed.selectors import select_posts
 from ringsum.media.admin_mixins import render_thumbnail
@@ -28,6 +28,6 @@ class PostAdmin(ReviewAdmin):
     def show_thumbnail(self, post: Post) -> str:
         return render_thumbnail(next(iter(post.images), None), height=40)
 
-    @display(description=_("status"), label=POST_STATUS_VARIANTS, ordering="status")  # type: ignore[arg-type]
-    def show_status(self, post: Post) -> tuple[str, str]:
-        return post.status, post.get_status_display()
+    @admin.display(description=_("status"), ordering="status")
+    def show_status(self, post: Post) -> str:
+        return render_badge(post.get_status_display(), POST_STATUS_VARIANTS.get(post.status))

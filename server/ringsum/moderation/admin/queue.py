@@ -6,9 +6,8 @@ from django.db.models import Count, QuerySet
 from django.http import HttpRequest
 from django.utils.text import Truncator
 from django.utils.translation import gettext_lazy as _
-from unfold.decorators import display
 
-from ringsum.core.admin.cells import render_cell
+from ringsum.core.admin.cells import render_badge, render_cell
 from ringsum.feed.models import Post, PostStatus
 from ringsum.moderation.admin.review import POST_STATUS_VARIANTS, ReviewAdmin
 from ringsum.moderation.models import CaseStatus, ReportCase
@@ -71,8 +70,10 @@ class ReportCaseAdmin(ReviewAdmin):
     def show_report_count(self, case: ReportCase) -> int:
         return len(case.reports.all())
 
-    @display(description=_("status"), label=STATUS_VARIANTS)  # type: ignore[arg-type]
-    def show_status(self, case: ReportCase) -> tuple[str, str]:
+    @admin.display(description=_("status"))
+    def show_status(self, case: ReportCase) -> str:
         if case.status == CaseStatus.OPEN and case.post and case.post.status == PostStatus.HIDDEN:
-            return case.post.status, case.post.get_status_display()
-        return case.status, case.get_status_display()
+            return render_badge(
+                case.post.get_status_display(), STATUS_VARIANTS.get(case.post.status)
+            )
+        return render_badge(case.get_status_display(), STATUS_VARIANTS.get(case.status))

@@ -29,6 +29,16 @@
   font-weight: 600;
 }
 
+/* The page numbers and the total. */
+.change-list .container:has(> .py-4) {
+  flex-wrap: wrap;
+}
+
+/* English names of fields are lower case. */
+#changelist-filter :is(h3, label)::first-letter {
+  text-transform: uppercase;
+}
+
 /* The tabs and the footer replace the header's result count and its "Show all" link. */
 body:has(.ringsum-tabs) h1 > .text-subtle {
   display: none;
@@ -80,7 +90,8 @@ body:has(.ringsum-tabs) h1 > .text-subtle {
   }
 
   /* Continues the box around the search field. */
-  .ringsum-empty-list {
+  #changelist .ringsum-empty-state {
+    background: light-dark(var(--card), var(--background));
     border: 1px solid var(--border);
     border-radius: 0 0 var(--border-radius) var(--border-radius);
   }
@@ -88,6 +99,11 @@ body:has(.ringsum-tabs) h1 > .text-subtle {
 
 /* Each row is a card: the thumbnail, title and checkbox, then the labelled values. */
 @media (width < 1024px) {
+  /* Cards never scroll sideways, but the scrollbar keeps a width from before the fonts loaded. */
+  #changelist .simplebar-horizontal {
+    display: none;
+  }
+
   #result_list .data-row {
     display: flex;
     flex-wrap: wrap;
@@ -96,9 +112,8 @@ body:has(.ringsum-tabs) h1 > .text-subtle {
 
     & > * {
       display: block;
-      flex: 1 1 auto;
       order: 1;
-      min-width: 45%;
+      min-width: calc(50% - 6px);
       height: auto;
       padding: 0;
       border: none;
@@ -128,7 +143,7 @@ body:has(.ringsum-tabs) h1 > .text-subtle {
     }
 
     & > th {
-      flex-basis: calc(100% - 104px);
+      flex: 1 1 calc(100% - 104px);
     }
 
     & > .action-checkbox {

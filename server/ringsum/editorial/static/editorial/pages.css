@@ -4,7 +4,7 @@ body.login [style*='background-image'] {
   background-position: center;
 }
 
-body.login .sm\:w-96 {
+:has(> #login-form) {
   padding-block: 24px;
 }
 
@@ -133,6 +133,11 @@ body.login .sm\:w-96 {
 
     & td a {
       padding-inline: 0;
+    }
+
+    & td .ringsum-gap {
+      font-size: 10px;
+      line-height: 18px;
     }
   }
 }

@@ -53,10 +53,27 @@ fieldset .select2-container {
   border-color: var(--secondary-text);
 }
 
-label:has([type='radio']) .truncate,
-fieldset .select2-selection__choice {
-  height: auto;
+label:has([type='radio']) .truncate {
   white-space: normal;
+}
+
+#content .select2-selection__choice {
+  display: flex;
+  align-items: center;
+  height: auto;
+  min-height: 28px;
+  line-height: 20px;
+  white-space: normal;
+}
+
+.calendar td.selected a {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+/* The link below a URL input. */
+.form-row p {
+  overflow-wrap: anywhere;
 }
 
 /* The label of a switch. */

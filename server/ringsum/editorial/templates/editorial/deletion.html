@@ -16,7 +16,10 @@
       <h3>{% translate "This can’t be deleted" %}</h3>
       <p>{% translate "These entries still depend on it:" %}</p>
       <ul>
-        {% for entry in protected|default:perms_lacking %}<li>{{ entry|capfirst }}</li>{% endfor %}
+        {% for entry in protected|slice:":5"|default:perms_lacking %}<li>{{ entry|capfirst }}</li>{% endfor %}
+        {% if protected|length > 5 %}
+          <li>{% blocktranslate with count=protected|length|add:"-5" %}and {{ count }} more{% endblocktranslate %}</li>
+        {% endif %}
       </ul>
     {% else %}
       <h3>{% translate "This will be deleted permanently" %}</h3>

@@ -164,6 +164,7 @@ input[aria-invalid='true'] {
   margin: 4px 0;
   padding: 0;
   color: var(--danger);
+  font-size: 0.8125rem;
   list-style: none;
   text-align: left;
 }

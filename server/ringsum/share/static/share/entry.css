@@ -67,6 +67,12 @@
   text-wrap: balance;
 }
 
+@media (width < 22.5rem) {
+  .facts div {
+    display: block;
+  }
+}
+
 /* Stays in reach while a long description scrolls. */
 main > .button {
   position: sticky;

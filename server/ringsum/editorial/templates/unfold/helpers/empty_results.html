@@ -1,5 +1,5 @@
 {% load admin_urls i18n unfold %}
-<div class="ringsum-empty-state ringsum-empty-list">
+<div class="ringsum-empty-state">
   <span class="material-symbols-outlined" aria-hidden="true">{% if cl.query %}search{% else %}inbox{% endif %}</span>
   {% if cl.query %}
     <h3>{% translate "No matches" %}</h3>
