@@ -82,6 +82,8 @@ export async function captureJob(browser: Browser, job: CaptureJob): Promise<Cap
   const waitUntilIdle = createIdleWaiter(page);
   await page.clock.setSystemTime(APP_TIME);
   await showScenario(page, job, waitUntilIdle).catch(recordError);
+  // The pointer would leave a hover colour on the last button, which no phone shows.
+  await page.mouse.move(0, 0);
   if (scenario.isServerPage) {
     await waitUntilIdle();
     await fitViewportToPage(page).catch(recordError);
