@@ -1,30 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { signInToAdmin } from './support/admin';
-import { createTestPage, DESKTOP_OPTIONS, openApp } from './support/browser';
+import { createAdminPage, fillNewEvent, submitForm } from './support/admin';
+import { createTestPage, openApp } from './support/browser';
 import { getBerlinDate, getBerlinInstant } from './support/clock';
 import { getServerUrl } from './support/environment';
 
 async function publishEvent(page, { title, date, time }) {
-  await page.goto(getServerUrl('/admin/events/event/add/'));
-  await page.locator('[name=title]').fill(title);
+  await fillNewEvent(page, { title, date, time, status: 'published' });
   await page.locator('[name=description]').fill('Drei Alphörner begrüßen den Tag.');
   await page.locator('[name=category]').selectOption('concert');
-  await page.locator('[name=status]').selectOption('published');
-  await page.locator('.field-venue .select2-selection').click();
-  await page.locator('.select2-results__option[aria-selected]').first().click();
-  await page.locator('[name=starts_at_0]').fill(date);
-  await page.locator('[name=starts_at_1]').fill(time);
   await page.locator('[name=price_min]').fill('12.50');
-  await page.locator('[name=_save]').click();
+  await submitForm(page);
   await page.waitForURL(getServerUrl('/admin/events/event/'));
 }
 
 test('an event that an editor publishes in the admin appears on Start', async (t) => {
   const date = getBerlinDate(1);
-  const adminPage = await createTestPage(t, DESKTOP_OPTIONS);
-  await signInToAdmin(adminPage);
+  const adminPage = await createAdminPage(t);
   await publishEvent(adminPage, { title: 'Alphorn bei Sonnenaufgang', date, time: '06:15' });
 
   const appPage = await createTestPage(t);

@@ -1,21 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { signInToAdmin } from './support/admin';
-import { createTestPage, DESKTOP_OPTIONS } from './support/browser';
+import { createAdminPage, fillNewEvent } from './support/admin';
 import { getBerlinDate } from './support/clock';
-import { getServerUrl } from './support/environment';
 
 const TITLE = 'Zithermusik im Hof';
 
 async function addDraft(page) {
-  await page.goto(getServerUrl('/admin/events/event/add/'));
-  await page.locator('[name=title]').fill(TITLE);
-  await page.locator('[name=status]').selectOption('draft');
-  await page.locator('.field-venue .select2-selection').click();
-  await page.locator('.select2-results__option[aria-selected]').first().click();
-  await page.locator('[name=starts_at_0]').fill(getBerlinDate(40));
-  await page.locator('[name=starts_at_1]').fill('19:00');
+  await fillNewEvent(page, {
+    title: TITLE,
+    status: 'draft',
+    date: getBerlinDate(40),
+    time: '19:00',
+  });
   await page.locator('[name=_continue]').click();
 }
 
@@ -29,8 +26,7 @@ async function repeatWeekly(page, { lastDay, skippedDay }) {
 }
 
 test('an editor repeats a draft and publishes all its dates at once', async (t) => {
-  const page = await createTestPage(t, DESKTOP_OPTIONS);
-  await signInToAdmin(page);
+  const page = await createAdminPage(t);
   await addDraft(page);
   await repeatWeekly(page, { lastDay: getBerlinDate(61), skippedDay: getBerlinDate(54) });
 

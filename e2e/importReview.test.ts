@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { signInToAdmin } from './support/admin';
-import { createTestPage, DESKTOP_OPTIONS, openApp } from './support/browser';
+import { createAdminPage } from './support/admin';
+import { createTestPage, openApp } from './support/browser';
 import { getBerlinDate, getBerlinInstant } from './support/clock';
 import { previewUpload } from './support/imports';
 import { fetchJson } from './support/network';
@@ -19,8 +19,7 @@ async function createVenueInReview(page) {
 
 test('an uploaded event with an unknown venue appears on Start after its review', async (t) => {
   const date = getBerlinDate(1);
-  const adminPage = await createTestPage(t, DESKTOP_OPTIONS);
-  await signInToAdmin(adminPage);
+  const adminPage = await createAdminPage(t);
   await previewUpload(adminPage, 'events', [
     'Titel;Kategorie;Stadt;Beginn;Ort;Adresse;Preis',
     `${TITLE};Konzert;München;${date} 06:20;Glashaus am Bach;Bachweg 4;7,50 €`,

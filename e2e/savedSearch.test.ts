@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { signInToAdmin, submitForm } from './support/admin';
-import { createTestPage, DESKTOP_OPTIONS, openApp } from './support/browser';
+import { createAdminPage, submitForm } from './support/admin';
+import { createTestPage, openApp } from './support/browser';
 import { getBerlinDate } from './support/clock';
 import { getServerUrl } from './support/environment';
 
@@ -35,8 +35,7 @@ test('after a relaunch, the Housing tab counts only the new listings that match 
   await appPage.getByRole('button', { name: 'Diese Suche speichern' }).click();
   await appPage.getByText('Suche gespeichert').waitFor();
 
-  const adminPage = await createTestPage(t, DESKTOP_OPTIONS);
-  await signInToAdmin(adminPage);
+  const adminPage = await createAdminPage(t);
   await publishRoom(adminPage, { district: 'Hadern', baseRent: '530' });
   await publishRoom(adminPage, { district: 'Lehel', baseRent: '531' });
   await openApp(appPage);
