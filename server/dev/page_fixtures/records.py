@@ -2,11 +2,13 @@
 
 from datetime import timedelta
 
+from django.contrib.auth.hashers import make_password
 from django.db.models import Model
 from django.urls import reverse
 from django.utils import timezone
 
 from dev.demo.records import build_id
+from ringsum.accounts.models import User
 from ringsum.core.content import save_entries
 from ringsum.events.models import Event, EventStatus, Venue
 from ringsum.feed.models import Post, PostStatus, ReportReason
@@ -74,12 +76,15 @@ def _create_crash_report() -> CrashReport:
 
 
 def _create_post_case() -> ReportCase:
-    template = Post.objects.earliest("created_at")
+    author, _ = User.objects.get_or_create(
+        email="kartenkiosk@example.org",
+        defaults={"display_name": "Kartenkiosk", "password": make_password(None)},
+    )
     post, _ = Post.objects.get_or_create(
         id=build_id("post", "reported"),
         defaults={
-            "author": template.author,
-            "city": template.city,
+            "author": author,
+            "city_id": "muenchen",
             "text": "Noch Karten für alle Konzerte übrig, schreibt mir einfach!",
             "status": PostStatus.HIDDEN,
         },

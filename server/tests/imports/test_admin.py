@@ -121,6 +121,14 @@ def test_source_form_rejects_address(post_form, url, message):
     assertContains(post_form("/admin/imports/source/add/", SOURCE_FIELDS | {"url": url}), message)
 
 
+def test_source_list_has_a_fetch_button(editor_client):
+    source = Source.objects.create(kind="calendar", name="Halle", url="https://example.org/a")
+
+    response = editor_client.get("/admin/imports/source/")
+
+    assertContains(response, f'formaction="/admin/imports/source/{source.id}/fetch/"')
+
+
 def test_fetch_now_shows_the_result(post_form, web_server):
     url = web_server.serve("/source", build_calendar(build_vevent()))
     source = Source.objects.create(kind="calendar", name="Halle", url=url)

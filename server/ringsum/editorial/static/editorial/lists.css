@@ -12,6 +12,17 @@
   font-weight: 600;
 }
 
+/* SimpleBar would keep the height that it measured before the fonts loaded. */
+#changelist-form {
+  & :is(.simplebar-mask, .simplebar-offset) {
+    position: static;
+  }
+
+  & .simplebar-placeholder {
+    display: none;
+  }
+}
+
 /* The arrow alone shows the sort order. */
 #result_list :is(.sortremove, .sortpriority) {
   display: none;
@@ -27,11 +38,6 @@
 .change-list span.text-primary-600 {
   color: var(--accent);
   font-weight: 600;
-}
-
-/* The page numbers and the total. */
-.change-list .container:has(> .py-4) {
-  flex-wrap: wrap;
 }
 
 /* English names of fields are lower case. */
