@@ -9,11 +9,9 @@ import { ScriptError } from '../scripts/lib/ScriptError';
 import { captureJob, type CaptureResult } from './screenshot-runner/capture';
 import { writeContactSheets } from './screenshot-runner/contactSheets';
 import { ALL_VARIANTS, loadJobs } from './screenshot-runner/jobs';
-import { selectFixtureDatabase } from './screenshot-runner/pageFixtures';
 import { ALL_STATES, type CaptureJob } from './screenshot-runner/types';
 import { prepareEnvironment } from './support/environment';
 
-const DATABASE_SUFFIX = 'screenshots';
 const WORKER_COUNT = 3;
 
 async function captureJobs(browser: Browser, jobs: CaptureJob[]): Promise<CaptureResult[]> {
@@ -53,10 +51,9 @@ runScript(async () => {
   const browser = await launchChromium();
   await prepareEnvironment({
     attach: values.attach,
-    databaseSuffix: DATABASE_SUFFIX,
+    databaseSuffix: 'screenshots',
     defaultPorts: { apiPort: 8020, appPort: 8101 },
   });
-  if (!values.attach) selectFixtureDatabase(DATABASE_SUFFIX);
   const results = await captureJobs(browser, jobs);
   const screenshots = results.flatMap((result) => result.screenshots);
   const sheetPaths = await writeContactSheets(browser, screenshots);

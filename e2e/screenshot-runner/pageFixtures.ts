@@ -13,13 +13,6 @@ export interface PageFixtures {
 
 let fixtures: Promise<PageFixtures> | undefined;
 
-/** Points `getPageFixtures` at the database that `prepareEnvironment` created for `suffix`. */
-export function selectFixtureDatabase(suffix: string): void {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///ringsum');
-  databaseUrl.pathname += `_${suffix}`;
-  process.env.DATABASE_URL = databaseUrl.href;
-}
-
 async function createPageFixtures(): Promise<PageFixtures> {
   const command = startPython(['manage.py', 'create_page_fixtures'], { stdio: 'pipe' });
   const [output] = await Promise.all([text(command.stdout!), waitForSuccess(command)]);

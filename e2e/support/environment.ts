@@ -41,7 +41,8 @@ async function buildBundle(): Promise<void> {
 async function startServers(ports: Ports, databaseSuffix: string): Promise<void> {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname += `_${databaseSuffix}`;
-  const env = { DATABASE_URL: databaseUrl.href, PUBLIC_URL: getServerUrl('') };
+  process.env.DATABASE_URL = databaseUrl.href;
+  const env = { PUBLIC_URL: getServerUrl('') };
 
   async function startApi(): Promise<void> {
     await prepareDatabase({ env, dropExisting: true });
@@ -63,7 +64,7 @@ async function startServers(ports: Ports, databaseSuffix: string): Promise<void>
   await Promise.all([startApi(), startApp()]);
 }
 
-/** Makes `getAppUrl` and `getServerUrl` answer, in this process and in its children. */
+/** Makes `getAppUrl`, `getServerUrl` and `DATABASE_URL` valid, in this process and its children. */
 export async function prepareEnvironment(options: EnvironmentOptions): Promise<void> {
   const ports = readPorts(options.attach ? DEVELOPMENT_PORTS : options.defaultPorts);
   process.env.API_PORT = `${ports.apiPort}`;
