@@ -219,7 +219,7 @@ def test_unquoted_delimiter_is_reported():
 @pytest.mark.parametrize(
     ("content", "cause"),
     [
-        (b"Titel;Stadt\nLesung;Augsburg", "These columns are missing: “Beginn”"),
+        (b"Titel;Stadt\nLesung;Augsburg", "These columns are missing: Beginn"),
         (b"Lesung;10.04.2027", "No header row was found"),
         (b'Titel;Beginn\n"Lesung;10.04.2027\nKino;11.04.2027', "Row 2 has a misplaced"),
         (b"PK\x03\x04broken", "not a readable Excel workbook"),

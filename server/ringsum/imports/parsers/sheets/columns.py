@@ -27,7 +27,7 @@ class Column:
 
     @property
     def label(self) -> str:
-        return f"“{self.german}” ({self.english})"
+        return f"{self.german} ({self.english})"
 
     @cached_property
     def folded_headers(self) -> frozenset[str]:
