@@ -63,8 +63,8 @@ class User(AbstractBaseUser, PermissionsMixin):
                 name="user_email_is_lower_case", condition=models.Q(email=Lower("email"))
             ),
         ]
-        verbose_name = _("user")
-        verbose_name_plural = _("users")
+        verbose_name = _("account")
+        verbose_name_plural = _("accounts")
 
     def __str__(self) -> str:
         return self.display_name

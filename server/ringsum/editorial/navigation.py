@@ -46,7 +46,7 @@ IMPORT_PAGES = [
     REVIEW_QUEUE,
     ListPage(_("Import a file"), "upload_file", "imports.upload"),
     SOURCES,
-    ListPage(_("Import history"), "history", "imports.importrun"),
+    ListPage(_("Import runs"), "history", "imports.importrun"),
 ]
 COMMUNITY_PAGES = [REPORTS, ListPage(_("Posts"), "forum", "feed.post")]
 SETTINGS_PAGES = [
