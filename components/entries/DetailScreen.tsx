@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderRow } from '@/components/ui/HeaderRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { Text } from '@/components/ui/Text';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
@@ -25,6 +26,8 @@ interface DetailScreenProps {
   title: string;
   /** The text in front of the shared link. */
   shareSummary: string;
+  /** Says that the entry is cancelled or no longer available; null otherwise. */
+  withdrawal: string | null;
   /** A full-width picture of at least `HERO_HEIGHT`. */
   hero: ReactNode;
   /** An `ActionBar`. */
@@ -37,6 +40,7 @@ export function DetailScreen({
   entry,
   title,
   shareSummary,
+  withdrawal,
   hero,
   footer,
   children,
@@ -90,7 +94,10 @@ export function DetailScreen({
       >
         {hero}
         <StaleDataBanner />
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          {withdrawal !== null && <Notice color="danger" icon="cancel" message={withdrawal} />}
+          {children}
+        </View>
       </ScrollView>
       {footer}
     </View>

@@ -8,14 +8,13 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { EventSummary } from '@/store/api/generated';
 import { selectNowMs } from '@/store/slices/clock';
 import { getKnownCategory } from '@/utils/eventFilters';
-import { formatLiveStatus, formatWithdrawal } from '@/utils/eventLabels';
+import { formatLiveStatus } from '@/utils/eventLabels';
 import { hasEnded, scheduleEvent } from '@/utils/eventSchedule';
 
 function StatusBadge({ event }: { event: EventSummary }): ReactElement | null {
   const translator = useTranslator();
   const nowMs = useAppSelector(selectNowMs);
-  const withdrawal = formatWithdrawal(event, translator);
-  if (withdrawal) return <Badge label={withdrawal} color="danger" />;
+  if (event.status !== 'published') return null;
   if (hasEnded(scheduleEvent(event), nowMs))
     return <Badge label={translator.t('events.status.ended')} color="other" />;
   const liveStatus = formatLiveStatus(event, nowMs, translator);

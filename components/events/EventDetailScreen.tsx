@@ -10,7 +10,7 @@ import { useEntry } from '@/hooks/useEntry';
 import { useTranslator } from '@/hooks/useTranslator';
 import { contentApi } from '@/store/api/contentApi';
 import { isEventDetail } from '@/utils/entries';
-import { formatShareSummary } from '@/utils/eventLabels';
+import { formatShareSummary, formatWithdrawal } from '@/utils/eventLabels';
 import { getHttpsUrl } from '@/utils/links';
 
 import { EventActions } from './EventActions';
@@ -36,6 +36,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactElemen
       entry={{ itemType: 'event', snapshot: event }}
       title={event.title}
       shareSummary={formatShareSummary(event, translator)}
+      withdrawal={formatWithdrawal(event, translator)}
       hero={
         <EventPicture
           event={event}

@@ -8,7 +8,6 @@ import { ReportLink } from '@/components/entries/ReportLink';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useEntry } from '@/hooks/useEntry';
@@ -57,12 +56,12 @@ function ListingDetail({ listing }: { listing: HousingListing }): ReactElement {
       entry={{ itemType: 'housing', snapshot: listing }}
       title={labels.title}
       shareSummary={`${labels.title}\n${joinParts([`${labels.rent} ${t('housing.perMonth')}`, labels.size])}`}
+      withdrawal={labels.withdrawal}
       hero={<ListingGallery listing={listing} />}
       footer={
         providerUrl !== null && <LinkBar label={t('housing.detail.provider')} url={providerUrl} />
       }
     >
-      {labels.withdrawal !== null && <Notice color="danger" message={labels.withdrawal} />}
       <View>
         <View style={styles.rentRow}>
           <RentLine rent={labels.rent} variant="title" />

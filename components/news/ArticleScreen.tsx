@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { DetailPlaceholder } from '@/components/entries/DetailPlaceholder';
 import { DetailScreen, HERO_HEIGHT } from '@/components/entries/DetailScreen';
 import { LinkBar } from '@/components/entries/LinkBar';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useArticleLabels } from '@/hooks/useArticleLabels';
 import { useEntry } from '@/hooks/useEntry';
@@ -25,6 +24,7 @@ function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
       entry={{ itemType: 'news', snapshot: article }}
       title={article.title}
       shareSummary={article.title}
+      withdrawal={withdrawal}
       hero={
         <ArticlePicture
           sourceName={article.sourceName}
@@ -37,7 +37,6 @@ function ArticleDetail({ article }: { article: NewsArticle }): ReactElement {
       }
       footer={sourceUrl !== null && <LinkBar label={t('news.readMore')} url={sourceUrl} />}
     >
-      {withdrawal !== null && <Notice color="danger" message={withdrawal} />}
       <Text variant="captionStrong" color="accent">
         {byline}
       </Text>
