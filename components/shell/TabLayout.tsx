@@ -71,7 +71,7 @@ export function TabLayout(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...typography.label, fontSize: 11, fontWeight: 'normal' },
         tabBarBadgeStyle: {
-          end: -12,
+          end: -10,
           fontFamily: fonts.semiBold,
           color: colors.onAccent,
           backgroundColor: colors.accent,

@@ -119,7 +119,7 @@ describe('the Saved list', () => {
 
     await openSavedList(phone);
 
-    expect(screen.getByText('Let')).toBeOnTheScreen();
+    expect(screen.getByText('Already let')).toBeOnTheScreen();
   });
 });
 

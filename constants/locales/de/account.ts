@@ -27,7 +27,8 @@ export const account = {
     title: 'Ohne Passwort anmelden',
     message: 'Wir schicken dir einen Link, der dich anmeldet. Das geht auch ohne bisheriges Konto.',
     resetTitle: 'Passwort vergessen?',
-    resetMessage: 'Wir schicken dir einen Link, der dich anmeldet. Danach wählst du ein neues.',
+    resetMessage:
+      'Wir schicken dir einen Link, der dich anmeldet. Danach wählst du ein neues Passwort.',
     send: 'Link senden',
     usePassword: 'Mit Passwort anmelden',
     sentTitle: 'Schau in dein Postfach',

@@ -58,6 +58,6 @@ export const events = {
     calendarFileHint: 'Kalenderdatei (.ics)',
     nearby: 'Gleich nebenan',
     nearbyHint: 'am selben Tag',
-    descriptionUnavailable: 'Beschreibung und Links konnten nicht geladen werden.',
+    descriptionUnavailable: 'Die Details ließen sich nicht laden.',
   },
 };

@@ -28,7 +28,7 @@ export const account: typeof german = {
     title: 'Sign in without a password',
     message: 'We send you a link that signs you in. It also works if you have no account yet.',
     resetTitle: 'Forgot your password?',
-    resetMessage: 'We send you a link that signs you in. Then you choose a new one.',
+    resetMessage: 'We send you a link that signs you in. Then you choose a new password.',
     send: 'Send link',
     usePassword: 'Sign in with a password',
     sentTitle: 'Check your inbox',

@@ -60,6 +60,6 @@ export const events: typeof german = {
     calendarFileHint: 'Calendar file (.ics)',
     nearby: 'Close by',
     nearbyHint: 'on the same day',
-    descriptionUnavailable: 'The description and links could not be loaded.',
+    descriptionUnavailable: 'The details could not be loaded.',
   },
 };

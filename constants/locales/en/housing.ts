@@ -4,7 +4,7 @@ export const housing: typeof german = {
   title: 'Housing',
   resultCount: { one: '1 listing in %{area}', other: '%{total} listings in %{area}' },
   type: { flat: 'Flat', shared_room: 'Shared room', temporary: 'Temporary' },
-  status: { let: 'Let', expired: 'No longer available' },
+  status: { let: 'Already let', expired: 'No longer available' },
   perMonth: 'total / month',
   rooms: { one: '1 room', other: '%{rooms} rooms' },
   basePerSqm: '%{price}/m² base',
