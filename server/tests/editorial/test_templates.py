@@ -1,3 +1,4 @@
+import pytest
 from bs4 import BeautifulSoup
 
 from ringsum.events.models import Event
@@ -55,3 +56,23 @@ def test_search_without_matches_offers_a_reset(editor_client):
         "No matches",
         "?",
     )
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [("", False), ("&q=jazz", False), ("&status__exact=draft", True)],
+)
+def test_only_the_filter_panel_highlights_the_filter_button(editor_client, query, expected):
+    response = editor_client.get(DRAFTS_URL + query)
+
+    assert response.context["cl"].has_active_filters is expected
+
+
+@pytest.mark.parametrize("search_term", ["jazz", "zzqx"])
+def test_search_shows_one_reset_link_that_keeps_the_tab(editor_client, search_term):
+    EventFactory(status="draft")
+
+    content = get_content(editor_client.get(f"{DRAFTS_URL}&q={search_term}"))
+
+    links = content.select('a:-soup-contains("Reset filters")')
+    assert [link["href"] for link in links] == ["?scope=drafts"]

@@ -4,7 +4,7 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.contrib.admin.views.main import ORDER_VAR, PAGE_VAR
+from django.contrib.admin.views.main import ORDER_VAR, PAGE_VAR, SEARCH_VAR
 from django.db import models
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
@@ -26,7 +26,7 @@ from ringsum.core.admin.scopes import DRAFTS_SCOPE, ScopeFilter
 from ringsum.core.content import delete_drafts, save_entries
 from ringsum.core.models import CANCELLED, DRAFT, ContentEntry
 
-UNFILTERED_PARAMETERS = {ScopeFilter.parameter_name, ORDER_VAR, PAGE_VAR}
+NON_FILTER_PARAMETERS = {ScopeFilter.parameter_name, ORDER_VAR, PAGE_VAR, SEARCH_VAR}
 STATUS_VARIANTS = {
     DRAFT: "warning",
     CANCELLED: "danger",
@@ -82,8 +82,10 @@ class ContentEntryAdmin(MergingAdmin):
         if changelist := context.get("cl"):
             scope_filter = changelist.filter_specs[0]
             context["scope_tabs"] = list(scope_filter.choices(changelist))
-            context["is_filtered"] = any(
-                value for name, value in request.GET.items() if name not in UNFILTERED_PARAMETERS
+            changelist.reset_url = f"?{scope_filter.parameter_name}={scope_filter.value()}"
+            # Django counts the selected tab as an active filter.
+            changelist.has_active_filters = any(
+                value for name, value in request.GET.items() if name not in NON_FILTER_PARAMETERS
             )
             if scope_filter.value() == DRAFTS_SCOPE and self.has_change_permission(request):
                 ready = changelist.queryset.filter(self.get_publishable_condition())

@@ -3,8 +3,8 @@
   {% for tab in scope_tabs %}
     <a href="{{ tab.query_string }}" {% if tab.selected %}aria-current="page"{% endif %}>{{ tab.display }}</a>
   {% endfor %}
-  {% if is_filtered %}
-    <a class="ringsum-reset" href="?scope={{ cl.filter_specs.0.value }}">{% translate "Reset filters" %}</a>
+  {% if cl.result_count and cl.query or cl.result_count and cl.has_active_filters %}
+    <a class="ringsum-reset" href="{{ cl.reset_url }}">{% translate "Reset filters" %}</a>
   {% endif %}
 </nav>
 

@@ -10,7 +10,7 @@
   {% endif %}
   <div class="ringsum-buttons">
     {% if cl.query or cl.has_active_filters %}
-      {% component "unfold/components/button.html" with href="?" icon="filter_list_off" %}
+      {% component "unfold/components/button.html" with href=cl.reset_url|default:"?" icon="filter_list_off" %}
         {% translate "Reset filters" %}
       {% endcomponent %}
     {% elif has_add_permission %}
