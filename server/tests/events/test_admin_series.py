@@ -1,3 +1,4 @@
+import re
 from datetime import date, datetime
 
 import pytest
@@ -53,6 +54,22 @@ def test_weekly_event_keeps_its_time_across_a_clock_change(
     repeat_in_admin(editor_client, event, frequency="weekly", last_day=last_day)
 
     assert list_starts() == expected_starts
+
+
+@pytest.mark.parametrize(
+    ("start", "expected_weeks"),
+    [
+        ("2027-03-01T19:00", ["first"]),
+        ("2027-03-25T19:00", ["fourth", "last"]),
+        ("2027-03-29T19:00", ["last"]),
+    ],
+)
+def test_monthly_choices_name_the_week(editor_client, start, expected_weeks):
+    event = EventFactory(starts_at=build_instant(start))
+
+    response = editor_client.get(get_admin_url(event, "repeat"))
+
+    assert re.findall(r"Monthly on the (\w+)", response.text) == expected_weeks
 
 
 def test_weekly_event_at_one_in_a_summer_night_stays_on_thursdays(editor_client):

@@ -81,15 +81,21 @@ class RepeatForm(forms.Form):
 def describe_frequencies(first_day: date) -> dict[Frequency, str]:
     """Return a label for each frequency that fits `first_day`, such as "Every Thursday"."""
     week = get_week_of_month(first_day)
-    names = {"weekday": WEEKDAYS[first_day.weekday()], "day": first_day.day, "week": week}
+    names = {"weekday": WEEKDAYS[first_day.weekday()], "day": first_day.day}
     labels = {
         Frequency.DAILY: _("Daily, such as opening hours"),
         Frequency.WEEKLY: _("Every %(weekday)s"),
         Frequency.BIWEEKLY: _("Every other %(weekday)s"),
         Frequency.MONTHLY_BY_DATE: _("Monthly on day %(day)s"),
     }
-    if week < 5:
-        labels[Frequency.MONTHLY_BY_WEEKDAY] = _("Monthly on %(weekday)s no. %(week)s")
+    labels_by_week = {
+        1: _("Monthly on the first %(weekday)s"),
+        2: _("Monthly on the second %(weekday)s"),
+        3: _("Monthly on the third %(weekday)s"),
+        4: _("Monthly on the fourth %(weekday)s"),
+    }
+    if week in labels_by_week:
+        labels[Frequency.MONTHLY_BY_WEEKDAY] = labels_by_week[week]
     if (first_day + timedelta(weeks=1)).month != first_day.month:
         labels[Frequency.MONTHLY_BY_LAST_WEEKDAY] = _("Monthly on the last %(weekday)s")
     return {frequency: label % names for frequency, label in labels.items()}
