@@ -153,6 +153,13 @@ def test_entry_case_links_to_entry_and_closes(admin_client, target_type, target_
     assert count_open_reports() == 0
 
 
+def test_listing_case_links_to_the_provider(admin_client):
+    listing = HousingListingFactory()
+    report_as_guest(listing, "housing")
+
+    assert f'href="{listing.provider_url}"' in admin_client.get(get_case_url()).text
+
+
 def test_member_cannot_open_queue(client):
     client.force_login(UserFactory())
 

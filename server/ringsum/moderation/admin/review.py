@@ -10,6 +10,8 @@ from django.utils.translation import gettext as _
 from unfold.admin import ModelAdmin
 
 from ringsum.accounts.models import User
+from ringsum.core.admin.entries import STATUS_VARIANTS
+from ringsum.core.formatting import format_euros
 from ringsum.feed.models import Post, PostStatus, ReportReason
 from ringsum.moderation import decisions
 from ringsum.moderation.forms import PostDecisionForm
@@ -60,6 +62,8 @@ class ReviewAdmin(ModelAdmin):
             "post": post,
             "post_status_variant": post and POST_STATUS_VARIANTS.get(post.status),
             "case": case,
+            "entry_status_variant": case and STATUS_VARIANTS.get(case.target.status),
+            "rent": case and case.housing and format_euros(case.housing.rent_total),
             "form": post and PostDecisionForm(post=post, reason=reason),
             "can_decide": can_decide and (case is None or case.status == CaseStatus.OPEN),
         }
