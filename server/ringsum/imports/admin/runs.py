@@ -52,7 +52,7 @@ class ImportRunAdmin(ModelAdmin):
 
     @admin.display(description=_("result"))
     def show_summary(self, run: ImportRun) -> str:
-        return summarize_run(run)
+        return summarize_run(run) or self.get_empty_value_display()
 
     def change_view(
         self, request: HttpRequest, object_id: str, *args: Any, **kwargs: Any

@@ -133,6 +133,10 @@
   white-space: nowrap;
 }
 
+.ringsum-badge + .ringsum-muted {
+  margin-top: 4px;
+}
+
 .ringsum-tabs,
 .ringsum-chips {
   display: flex;
@@ -225,6 +229,7 @@
   }
 
   & .material-symbols-outlined {
+    display: inline;
     color: var(--secondary-text);
     font-size: 16px;
     vertical-align: -3px;

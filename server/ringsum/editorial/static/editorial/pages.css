@@ -193,6 +193,10 @@ body.login [style*='background-image'] {
     gap: 6px;
     width: 200px;
     font-size: 12px;
+
+    @media (width < 480px) {
+      width: 100%;
+    }
   }
 
   & img {

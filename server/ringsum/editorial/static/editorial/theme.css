@@ -38,6 +38,15 @@
   #header-inner h1 > :not(:first-child) {
     display: none;
   }
+
+  #header-inner h1 > a {
+    white-space: normal;
+  }
+
+  /* The button would truncate that breadcrumb. */
+  .change-form #header-inner :has(> .addlink) {
+    display: none;
+  }
 }
 
 /* Forms */
@@ -64,6 +73,15 @@ label:has([type='radio']) .truncate {
   min-height: 28px;
   line-height: 20px;
   white-space: normal;
+}
+
+/* A switch. Its white knob has too little contrast on the dark theme's green. */
+[type='checkbox'].rounded-full:checked {
+  background: var(--color-primary-600);
+}
+
+.calendar td a {
+  margin-inline: auto;
 }
 
 .calendar td.selected a {
