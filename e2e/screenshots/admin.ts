@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import logins from '../../dev/logins.json';
 import {
   ADMIN_PAGE,
+  buildDocumentScenario,
   buildFixtureScenario,
   EDITOR_PAGE,
   SUPERUSER_PAGE,
@@ -110,6 +111,7 @@ async function openDeletion(page: Page): Promise<void> {
 
 const editorPages: Scenario[] = [
   { name: 'dashboard', route: '/admin/' },
+  buildDocumentScenario('dashboard-gaps'),
   { name: 'user-menu', route: '/admin/core/legalpage/', steps: openUserMenu },
   { name: 'event-list', route: EVENTS, steps: selectRows },
   {

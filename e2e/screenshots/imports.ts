@@ -15,6 +15,7 @@ const FILES = {
     'Titel;Kategorie;Stadt;Beginn;Ort;Adresse;Preis;Koordinaten',
     `Frühlingskonzert;Konzert;München;${getBerlinDate(9)} 19:30;Alte Remise;Hofweg 2;12,50;48.13, 11.57`,
     `Hofflohmarkt;Flohmarkt;München;${getBerlinDate(12)};Alte Remise;Hofweg 2;kostenlos;`,
+    `Lange Lesenacht;Sonstiges;München;${getBerlinDate(14)} 20:00;Bühne;Zeppelinstraße 51;8;`,
     'Offene Bühne;Nachtleben;Regensburg;31.02.2027 21:00;Gewölbe;Gasse 3;5;',
   ],
   housing: [
@@ -75,6 +76,10 @@ const pages: Scenario[] = [
   {
     ...buildReviewScenario('review-venue', 'locations', 'events'),
     steps: (page) => page.getByRole('row', { name: 'Alte Remise' }).getByRole('link').click(),
+  },
+  {
+    ...buildReviewScenario('review-suggestions', 'locations', 'events'),
+    steps: (page) => page.getByRole('row', { name: 'Zeppelinstraße' }).getByRole('link').click(),
   },
   buildReviewScenario('review-duplicates', 'duplicates', 'housing'),
   buildReviewScenario('review-articles', 'articles', 'feed'),
