@@ -38,7 +38,7 @@ export function buildDocumentScenario(name: string): Scenario {
     const language = await page.evaluate(() => navigator.language.slice(0, 2));
     const body = documents[name]?.[language];
     await page.route(getServerUrl(route), (request) =>
-      request.fulfill({ contentType: 'text/html', body }),
+      request.fulfill({ contentType: 'text/html; charset=utf-8', body }),
     );
   }
 

@@ -23,5 +23,4 @@ def render_dashboard_with_gaps(language: str) -> str:
     client.force_login(get_editor())
     response = client.get(reverse("admin:index"))
     transaction.set_rollback(True)
-    # Admin pages declare their charset only in a response header, which a document lacks.
-    return response.text.encode("ascii", "xmlcharrefreplace").decode()
+    return response.text
