@@ -121,9 +121,10 @@ def _enforce_post_limit(author: User) -> None:
     if len(creation_times) < POST_LIMIT:
         return
     retry_at = creation_times[-1] + POST_LIMIT_WINDOW
+    local_retry_at = timezone.localtime(retry_at)
     message = _("You can write %(limit)d posts in 24 hours. The next is possible on %(time)s.") % {
         "limit": POST_LIMIT,
-        "time": date_format(timezone.localtime(retry_at), "DATETIME_FORMAT"),
+        "time": f"{date_format(local_retry_at)}, {local_retry_at:%H:%M}",
     }
     raise ApiError(message, code="post_limit", status_code=429, retry_at=retry_at)
 
