@@ -1,15 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Picture } from '@/components/ui/Picture';
+import { Picture, type PicturePropsWithoutCover } from '@/components/ui/Picture';
 import { categoryIcons } from '@/constants/icons';
 import { coverGradients } from '@/constants/theme';
 import type { EventSummary } from '@/store/api/generated';
 import { getKnownCategory } from '@/utils/eventFilters';
 
-interface EventPictureProps extends Omit<
-  ComponentProps<typeof Picture>,
-  'coverIcon' | 'coverGradient'
-> {
+interface EventPictureProps extends PicturePropsWithoutCover {
   event: EventSummary;
 }
 

@@ -1,6 +1,6 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Picture } from '@/components/ui/Picture';
+import { Picture, type PicturePropsWithoutCover } from '@/components/ui/Picture';
 import { coverGradients } from '@/constants/theme';
 import type { HousingType } from '@/store/api/generated';
 
@@ -10,10 +10,7 @@ const COVERS = {
   temporary: { coverIcon: 'bag-suitcase', coverGradient: coverGradients.fleamarket },
 } as const;
 
-interface ListingPictureProps extends Omit<
-  ComponentProps<typeof Picture>,
-  'coverIcon' | 'coverGradient'
-> {
+interface ListingPictureProps extends PicturePropsWithoutCover {
   type: HousingType;
 }
 

@@ -1,13 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Picture } from '@/components/ui/Picture';
+import { Picture, type PicturePropsWithoutCover } from '@/components/ui/Picture';
 import { coverGradients } from '@/constants/theme';
 import { pickByChecksum } from '@/utils/checksum';
 
-interface ArticlePictureProps extends Omit<
-  ComponentProps<typeof Picture>,
-  'coverIcon' | 'coverGradient'
-> {
+interface ArticlePictureProps extends PicturePropsWithoutCover {
   sourceName: string;
 }
 

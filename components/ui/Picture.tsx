@@ -27,6 +27,9 @@ interface PictureProps {
   children?: ReactNode;
 }
 
+/** The props of a wrapper that selects the cover itself. */
+export type PicturePropsWithoutCover = Omit<PictureProps, 'coverIcon' | 'coverGradient'>;
+
 /** An image from the server, or the ring cover if there is none or it fails to load. */
 export function Picture(props: PictureProps): ReactElement {
   const { previewUrl, coverIcon, coverIconSize = 30, coverGradient = coverGradients.other } = props;
