@@ -35,12 +35,12 @@ async def receive_post_id(client):
     return message["id"]
 
 
-async def test_every_client_receives_new_post():
-    clients = [await connect_client() for _ in range(3)]
+async def test_thousand_idle_clients_all_receive_new_post():
+    clients = [await connect_client() for _ in range(1000)]
 
     post_id = await create_post()
 
-    assert [await receive_post_id(client) for client in clients] == [post_id] * 3
+    assert [await receive_post_id(client) for client in clients] == [post_id] * 1000
 
 
 async def test_frames_from_client_are_not_forwarded():
