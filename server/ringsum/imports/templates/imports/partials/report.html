@@ -13,7 +13,7 @@
 {% endif %}
 
 {% if report.ignored_columns %}
-  <p class="ringsum-muted">{% blocktranslate with names=report.ignored_columns|join:", " %}Ringsum does not know these columns and leaves them out: {{ names }}{% endblocktranslate %}</p>
+  <p class="ringsum-muted">{% blocktranslate with names=report.ignored_columns|join:", " %}Ringsum leaves out these columns: {{ names }}{% endblocktranslate %}</p>
 {% endif %}
 
 {% if report.problems %}
